@@ -1,0 +1,65 @@
+import type { Paint, Weight } from '../Palette';
+import { advanceOf, originOf } from './measure';
+import { round } from './paths';
+import { NARROW_SIGNS } from './signs';
+import type { Label, Outline, Shape } from './types';
+
+/** Text with a position for each character, or one position for all of it. */
+export interface Lettering {
+  text: string;
+  x: number[];
+  y: number[];
+  size: number;
+  fill: Paint;
+  weight: Weight;
+}
+
+/** `id` stays the same from one drawing to the next, so that elements are reused. */
+export type Merged = (Outline | Lettering) & { id: string; order: number };
+
+function addOutline(groups: Map<string, Merged>, outline: Outline) {
+  const { layer = 0, fill, stroke, width, dashed, opacity } = outline;
+  const id = `${layer} ${fill} ${stroke} ${width} ${dashed} ${opacity}`;
+  const group = groups.get(id);
+  if (group && 'd' in group) {
+    group.d += outline.d;
+  } else {
+    groups.set(id, { ...outline, id, order: layer });
+  }
+}
+
+function addLabel(groups: Map<string, Merged>, label: Label) {
+  const { size, layer = 0, fill = 'ink', weight = 'regular' } = label;
+  const characters = [...label.text];
+  // Other scripts need the platform's shaping, so they keep an element to themselves.
+  const measured = characters.every(character => advanceOf(character));
+  const id = measured ? `${layer} ${size} ${fill} ${weight}` : `${groups.size}`;
+  let group = groups.get(id);
+  if (!group || 'd' in group) {
+    const order = layer + 0.5;
+    group = { id, order, text: '', x: [], y: [], size, fill, weight };
+    groups.set(id, group);
+  }
+  const pen = originOf(label);
+  for (const piece of measured ? characters : [label.text]) {
+    if (piece !== ' ') {
+      group.text += NARROW_SIGNS[piece] ?? piece;
+      group.x.push(round(pen.x));
+      group.y.push(round(pen.y));
+    }
+    pen.x += (advanceOf(piece, weight) ?? 0) * size;
+  }
+}
+
+/** Joins shapes of one style, in painting order. On a phone each result is a native view. */
+export function merge(shapes: readonly Shape[]): Merged[] {
+  const groups = new Map<string, Merged>();
+  for (const shape of shapes) {
+    if ('d' in shape) {
+      addOutline(groups, shape);
+    } else if (shape.text) {
+      addLabel(groups, shape);
+    }
+  }
+  return [...groups.values()].sort((a, b) => a.order - b.order);
+}
