@@ -1,0 +1,15 @@
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { phoneParts } from '../../phone/parts';
+import { createServices } from '../../services';
+
+beforeEach(clearAllMockStorages);
+
+/** Mounts the app on the phone's own parts, as its entry does. */
+export async function mountPhone(handedIn = {}) {
+  const services = createServices({ ...phoneParts(), ...handedIn });
+  render(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Dashboards' });
+  return services;
+}

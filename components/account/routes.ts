@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/routes';
+
+export type AccountRoutes = {};
+
+export const accountRoutes: Routes<AccountRoutes> = {};

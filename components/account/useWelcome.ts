@@ -1,0 +1,2 @@
+/** Offers Sign-in the first time that Home opens. */
+export function useWelcome() {}

@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/routes';
+
+export type CommunityRoutes = {};
+
+export const communityRoutes: Routes<CommunityRoutes> = {};

@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/routes';
+
+export type ExportRoutes = {};
+
+export const exportRoutes: Routes<ExportRoutes> = {};

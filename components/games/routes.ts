@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/routes';
+
+export type GameRoutes = {};
+
+export const gameRoutes: Routes<GameRoutes> = {};

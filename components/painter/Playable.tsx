@@ -1,0 +1,68 @@
+import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import { spotAt } from '../../drawing/spots';
+import type { Drawing, Point } from '../../drawing/types';
+import { Overlay } from './Overlay';
+import { Painting } from './Painting';
+import { Spots } from './Spots';
+import { useTouches } from './useTouches';
+
+const NO_SPOTS: never[] = [];
+
+interface Props<Action> {
+  label: string;
+  drawing: Drawing<Action>;
+  /** The name under which this drawing's sequences are played, so that it gets their cues. */
+  owner?: string;
+  /** An action of type `play` comes as the finger lands, unless a swipe may follow. */
+  onAction: (action: Action) => void;
+}
+
+/** A drawing that answers fingers, mouse, keyboard and screen reader, and lights up with the sound. */
+export function Playable<Action extends { type: string }>(
+  props: Props<Action>,
+) {
+  const { label, drawing, owner, onAction } = props;
+  const { width, height, spots, overlay, swipe } = drawing;
+  const size = { width, height };
+
+  const act = (point: Point, landing: boolean) =>
+    spotAt(spots, point)
+      ?.actions.filter(({ type }) => (type === 'play' && !swipe) === landing)
+      .forEach(action => onAction(action));
+  const touches = useTouches({
+    onLand: point => act(point, true),
+    onTap: point => act(point, false),
+    onSwipe: way => swipe?.[way].forEach(action => onAction(action)),
+  });
+
+  // The picture never waits for its many invisible targets.
+  const namedSpots = useDeferredValue(spots, NO_SPOTS);
+  const latest = useRef({ namedSpots, onAction });
+  useLayoutEffect(() => {
+    latest.current = { namedSpots, onAction };
+  });
+  const activate = useCallback((index: number) => {
+    const now = latest.current;
+    now.namedSpots[index].actions.forEach(action => now.onAction(action));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={size}>
+      <GestureDetector
+        gesture={touches}
+        touchAction={swipe ? 'pan-y' : 'manipulation'}
+      >
+        <View style={size} collapsable={false}>
+          <Painting picture={drawing} />
+          {overlay && <Overlay {...size} overlay={overlay} owner={owner} />}
+          <Spots label={label} spots={namedSpots} onActivate={activate} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Routes } from '../navigation/routes';
+
+export type ViewerRoutes = {};
+
+export const viewerRoutes: Routes<ViewerRoutes> = {};

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import {
+  SectionList,
+  useWindowDimensions,
+  View,
+  type SectionListProps,
+} from 'react-native';
+import styled from 'styled-components/native';
+import { Detail, Fill } from '../Elements';
+
+const GROW = { flexGrow: 1 };
+
+const Tiles = styled.View`
+  flex-direction: row;
+`;
+
+const SectionName = styled(Detail)`
+  padding: 24px 16px 4px;
+  text-transform: uppercase;
+`;
+
+type ListParts = Pick<
+  SectionListProps<unknown>,
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'onEndReached'
+>;
+
+interface Props<Item> extends ListParts {
+  /** Empty ones are left out. */
+  sections: { title?: string; items: readonly Item[] }[];
+  /** A row holds as many tiles as have this width. */
+  tileWidth: number;
+  keyOf: (item: Item) => string;
+  renderTile: (item: Item, width: number) => ReactElement;
+}
+
+/** A long list that uses the width that it has, and draws only what is near the screen. */
+export function TileList<Item>(props: Props<Item>) {
+  const { sections, tileWidth, keyOf, renderTile, ...parts } = props;
+  const [room, setRoom] = useState(useWindowDimensions().width);
+  const columns = Math.max(1, Math.floor(room / tileWidth));
+  const width = Math.floor(room / columns);
+  const rows = sections
+    .filter(({ items }) => items.length > 0)
+    .map(({ title, items }) => ({
+      key: title ?? 'untitled',
+      title,
+      data: Array.from(
+        { length: Math.ceil(items.length / columns) },
+        (_, row) => items.slice(row * columns, (row + 1) * columns),
+      ),
+    }));
+  return (
+    // A hidden screen measures no width, and keeps the one that it had.
+    <Fill
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+    >
+      <SectionList
+        sections={rows}
+        keyExtractor={row => keyOf(row[0])}
+        contentContainerStyle={GROW}
+        keyboardShouldPersistTaps="handled"
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        renderSectionHeader={({ section }) =>
+          section.title ? (
+            <SectionName role="heading" aria-level={2}>
+              {section.title}
+            </SectionName>
+          ) : null
+        }
+        renderItem={({ item: row }) => (
+          <Tiles>
+            {row.map(item => (
+              <View key={keyOf(item)} style={{ width: `${100 / columns}%` }}>
+                {renderTile(item, width)}
+              </View>
+            ))}
+          </Tiles>
+        )}
+        {...parts}
+      />
+    </Fill>
+  );
+}

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <link rel="icon" href="data:," />
+    <title>Tonequilt</title>
+    <script type="module" src="./main.ts"></script>
+  </head>
+  <body></body>
+</html>

@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Parts } from '../services/parts';
+import { watchable } from '../services/watchable';
+import { soundParts } from './sound';
+import { createTabs } from './tabs';
+import { VideoFrame } from './VideoFrame';
+
+export function webParts(): Parts {
+  const online = watchable(navigator.onLine);
+  window.addEventListener('online', () => online.set(true));
+  window.addEventListener('offline', () => online.set(false));
+
+  const foreground = watchable(!document.hidden);
+  const showing = () => foreground.set(!document.hidden);
+  document.addEventListener('visibilitychange', showing);
+  window.addEventListener('pageshow', showing);
+  window.addEventListener('pagehide', () => foreground.set(false));
+
+  return {
+    storage: createAsyncStorage('tonequilt'),
+    tabs: createTabs(),
+    online,
+    foreground,
+    ...soundParts(foreground),
+    VideoFrame,
+    webOrigin: window.location.origin,
+  };
+}

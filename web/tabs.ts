@@ -1,0 +1,3 @@
+import type { Tabs } from '../services/tabs';
+
+export const createTabs = (): Tabs => ({});
