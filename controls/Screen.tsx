@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Display, Fill, Headline, Line, Page, TOUCH_SIZE } from '../Elements';
+import {
+  Display,
+  Fill,
+  Headline,
+  Line,
+  Page,
+  Stack,
+  TOUCH_SIZE,
+} from '../Elements';
 import { Button } from './Button';
 import { AboveKeyboard } from './Layer';
 
@@ -68,7 +76,7 @@ export function Screen({ title, tab, actions, filters, children }: Props) {
             </Fill>
             {actions}
           </TitleLine>
-          {filters}
+          {filters && <Stack>{filters}</Stack>}
         </HeaderPanel>
         {children}
       </AboveKeyboard>

@@ -1,6 +1,7 @@
-import type { Paint, Weight } from '../Palette';
+import type { Paint } from '../Palette';
 import { advanceOf, originOf } from './measure';
 import { round } from './paths';
+import { typefaceOf } from './pen';
 import { NARROW_SIGNS } from './signs';
 import type { Label, Outline, Shape } from './types';
 
@@ -11,7 +12,7 @@ export interface Lettering {
   y: number[];
   size: number;
   fill: Paint;
-  weight: Weight;
+  typeface: string;
 }
 
 /** `id` stays the same from one drawing to the next, so that elements are reused. */
@@ -29,15 +30,18 @@ function addOutline(groups: Map<string, Merged>, outline: Outline) {
 }
 
 function addLabel(groups: Map<string, Merged>, label: Label) {
-  const { size, layer = 0, fill = 'ink', weight = 'regular' } = label;
+  const { size, layer = 0, fill = 'ink', weight } = label;
+  const typeface = typefaceOf(label);
   const characters = [...label.text];
   // Other scripts need the platform's shaping, so they keep an element to themselves.
   const measured = characters.every(character => advanceOf(character));
-  const id = measured ? `${layer} ${size} ${fill} ${weight}` : `${groups.size}`;
+  const id = measured
+    ? `${layer} ${size} ${fill} ${typeface}`
+    : `${groups.size}`;
   let group = groups.get(id);
   if (!group || 'd' in group) {
     const order = layer + 0.5;
-    group = { id, order, text: '', x: [], y: [], size, fill, weight };
+    group = { id, order, text: '', x: [], y: [], size, fill, typeface };
     groups.set(id, group);
   }
   const pen = originOf(label);

@@ -1,5 +1,5 @@
-import type { Palette } from '../Palette';
-import type { Pen } from './types';
+import { italicTypeface, typefaces, type Palette } from '../Palette';
+import type { LabelStyle, Pen } from './types';
 
 /** A pen as SVG presentation attributes, under their React names. */
 export const penAttributes = (pen: Pen, palette: Palette) => ({
@@ -9,3 +9,7 @@ export const penAttributes = (pen: Pen, palette: Palette) => ({
   strokeDasharray: pen.dashed ? '4 3' : undefined,
   opacity: pen.opacity,
 });
+
+/** There is no bold italic, so bold wins. */
+export const typefaceOf = ({ weight = 'regular', italic }: LabelStyle) =>
+  italic && weight === 'regular' ? italicTypeface : typefaces[weight];

@@ -1,8 +1,8 @@
-import { typefaces, type Palette } from '../Palette';
+import type { Palette } from '../Palette';
 import { originOf } from './measure';
 import { merge } from './merge';
 import { round } from './paths';
-import { penAttributes } from './pen';
+import { penAttributes, typefaceOf } from './pen';
 import type { Label, Outline, Picture } from './types';
 
 /** Keeps text as text. XML has no way to hold a control character. */
@@ -28,7 +28,7 @@ function textTag(label: Label, palette: Palette) {
   const style = attributes({
     x: round(x),
     y: round(y),
-    fontFamily: typefaces[label.weight ?? 'regular'],
+    fontFamily: typefaceOf(label),
     fontSize: label.size,
     fill: palette[label.fill ?? 'ink'],
   });

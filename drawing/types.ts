@@ -40,6 +40,7 @@ export interface LabelStyle extends Layered {
   /** `ink` unless given. */
   fill?: Paint;
   weight?: Weight;
+  italic?: boolean;
   /** `middle` unless given. */
   anchor?: 'start' | 'middle' | 'end';
 }
@@ -53,6 +54,8 @@ export type Shape = Outline | Label;
 
 export interface Picture extends Size {
   shapes: Shape[];
+  /** The heights, in order, at which a page may end. Without any it stays whole. */
+  breaks?: number[];
 }
 
 /** A place that answers a tap, a key or a screen reader. Of two that overlap, the later wins. */

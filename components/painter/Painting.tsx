@@ -4,7 +4,6 @@ import { useTheme } from 'styled-components/native';
 import { merge } from '../../drawing/merge';
 import { penAttributes } from '../../drawing/pen';
 import type { Picture, Size } from '../../drawing/types';
-import { typefaces } from '../../Palette';
 
 interface Props {
   picture: Picture;
@@ -31,7 +30,7 @@ export const Painting = memo(({ picture, within = picture }: Props) => {
             x={shape.x.join(' ')}
             y={shape.y.join(' ')}
             fill={theme[shape.fill]}
-            fontFamily={typefaces[shape.weight]}
+            fontFamily={shape.typeface}
             fontSize={shape.size}
           >
             {shape.text}
