@@ -1,0 +1,5 @@
+import type { BodyProps } from './props';
+
+export function TextBody(_props: BodyProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BodyProps } from './props';
+
+export function VideoBody(_props: BodyProps) {
+  return null;
+}

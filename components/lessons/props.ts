@@ -1,0 +1,16 @@
+import type { Size } from '../../drawing/types';
+import type { Action, Scene } from '../../widgets/kind';
+
+export interface BodyProps<Config = object> extends Size {
+  /** As read by the widget's own schema. */
+  config: Config;
+  scene: Scene;
+  onAction: (action: Action) => void;
+}
+
+export interface InputProps {
+  label: string;
+  value: string;
+  placeholder?: string;
+  onChange: (text: string) => void;
+}
