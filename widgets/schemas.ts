@@ -1,0 +1,17 @@
+import * as z from 'zod/mini';
+import { isScale } from '../theory/scales';
+
+export const noteSchema = z.string().check(z.regex(/^[A-G][#b]?$/));
+
+export const scaleSchema = z.string().check(z.maxLength(40), z.refine(isScale));
+
+export const keySchema = z.object({ root: noteSchema, scale: scaleSchema });
+
+export const instrumentSchema = z.enum(['guitar', 'piano']);
+
+/** In beats a minute. */
+export const TEMPO_RANGE = { min: 30, max: 240 };
+
+export const tempoSchema = z
+  .int()
+  .check(z.gte(TEMPO_RANGE.min), z.lte(TEMPO_RANGE.max));
