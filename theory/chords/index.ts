@@ -1,0 +1,3 @@
+export { CHORD_NAME_LIMIT, parseChord } from './parse';
+export { QUALITIES, type Family, type Quality } from './qualities';
+export { chordRefusal, nearestChords } from './refusal';

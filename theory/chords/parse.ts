@@ -1,0 +1,28 @@
+import { pitchClass, toneOf } from '../notes';
+import { remember } from '../remember';
+import type { Chord } from '../types';
+import { splitName } from './dialects';
+import { degreesOf, INTERVALS, qualityOf } from './formula';
+
+export const CHORD_NAME_LIMIT = 48;
+
+const read = remember(2000, (text): Chord | null => {
+  const name = splitName(text);
+  const degrees = name && degreesOf(name.quality);
+  if (!degrees || degrees.length < 2) {
+    return null;
+  }
+  const { root } = name;
+  const bass = pitchClass(name.bass) === pitchClass(root) ? root : name.bass;
+  const quality = qualityOf(degrees);
+  const symbol = root + quality + (bass === root ? '' : `/${bass}`);
+  const tones = degrees.map(degree => toneOf(root, INTERVALS.get(degree)!));
+  const notes = tones.map(tone => tone.note);
+  return symbol.length > CHORD_NAME_LIMIT
+    ? null
+    : { symbol, root, quality, bass, notes, tones };
+});
+
+/** A chord name as people type it, or null: `parseChord('b♭-7').symbol` is `Bbm7`. */
+export const parseChord = (text: string) =>
+  text.length > CHORD_NAME_LIMIT ? null : read(text);
