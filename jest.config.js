@@ -9,6 +9,9 @@ const phone = platform => ({
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
+  transform: {
+    '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@gorhom|uuid)',
   ],

@@ -1,0 +1,109 @@
+import { expect } from '@playwright/test';
+
+/** Runs in the page: notes every sample that is started, and copies what reaches the loudspeaker. */
+function wiretap() {
+  const ear = (window.ear = { notes: [], wave: [] });
+  const origins = new WeakMap();
+  const after = (type, method, observe) => {
+    const original = type.prototype[method];
+    type.prototype[method] = function (...args) {
+      const result = original.apply(this, args);
+      return observe(this, args, result) ?? result;
+    };
+  };
+  const from = address => value => {
+    origins.set(value, address);
+    return value;
+  };
+  after(Response, 'arrayBuffer', (response, _, bytes) =>
+    bytes.then(from(response.url)),
+  );
+  after(BaseAudioContext, 'decodeAudioData', (_, [bytes], audio) =>
+    audio.then(from(origins.get(bytes))),
+  );
+  after(AudioBufferSourceNode, 'start', (source, [when = 0]) => {
+    const [, instrument, midi] = origins
+      .get(source.buffer)
+      .match(/(guitar|piano)-(\d+)/);
+    const now = source.context.currentTime;
+    const at = when || now;
+    const until = at + source.buffer.duration;
+    source.note = { instrument, midi: +midi, at, until, delay: at - now };
+    ear.notes.push(source.note);
+  });
+  after(AudioScheduledSourceNode, 'stop', (source, [when = 0]) => {
+    source.note.until = when;
+  });
+  after(AudioNode, 'connect', (node, [target]) => {
+    if (target instanceof AudioDestinationNode && node !== ear.recorder) {
+      ear.context = node.context;
+      ear.recorder = node.context.createScriptProcessor(16384, 1, 1);
+      ear.recorder.onaudioprocess = ({ inputBuffer }) => {
+        const wave = [...inputBuffer.getChannelData(0)];
+        ear.level = Math.hypot(...wave) / Math.sqrt(wave.length);
+        if (ear.level > (ear.loudest ?? 0.002)) {
+          Object.assign(ear, { wave, loudest: ear.level });
+        }
+      };
+      node.connect(ear.recorder).connect(target);
+    }
+  });
+}
+
+/** The YIN method: the shortest lag at which the wave repeats. */
+function pitchOf(wave, rate) {
+  const longest = Math.floor(rate / 50);
+  const unlike = [1];
+  for (let lag = 1, total = 0; lag <= longest; lag++) {
+    let sum = 0;
+    for (let at = 0; at < wave.length - longest; at++) {
+      sum += (wave[at] - wave[at + lag]) ** 2;
+    }
+    total += sum;
+    unlike.push((sum * lag) / total);
+  }
+  const enough = Math.min(...unlike) + 0.03;
+  const lag = unlike.findIndex(
+    (value, at) => value < enough && value < unlike[at + 1],
+  );
+  const [left, middle, right] = unlike.slice(lag - 1);
+  return rate / (lag + (left - right) / (2 * (left - 2 * middle + right)));
+}
+
+/** Listens to a page. Call it before the page is opened. */
+export async function listen(page) {
+  await page.addInitScript(wiretap);
+  /** `{ instrument, midi, at, until, delay }` of each note that has begun, in order. Seconds, on the audio clock. */
+  const notes = () =>
+    page.evaluate(() =>
+      window.ear.notes
+        .filter(({ at }) => at <= window.ear.context.currentTime)
+        .filter(({ at, until }) => until > at)
+        .sort((a, b) => a.at - b.at),
+    );
+  /** The RMS of the last third of a second. */
+  const level = () => page.evaluate(() => window.ear.level ?? 0);
+  return {
+    notes,
+    level,
+    /** For `await expect.poll(ear.midis).toEqual([48, 52, 55])`. */
+    midis: async () => (await notes()).map(note => note.midi),
+    /** Waits for sound, and gives the frequency of its loudest moment. */
+    async pitch() {
+      await page.waitForFunction(() => window.ear.level < window.ear.loudest);
+      const [wave, rate] = await page.evaluate(() => [
+        window.ear.wave,
+        window.ear.context.sampleRate,
+      ]);
+      return pitchOf(wave, rate);
+    },
+    silence: () => expect.poll(level).toBeLessThan(0.0001),
+    /** Forgets what has been heard so far. */
+    forget: () =>
+      page.evaluate(() => {
+        const { ear } = window;
+        ear.notes = ear.notes.filter(({ at }) => at > ear.context.currentTime);
+        ear.loudest = undefined;
+      }),
+  };
+}
