@@ -29,3 +29,24 @@ export const TUNINGS = {
 /** `midiAt({ string: 5, fret: 3 })` is 48. */
 export const midiAt = ({ string, fret }: Position, tuning = STANDARD_TUNING) =>
   tuning[STRINGS.length - string] + fret;
+
+export const within = ([from, to]: Span, value: number) =>
+  value >= from && value <= to;
+
+/** `everyIn([5, 8])` is `[5, 6, 7, 8]`. */
+export const everyIn = ([from, to]: Span) =>
+  Array.from({ length: to - from + 1 }, (_, index) => from + index);
+
+/** `spanOf([7, 5, 8])` is `[5, 8]`. */
+export const spanOf = (values: number[]): Span => [
+  Math.min(...values),
+  Math.max(...values),
+];
+
+/** These frets on all six strings, string by string. */
+export const positionsIn = (frets: Span): Position[] =>
+  STRINGS.flatMap(string => everyIn(frets).map(fret => ({ string, fret })));
+
+/** For searching: `positions.some(isAt(position))`. */
+export const isAt = (a: Position) => (b: Position) =>
+  a.string === b.string && a.fret === b.fret;
