@@ -7,6 +7,8 @@ import type { Tabs } from './tabs';
 import type { VideoFrameProps } from './video';
 import type { Watchable } from './watchable';
 
+export type Shortcut = 'undo' | 'redo' | 'save';
+
 /** What an entry point hands to the app. */
 export interface Parts {
   storage: AsyncStorage;
@@ -24,6 +26,8 @@ export interface Parts {
   billing?: Billing;
   /** Where the web app is served. Share links begin with it. */
   webOrigin?: string;
+  /** Listens to the keyboard until the result is called. */
+  onShortcut?: (listener: (name: Shortcut) => void) => () => void;
   /** Called once the first screen is up. */
   onReady?: () => void;
 }

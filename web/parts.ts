@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
+import { onShortcut } from './shortcuts';
 import { soundParts } from './sound';
 import { createTabs } from './tabs';
 import { VideoFrame } from './VideoFrame';
@@ -23,6 +24,7 @@ export function webParts(): Parts {
     foreground,
     ...soundParts(foreground),
     VideoFrame,
+    onShortcut,
     webOrigin: window.location.origin,
   };
 }
