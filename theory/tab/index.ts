@@ -1,0 +1,74 @@
+import { STANDARD_TUNING, STRINGS } from '../neck';
+import { align } from './align';
+import { readBars } from './bars';
+import { attachProse, readProse } from './prose';
+import { linesOf, strangeSignIn } from './rows';
+import { sectionsOf } from './sections';
+import { adjust, shifted, type Setup } from './setup';
+import { stringingOf } from './strings';
+import type { Block, Line, Problem, Row, Stave, Tab } from './types';
+
+function problem(lines: Line[], cause: string): Problem {
+  const [first, last] = [lines[0].number, lines[lines.length - 1].number];
+  const place = first === last ? `Line ${first}` : `Lines ${first} to ${last}`;
+  return { kind: 'problem', message: `${place}: ${cause}`, lines: lines.map(({ text }) => text) };
+}
+
+/** Rows that make no stave are a problem if they were meant as one, and otherwise text. */
+function unplaced(rows: Row[]): Block[] {
+  const meant = rows.some(({ body }) => /--|[–—]/.test(body) && /[\d|]/.test(body));
+  const cause =
+    rows.length === STRINGS.length
+      ? 'these string names make no guitar tuning.'
+      : `a stave needs 6 strings, and this one has ${rows.length}.`;
+  return meant ? [problem(rows, cause)] : rows.map(row => readProse(row.text));
+}
+
+function readStave(written: Row[], setup: Setup): Block[] {
+  const stringing = stringingOf(written, setup.tuning);
+  if (!stringing) {
+    return unplaced(written);
+  }
+  const { rows, first, names, tuning } = stringing;
+  const courses = align(rows).map((text, index) => ({
+    string: first + index,
+    text,
+  }));
+  const stave: Stave = {
+    kind: 'stave',
+    names,
+    margin: Math.min(...rows.map(row => row.label.length)),
+    bars: readBars(courses, shifted(tuning, setup.capo)),
+    above: [],
+    below: [],
+    remark: [...new Set(rows.flatMap(row => row.remark || []))].join(' '),
+  };
+  const problems = written.flatMap(row => {
+    const sign = strangeSignIn(row.body);
+    return sign ? problem([row], `“${sign}” is not a tab sign, so it is not played.`) : [];
+  });
+  return [stave, ...problems];
+}
+
+export const stavesOf = (blocks: Block[]) => blocks.filter(block => block.kind === 'stave');
+
+/** Reads text tab as people write it. What is no stave comes back as text, or as a problem with its cause. */
+export function parseTab(text: string): Tab {
+  const sections = sectionsOf(linesOf(text));
+  // A capo or tuning holds from its line on, but a footnote holds from the start.
+  let setup = sections
+    .slice(sections.findLastIndex(Array.isArray) + 1)
+    .flat()
+    .reduce<Setup>((last, line) => adjust(last, line.text), { tuning: STANDARD_TUNING, capo: 0 });
+  const blocks = attachProse(
+    sections.flatMap(section => {
+      if (Array.isArray(section)) {
+        return readStave(section, setup);
+      }
+      setup = adjust(setup, section.text);
+      return readProse(section.text);
+    }),
+  );
+  const steps = stavesOf(blocks).flatMap(({ bars }) => bars.flatMap(bar => bar.steps));
+  return { blocks, steps };
+}

@@ -1,0 +1,87 @@
+import type { Position } from '../neck';
+
+/** Text at a column of its stave or line. */
+export interface Word {
+  column: number;
+  text: string;
+}
+
+/** Something written on a string. */
+export interface Mark extends Word {
+  string: number;
+}
+
+export interface TabNote extends Mark, Position {
+  midi: number;
+}
+
+/** Columns, the last one left out. */
+export interface Columns {
+  from: number;
+  to: number;
+}
+
+/** Notes struck together, the lowest string first. */
+export interface TabStep extends Columns {
+  notes: TabNote[];
+}
+
+export interface Bar extends Columns {
+  steps: TabStep[];
+  /** What is shown but not plucked, a character each: `h`, `x`, a bend's target. */
+  signs: Mark[];
+  opensRepeat: boolean;
+  closesRepeat: boolean;
+}
+
+export interface Stave {
+  kind: 'stave';
+  /** From string 1 to string 6. */
+  names: string[];
+  /** How many characters of each line come before column 0. */
+  margin: number;
+  bars: Bar[];
+  /** Lines of chords, lyrics or hints that are lined up with it. */
+  above: Word[][];
+  below: Word[][];
+  /** What stands beside it, such as `x4`. */
+  remark: string;
+}
+
+export interface Prose {
+  kind: 'heading' | 'text';
+  text: string;
+  /** The chord line over a line of lyrics. */
+  chords?: Word[];
+}
+
+export interface Problem {
+  kind: 'problem';
+  /** The line numbers and the cause. */
+  message: string;
+  lines: string[];
+}
+
+export type Block = Stave | Prose | Problem;
+
+export interface Tab {
+  blocks: Block[];
+  /** As written: repeats are not spelled out. */
+  steps: TabStep[];
+}
+
+export interface Line {
+  /** Counted from 1. */
+  number: number;
+  text: string;
+}
+
+/** A line that may be one string of a stave. */
+export interface Row extends Line {
+  /** All that comes before the body. */
+  label: string;
+  /** The note in the label. */
+  name?: string;
+  body: string;
+  remark: string;
+}
