@@ -36,6 +36,7 @@ const STAFF_SIGNS = {
   b: '♭',
   '##': '𝄪',
   bb: '𝄫',
+  natural: '♮',
 };
 
 const save = (name: string, data: Buffer | string) =>
