@@ -1,12 +1,12 @@
+import { cached } from '../cached';
 import { pitchClass, toneOf } from '../notes';
-import { remember } from '../remember';
 import type { Chord } from '../types';
 import { splitName } from './dialects';
 import { degreesOf, INTERVALS, qualityOf } from './formula';
 
 export const CHORD_NAME_LIMIT = 48;
 
-const read = remember(2000, (text): Chord | null => {
+const read = cached((text: string): Chord | null => {
   const name = splitName(text);
   const degrees = name && degreesOf(name.quality);
   if (!degrees || degrees.length < 2) {

@@ -1,0 +1,107 @@
+import { MUTED } from './frets';
+import type { Frets } from './types';
+
+export interface Fingering {
+  fingers: number[];
+  /** 0 for a shape that lies under the hand, and about 6 for a hard one. */
+  effort: number;
+}
+
+/** How many frets apart two fingers can be: `REACH[1][3]` is from index to ring finger. */
+const REACH = [
+  [],
+  [0, 0, 2, 3, 4],
+  [0, 0, 0, 1, 3],
+  [0, 0, 0, 0, 2],
+  [0, 0, 0, 0, 0],
+];
+
+/** The effort of laying each finger flat. */
+const BARRE_EFFORT = [0, 0.5, 3, 1.2, 2.4];
+
+/** A flat finger stops every string that it crosses, and touches those past its last. */
+function canBarre(frets: Frets, from: number, to: number, finger: number) {
+  for (let string = from + 1; string < frets.length; string++) {
+    const above = frets[string] - frets[from];
+    const blocked =
+      string < to
+        ? above < 0 || (above > 0 && finger > 1)
+        : above < 0 && frets[string] !== MUTED;
+    if (blocked) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** The effort of putting a finger on a string, after the one on `last`. */
+function stepEffort(
+  frets: Frets,
+  fingers: number[],
+  last: number,
+  string: number,
+) {
+  const finger = fingers[string];
+  if (finger === fingers[last]) {
+    const isNew = fingers.indexOf(finger) === last;
+    return canBarre(frets, last, string, finger)
+      ? Number(isNew) * BARRE_EFFORT[finger]
+      : Infinity;
+  }
+  for (let other = 0; other < fingers.length; other++) {
+    if (
+      fingers[other] > 0 &&
+      frets[string] - frets[other] > REACH[fingers[other]][finger]
+    ) {
+      return Infinity;
+    }
+  }
+  const apart = frets[string] - frets[last];
+  const stretch = apart - (finger - fingers[last]);
+  // Neighbours that part along the neck cannot also part far across it.
+  const across = Math.max(0, Math.abs(string - last) - 2);
+  const isTied = fingers[last] > 1 && finger - fingers[last] === 1;
+  if (isTied && stretch > 0 && (across > 1 || last - string > 1)) {
+    return Infinity;
+  }
+  const splay = isTied && apart > 0 ? across * 0.4 : 0;
+  return (
+    splay +
+    (stretch > 0 ? stretch * 1.2 : -stretch * (finger - fingers[last]) * 0.25)
+  );
+}
+
+/**
+ * The easiest way to hold a shape, or nothing if no hand can. Fingers go down in
+ * order, up the neck and then across it, so they never cross.
+ */
+export function fingeringOf(frets: Frets): Fingering | undefined {
+  const held = [0, 1, 2, 3, 4, 5]
+    .filter(string => frets[string] > 0)
+    .sort((a, b) => frets[a] - frets[b] || a - b);
+  const fingers = [0, 0, 0, 0, 0, 0];
+  let best: Fingering | undefined;
+
+  function place(index: number, effort: number) {
+    if (index === held.length) {
+      best = { fingers: fingers.slice(), effort };
+      return;
+    }
+    const string = held[index];
+    const first = index === 0 ? 1 : fingers[held[index - 1]];
+    for (let finger = first; finger <= 4; finger++) {
+      fingers[string] = finger;
+      const total =
+        index === 0
+          ? finger - 1
+          : effort + stepEffort(frets, fingers, held[index - 1], string);
+      if (total < (best?.effort ?? Infinity)) {
+        place(index + 1, total);
+      }
+    }
+    fingers[string] = 0;
+  }
+
+  place(0, 0);
+  return best;
+}

@@ -1,0 +1,57 @@
+import { LAST_FRET, STANDARD_TUNING } from '../neck';
+import type { Frets } from './types';
+
+export const MUTED = -1;
+
+/** A hand covers five frets. */
+export const WIDEST_STRETCH = 4;
+
+/** The lowest and highest frets that are held down, or 0 and 0. */
+export function heldRange(frets: Frets) {
+  let [low, high] = [0, 0];
+  for (const fret of frets) {
+    if (fret > 0) {
+      low = low === 0 || fret < low ? fret : low;
+      high = Math.max(high, fret);
+    }
+  }
+  return { low, high };
+}
+
+/** MIDI numbers in the order of a downstroke. */
+export const notesOf = (frets: Frets) =>
+  frets
+    .map((fret, string) => STANDARD_TUNING[string] + fret)
+    .filter((_, string) => frets[string] !== MUTED);
+
+/** `x32010`, or `8-10-10-9-8-8` where a fret has two digits. */
+export const writeFrets = (frets: Frets) =>
+  frets
+    .map(fret => (fret === MUTED ? 'x' : fret))
+    .join(frets.some(fret => fret > 9) ? '-' : '');
+
+/** Frets as people type them: `x32010`, `X 3 2 O 1 O`, `8(10)(10)988`. Whatever else is there gives NaN. */
+export function readFrets(text: string): Frets {
+  const plain = text.toLowerCase().replace(/[×✕]/g, 'x').replace(/o/g, '0');
+  const apart: string[] = plain.match(/-1\b|\d+|[^\s,.;|/‐-―()[\]-]/g) ?? [];
+  const hasMinus = /(^|[\s,[(])-1\b/.test(plain);
+  const words =
+    apart.length === STANDARD_TUNING.length
+      ? apart.map(word => (hasMinus ? word : word.replace('-', '')))
+      : (plain.match(/\d\d(?=\))|[^\s,.;|/‐-―()[\]-]/g) ?? []);
+  return words.map(word => (word === 'x' ? MUTED : Number(word)));
+}
+
+/** Why typed frets are no shape. */
+export function fretsRefusal(text: string) {
+  const frets = readFrets(text);
+  if (frets.some(Number.isNaN)) {
+    return 'Use numbers for frets and x for a muted string, as in x32010.';
+  }
+  if (frets.length !== STANDARD_TUNING.length) {
+    return `Give six strings, not ${frets.length}. Put spaces between frets above 9, as in 8 10 10 9 8 8.`;
+  }
+  return frets.some(fret => fret > LAST_FRET)
+    ? `Frets go up to ${LAST_FRET}.`
+    : undefined;
+}
