@@ -49,7 +49,7 @@ export function nameChord(
     .flatMap(root => {
       const steps = upper.map(note => mod12(note - root));
       return qualities.map((quality, index) => {
-        const rarity = index < QUALITIES.length ? index / 50 : 2.8;
+        const rarity = index < QUALITIES.length ? index / 50 : 3.6;
         const cost = strain(quality, mod12(bass - root), steps) + rarity;
         return { root, quality, cost };
       });

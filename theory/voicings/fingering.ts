@@ -31,7 +31,7 @@ function canBarre(frets: Frets, from: number, to: number, finger: number) {
       return false;
     }
   }
-  return true;
+  return frets[from] === frets[to];
 }
 
 /** The effort of putting a finger on a string, after the one on `last`. */
