@@ -47,8 +47,8 @@ jest.mock('react-native-video', () => {
 });
 jest.mock('react-native-volume-manager', () => ({
   getVolume: jest.fn(async () => ({ volume: 0.5 })),
-  addVolumeListener: jest.fn(),
-  addSilentListener: jest.fn(),
+  addVolumeListener: jest.fn(() => ({ remove: jest.fn() })),
+  addSilentListener: jest.fn(() => ({ remove: jest.fn() })),
   setCategory: jest.fn(async () => {}),
   setActive: jest.fn(async () => {}),
 }));

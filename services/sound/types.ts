@@ -1,6 +1,10 @@
 import type { Phrase } from '../../theory/phrase';
 import type { Instrument } from '../../theory/types';
 import type { Watchable } from '../watchable';
+import type { Sample } from './samples';
+
+/** The phone is muted, the app's volume is 0, the browser refuses, or samples could not be loaded. */
+export type Silence = 'muted' | 'volume' | 'blocked' | 'missing';
 
 export interface Sounding {
   /** MIDI numbers that were just struck, for widgets to light up. */
@@ -26,5 +30,24 @@ export interface Sound {
   setVolume(volume: number): void;
   sounding: Watchable<Sounding>;
   /** Why nothing can be heard. */
-  silence: Watchable<'muted' | 'volume' | 'blocked' | undefined>;
+  silence: Watchable<Silence | undefined>;
+}
+
+export interface Voice {
+  /** Fades out from then, in place of any time given before. At or before its start, it never sounds. */
+  endAt(time: number): void;
+}
+
+/** What a platform does for the sound. Times are seconds on its own clock. */
+export interface Output {
+  now(): number;
+  /** How many samples it can keep loaded. */
+  capacity: number;
+  /** Loads these, the first soonest, and lets go of all others. */
+  keep(samples: readonly Sample[]): void;
+  /** True if these kept samples can start at once. If not, a promise of whether they came to be able to. */
+  ready(samples: readonly Sample[]): true | Promise<boolean>;
+  start(sample: Sample, at: number): Voice;
+  setGain(gain: number): void;
+  silence: Watchable<Silence | undefined>;
 }
