@@ -1,2 +1,22 @@
+/** Which dashboards of whose shelf were written. */
+export interface Written {
+  owner: string;
+  ids: string[];
+}
+
+/** Texts that are stored at once, since a closing page does not wait for the store. */
+export interface Pocket {
+  put(key: string, text: string): void;
+  remove(key: string): void;
+  entries(): [key: string, text: string][];
+}
+
 /** The other copies of the app that share this device's store, as browser tabs do. */
-export interface Tabs {}
+export interface Tabs {
+  /** Runs jobs of one name in turn, across all tabs. */
+  exclusive<T>(name: string, job: () => Promise<T>): Promise<T>;
+  /** Tells the other tabs. */
+  announce(written: Written): void;
+  listen(listener: (written: Written) => void): () => void;
+  pocket: Pocket;
+}

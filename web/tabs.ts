@@ -1,3 +1,25 @@
-import type { Tabs } from '../services/tabs';
+import type { Tabs, Written } from '../services/tabs';
 
-export const createTabs = (): Tabs => ({});
+export function createTabs(): Tabs {
+  const channel = new BroadcastChannel('tonequilt');
+  return {
+    exclusive: async (name, job) => await navigator.locks.request(name, job),
+    announce: written => channel.postMessage(written),
+    listen(listener) {
+      const hear = ({ data }: MessageEvent<Written>) => listener(data);
+      channel.addEventListener('message', hear);
+      return () => channel.removeEventListener('message', hear);
+    },
+    pocket: {
+      put(key, text) {
+        try {
+          localStorage.setItem(key, text);
+        } catch {
+          // A full pocket must not stop the write to the store, which reports for itself.
+        }
+      },
+      remove: key => localStorage.removeItem(key),
+      entries: () => Object.entries(localStorage),
+    },
+  };
+}

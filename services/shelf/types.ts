@@ -1,19 +1,10 @@
-import type { Content, Cover } from '../../model/content';
+import type { Content } from '../../model/content';
+import type { Entry } from '../../model/entry';
 import type { Watchable } from '../watchable';
 
-/** What a list needs of a dashboard, without its widgets. Times are in milliseconds. */
-export interface Summary {
-  id: string;
-  title: string;
-  widgetCount: number;
-  cover?: Cover;
-  updatedAt: number;
-  deletedAt: number | null;
-  visibility: 'private' | 'shared' | 'published';
+export interface Summary extends Entry {
   /** Why it cannot be edited, in the user's words. */
   locked?: string;
-  /** Its record cannot be read, and is left as it is. */
-  damaged?: boolean;
 }
 
 export type SaveState =
