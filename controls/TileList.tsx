@@ -25,6 +25,8 @@ type ListParts = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'onEndReached'
+  | 'initialNumToRender'
+  | 'maxToRenderPerBatch'
 >;
 
 interface Props<Item> extends ListParts {

@@ -1,4 +1,5 @@
 import { palettes } from '../Palette';
+import { bandsOf } from './bands';
 import { marker } from './markers';
 import { textWidth } from './measure';
 import { merge } from './merge';
@@ -68,4 +69,26 @@ test('arrows keep to a row or column and stop at the edge', () => {
   expect(neighbour(boxes, 0, { x: 1, y: 0 })).toBe(1);
   expect(neighbour(boxes, 1, { x: 0, y: 1 })).toBe(4);
   expect(neighbour(boxes, 2, { x: 1, y: 0 })).toBe(2);
+});
+
+test('a tall picture is cut only at its breaks, and keeps every shape', () => {
+  const shapes = [50, 150, 250, 350, 450].map(y => ({ d: line(0, y, 9, y) }));
+  const picture = {
+    width: 9,
+    height: 500,
+    shapes,
+    breaks: [100, 200, 300, 400],
+  };
+  const cut = (...rooms) =>
+    bandsOf(picture, ...rooms).map(band => [
+      band.top,
+      band.height,
+      band.shapes.length,
+    ]);
+  expect(cut(250, 120)).toEqual([
+    [0, 100, 1],
+    [100, 200, 2],
+    [300, 200, 2],
+  ]);
+  expect(cut(500)).toEqual([[0, 500, 5]]);
 });

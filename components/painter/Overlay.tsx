@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { useServices, useWatch } from '../../contexts/services';
-import type { Heard, Shape, Size } from '../../drawing/types';
+import type { Heard, Picture, Shape } from '../../drawing/types';
 import { Painting } from './Painting';
 
 const Above = styled.View`
@@ -9,13 +9,13 @@ const Above = styled.View`
   pointer-events: none;
 `;
 
-interface Props extends Size {
+interface Props extends Omit<Picture, 'shapes'> {
   overlay: (heard: Heard) => Shape[];
   owner?: string;
 }
 
 /** Lights up what is sounding. Only this renders while music plays. */
-export function Overlay({ overlay, owner, ...size }: Props) {
+export function Overlay({ overlay, owner, ...extent }: Props) {
   const sounding = useWatch(useServices().sound.sounding);
   const cue = sounding.owner === owner ? sounding.cue : undefined;
   const silent = sounding.notes.length === 0 && cue === undefined;
@@ -23,7 +23,7 @@ export function Overlay({ overlay, owner, ...size }: Props) {
   return (
     shapes.length > 0 && (
       <Above testID="sounding">
-        <Painting picture={{ ...size, shapes }} />
+        <Painting picture={{ ...extent, shapes }} />
       </Above>
     )
   );

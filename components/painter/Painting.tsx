@@ -1,9 +1,31 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { merge } from '../../drawing/merge';
+import { bandsOf } from '../../drawing/bands';
+import { merge, type Merged } from '../../drawing/merge';
 import { penAttributes } from '../../drawing/pen';
 import type { Picture, Size } from '../../drawing/types';
+import type { Palette } from '../../Palette';
+
+/** Android holds each Svg in one bitmap, so a long tab is several. */
+const BAND_HEIGHT = 1000;
+
+const element = (shape: Merged, palette: Palette) =>
+  'd' in shape ? (
+    <Path key={shape.id} d={shape.d} {...penAttributes(shape, palette)} />
+  ) : (
+    <Text
+      key={shape.id}
+      x={shape.x.join(' ')}
+      y={shape.y.join(' ')}
+      fill={palette[shape.fill]}
+      fontFamily={shape.typeface}
+      fontSize={shape.size}
+    >
+      {shape.text}
+    </Text>
+  );
 
 interface Props {
   picture: Picture;
@@ -12,31 +34,25 @@ interface Props {
 }
 
 /** Shows a picture in the current theme. */
-export const Painting = memo(({ picture, within = picture }: Props) => {
+export const Painting = memo(({ picture, within }: Props) => {
   const theme = useTheme();
-  return (
-    <Svg
-      aria-hidden
-      width={within.width}
-      height={within.height}
-      viewBox={`0 0 ${picture.width} ${picture.height}`}
-    >
-      {merge(picture.shapes).map(shape =>
-        'd' in shape ? (
-          <Path key={shape.id} d={shape.d} {...penAttributes(shape, theme)} />
-        ) : (
-          <Text
-            key={shape.id}
-            x={shape.x.join(' ')}
-            y={shape.y.join(' ')}
-            fill={theme[shape.fill]}
-            fontFamily={shape.typeface}
-            fontSize={shape.size}
-          >
-            {shape.text}
-          </Text>
-        ),
-      )}
-    </Svg>
+  const { width } = picture;
+  return bandsOf(picture, within ? Infinity : BAND_HEIGHT).map(
+    ({ top, height, shapes }) => {
+      const size = within ?? { width, height };
+      return shapes.length === 0 ? (
+        <View key={top} style={size} />
+      ) : (
+        <Svg
+          key={top}
+          aria-hidden
+          width={size.width}
+          height={size.height}
+          viewBox={`0 ${top} ${width} ${height}`}
+        >
+          {merge(shapes).map(shape => element(shape, theme))}
+        </Svg>
+      );
+    },
   );
 });

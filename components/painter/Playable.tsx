@@ -13,6 +13,10 @@ import { useTouches } from './useTouches';
 
 const NO_SPOTS: never[] = [];
 
+/** Playing on from a place waits for the finger to lift, or scrolling would start it. */
+const isStrike = (action: { type: string }) =>
+  action.type === 'play' && !('from' in action);
+
 interface Props<Action> {
   label: string;
   drawing: Drawing<Action>;
@@ -32,7 +36,7 @@ export function Playable<Action extends { type: string }>(
 
   const act = (point: Point, landing: boolean) =>
     spotAt(spots, point)
-      ?.actions.filter(({ type }) => (type === 'play' && !swipe) === landing)
+      ?.actions.filter(action => (!swipe && isStrike(action)) === landing)
       .forEach(action => onAction(action));
   const touches = useTouches({
     onLand: point => act(point, true),
@@ -59,7 +63,14 @@ export function Playable<Action extends { type: string }>(
       >
         <View style={size} collapsable={false}>
           <Painting picture={drawing} />
-          {overlay && <Overlay {...size} overlay={overlay} owner={owner} />}
+          {overlay && (
+            <Overlay
+              {...size}
+              breaks={drawing.breaks}
+              overlay={overlay}
+              owner={owner}
+            />
+          )}
           <Spots label={label} spots={namedSpots} onActivate={activate} />
         </View>
       </GestureDetector>
