@@ -85,6 +85,12 @@ export function rootsFor(scale: string, accidentals: Accidentals) {
   });
 }
 
+/** A root has one sign at most, so the key of F## minor is chosen as G minor. */
+export const choosable = ({ root, scale }: Key): Key => ({
+  root: root.length > 2 ? Note.simplify(root) : root,
+  scale,
+});
+
 /** Spells a pitch as the key or its parent does. The setting names the notes outside both. */
 export function nameInKey(pitch: number, key: Key, accidentals: Accidentals) {
   const within = (context: Key) =>
