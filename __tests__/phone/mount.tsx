@@ -1,8 +1,11 @@
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { phoneParts } from '../../phone/parts';
 import { createServices } from '../../services';
+
+// A screen's first import is compiled while a test waits for it.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(clearAllMockStorages);
 
