@@ -15,5 +15,28 @@ export const FEATURES = {
 
 export type Feature = keyof typeof FEATURES;
 
+export type PaidPlan = Exclude<Plan, 'free'>;
+
+export const PLAN_NAMES = { free: 'Free', plus: 'Plus', premium: 'Premium' };
+
+export const outranks = (plan: Plan, other: Plan) =>
+  PLANS.indexOf(plan) > PLANS.indexOf(other);
+
 export const allows = (plan: Plan, feature: Feature) =>
-  PLANS.indexOf(plan) >= PLANS.indexOf(FEATURES[feature]);
+  !outranks(FEATURES[feature], plan);
+
+const WANTS: Record<Feature, string> = {
+  dashboards: 'Keeping more than one dashboard',
+  games: 'This game',
+  share: 'Sharing',
+  publish: 'Publishing',
+  export: 'Exporting or printing',
+  history: 'Version history',
+  ai: 'Building with AI',
+};
+
+/** `needsPlan('share')` is "Sharing needs the Plus plan." */
+export const needsPlan = (feature: Feature) =>
+  `${WANTS[feature]} needs the ${PLAN_NAMES[FEATURES[feature]]} plan.`;
+
+export const NO_PURCHASES = 'Purchases are unavailable in this version.';
