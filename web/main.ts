@@ -1,3 +1,6 @@
+import { firebase } from '../deployment.json';
 import { launch } from './launch';
 
-launch({});
+const connect = async () => (await import('./firebase')).connect(firebase);
+
+launch(firebase.projectId ? { connect } : {});
