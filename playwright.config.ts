@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/chromium';
 import { TEST_PORTS } from './dev/ports';
-
-const vite = 'dev/web --config vite.config.mts --outDir ../../dist/test';
+import { urlOf } from './dev/project';
+import './dev/stayLocal';
 
 // Acceptance checks run at both widths. Any other test runs wide, or narrow if it is tagged @phone.
 export default defineConfig({
@@ -14,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${TEST_PORTS.web}`,
+    baseURL: urlOf(TEST_PORTS.web),
     launchOptions: { executablePath: chromiumPath },
     actionTimeout: 20_000,
   },
@@ -35,7 +35,8 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `vite build ${vite} --logLevel error && vite preview ${vite} --host 127.0.0.1 --port ${TEST_PORTS.web}`,
+    command: 'node --import=tsx dev/testStack.ts',
+    gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
     port: TEST_PORTS.web,
     reuseExistingServer: !process.env.CI,
     timeout: 240_000,

@@ -1,6 +1,7 @@
-/** Moves every port, so that two checkouts can run side by side. */
+/** Moves every port, so that two checkouts can run side by side. Use a multiple of 10. */
 const OFFSET = Number(process.env.PORT_OFFSET ?? 0);
 
+// Neighbours end in different digits, so that no offset lands one on another.
 const portsFrom = (offset: number) => ({
   web: 5173 + offset,
   auth: 9099 + offset,
@@ -9,6 +10,12 @@ const portsFrom = (offset: number) => ({
   smtp: 1025 + offset,
   /** The mailbox and the other stand-ins, over HTTP. */
   standIns: 8025 + offset,
+  // The emulators use the rest among themselves.
+  hub: 4400 + offset,
+  logging: 4502 + offset,
+  websocket: 9154 + offset,
+  eventarc: 9296 + offset,
+  tasks: 9497 + offset,
 });
 
 export const DEV_PORTS = portsFrom(OFFSET);
