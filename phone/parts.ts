@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
 import { soundParts } from './sound';
@@ -27,5 +28,6 @@ export function phoneParts(): Parts {
     foreground,
     ...soundParts(foreground),
     VideoFrame,
+    onReady: () => BootSplash.hide({ fade: true }),
   };
 }
