@@ -22,6 +22,8 @@ export const entrySchema = z.object({
   uploaded: z.boolean(),
   /** It has changes that the server has not seen. */
   queued: z.boolean(),
+  /** It has a copy that lost to another. */
+  conflicted: z.boolean(),
   parked: z.optional(z.boolean()),
   alert: z.optional(setAsideSchema),
   /** It cannot be read, and is left as it is. */
@@ -49,13 +51,14 @@ export function entryOf(id: string, held: Held): Entry {
     id,
     title: snapshot.title,
     ...outlineOf(snapshot),
-    createdAt: (standing ?? held).createdAt,
+    createdAt: held.createdAt,
     updatedAt: editedAt,
     deletedAt: deletedAtOf(held),
     visibility: standing?.visibility ?? 'private',
     tags: standing?.tags ?? [],
     uploaded: Boolean(standing),
     queued: unsent || Boolean(move),
+    conflicted: copies.length > 1 || Boolean(standing?.setAside.length),
     parked,
     alert,
   };

@@ -1,7 +1,12 @@
 import * as z from 'zod/mini';
 import { DAMAGED } from './layout';
-import { descends } from './lineage';
-import { idSchema, setAsideSchema, standingSchema } from './records';
+import { descends, editIdOf } from './lineage';
+import {
+  idSchema,
+  setAsideSchema,
+  standingSchema,
+  type Standing,
+} from './records';
 import { Refusal } from './Refusal';
 import { editSchema, type Edit } from './snapshot';
 
@@ -10,6 +15,8 @@ export const moveSchema = z.object({
   id: idSchema,
   deleted: z.boolean(),
   at: z.number(),
+  /** The edit that the user had before them. */
+  editId: z.string().check(z.maxLength(64)),
 });
 
 export type Move = z.infer<typeof moveSchema>;
@@ -59,12 +66,54 @@ export function withEdit(held: Held | undefined, edit: Edit): Held {
   const parents = copies.filter(copy => descends(edit, copy));
   const rivals = copies.filter(copy => unsent && !parents.includes(copy));
   const rev = Math.max(edit.rev, ...parents.map(parent => parent.rev));
+  const ranked = [{ ...edit, rev }, ...rivals].sort(
+    (a, b) => b.editedAt - a.editedAt,
+  );
   return {
     ...held,
-    copies: [{ ...edit, rev }, ...rivals].sort(
-      (a, b) => b.editedAt - a.editedAt,
-    ),
+    copies: ranked,
     unsent: true,
+    alert:
+      ranked.length > copies.length
+        ? { editId: editIdOf(ranked[1]), reason: 'conflict' }
+        : held.alert,
     move: move && edit.editedAt > move.at ? { ...move, deleted: false } : move,
   };
 }
+
+/**
+ * Takes in what the server holds. `answered` is the edit that it has just
+ * settled. Any other edit that it lacks stays in the queue, and on screen.
+ */
+export function withServers(
+  held: Held | undefined,
+  current: Edit,
+  standing: Standing,
+  answered?: Edit,
+): Held {
+  const waiting = (held?.unsent ? held.copies : [])
+    .filter(
+      copy =>
+        !descends(current, copy) && !(answered && descends(answered, copy)),
+    )
+    .map(copy =>
+      descends(copy, current) ? { ...copy, rev: current.rev } : copy,
+    );
+  const [newest] = standing.setAside;
+  const isNews = held && newest?.editId !== held.standing?.setAside[0]?.editId;
+  return {
+    format: 1,
+    createdAt: standing.createdAt,
+    copies: waiting.length > 0 ? waiting : [current],
+    unsent: waiting.length > 0,
+    move: held?.move,
+    standing,
+    alert: isNews ? newest : held?.alert,
+  };
+}
+
+/** For a dashboard that the server has purged. Work that it never saw makes it anew. */
+export const afterPurge = (held: Held | undefined): Held | undefined =>
+  held && !held.damaged && (held.move ? !held.move.deleted : held.unsent)
+    ? { ...held, unsent: true, move: undefined, standing: undefined }
+    : undefined;

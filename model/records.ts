@@ -10,6 +10,8 @@ export const setAsideSchema = z.object({
   reason: z.enum(['conflict', 'plan']),
 });
 
+export type SetAside = z.infer<typeof setAsideSchema>;
+
 /** What only functions change, and a device shows. */
 export const standingSchema = z.object({
   visibility: z.enum(['private', 'shared', 'published']),
@@ -22,7 +24,9 @@ export const standingSchema = z.object({
   setAside: z._default(z.array(setAsideSchema), []),
 });
 
-/** `dashboards/{id}`, with its times in milliseconds. */
+export type Standing = z.infer<typeof standingSchema>;
+
+/** `dashboards/{id}`. Times are in milliseconds. Every write also sets the server timestamp `syncedAt`. */
 export const dashboardSchema = z.object({
   ...snapshotSchema.shape,
   ...standingSchema.shape,
@@ -42,7 +46,7 @@ export const dashboardSchema = z.object({
 
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-/** `dashboards/{id}/versions/{id}`, with its time in milliseconds. */
+/** `dashboards/{id}/versions/{id}`, which also names its `dashboardId` and `ownerId`. */
 export const versionSchema = z.object({
   number: z.int(),
   kind: z.enum(['saved', 'automatic', 'restored', 'conflict']),
@@ -77,20 +81,9 @@ export const newDashboard = (
   deletedAt: null,
 });
 
-const mapTimes = <From>(fields: object, change: (time: From) => unknown) =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      name.endsWith('At') && value !== null ? change(value) : value,
-    ]),
-  );
-
-/** Fields for Firestore, where each one named `…At` is a timestamp. */
-export const toDocument = (record: object) =>
-  mapTimes(record, (time: number) => new Date(time));
-
-/** A Firestore document's fields, with milliseconds for its timestamps. */
-export const fromDocument = (fields: object) =>
-  mapTimes(fields, (time: { toMillis(): number }) =>
-    Math.floor(time.toMillis()),
-  );
+/** The edit that a dashboard now shows. */
+export function currentEdit(dashboard: Dashboard): Edit {
+  const { title, globalKey, globalScale, layout, lineage, rev } = dashboard;
+  const snapshot = { title, globalKey, globalScale, layout };
+  return { snapshot, lineage, rev, editedAt: dashboard.updatedAt };
+}

@@ -1,5 +1,17 @@
+import { lazy } from 'react';
 import type { Routes } from '../navigation/routes';
 
-export type HistoryRoutes = {};
+export type HistoryRoutes = { History: { id: string }; Deleted: undefined };
 
-export const historyRoutes: Routes<HistoryRoutes> = {};
+export const historyRoutes: Routes<HistoryRoutes> = {
+  History: {
+    path: 'dashboards/:id/history',
+    title: 'History',
+    screen: lazy(() => import('./HistoryScreen')),
+  },
+  Deleted: {
+    path: 'deleted',
+    title: 'Recently deleted',
+    screen: lazy(() => import('./DeletedScreen')),
+  },
+};

@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid';
 import type { Content } from '../../model/content';
 import { withEdit, type Held } from '../../model/held';
 import { LIMITS } from '../../model/limits';
-import { extended } from '../../model/lineage';
+import { editIdOf, extended } from '../../model/lineage';
 import type { Plan } from '../../model/plans';
 import { messageOf, Refusal } from '../../model/Refusal';
 import { hasRoom, NO_ROOM, READ_ONLY } from '../../model/slot';
@@ -89,7 +89,11 @@ export function createShelf(parts: ShelfParts) {
       if (!deleted && !roomFor(id)) {
         throw new Refusal(NO_ROOM);
       }
-      return { ...found(held), move: { id: uuid(), deleted, at: now() } };
+      const editId = editIdOf(found(held).copies[0]);
+      return {
+        ...found(held),
+        move: { id: uuid(), deleted, at: now(), editId },
+      };
     });
   async function shown(id: string) {
     await opened;
