@@ -20,18 +20,26 @@ function evenBars(bodies: string[]) {
   if (bars.some(row => row.length !== bars[0].length)) {
     return bodies;
   }
-  const widths = bars[0].map((_, index) => Math.max(...bars.map(row => row[index].length)));
-  return bars.map(row => row.map((bar, index) => `${bar.padEnd(widths[index], '-')}|`).join(''));
+  const widths = bars[0].map((_, index) =>
+    Math.max(...bars.map(row => row[index].length)),
+  );
+  return bars.map(row =>
+    row.map((bar, index) => `${bar.padEnd(widths[index], '-')}|`).join(''),
+  );
 }
 
 /** The rows' bodies in plain hyphens, read in whichever way lines them up best. */
 export function align(rows: Row[]) {
   const margin = Math.min(...rows.map(row => row.label.length));
   const fromLabels = rows.map(row => row.body);
-  const fromMargin = rows.map(row => '-'.repeat(row.label.length - margin) + row.body);
+  const fromMargin = rows.map(
+    row => '-'.repeat(row.label.length - margin) + row.body,
+  );
   const readings = DASH_WIDTHS.flatMap(([en, em]) =>
     [fromLabels, fromMargin].map(bodies =>
-      bodies.map(body => body.replace(/–/g, '-'.repeat(en)).replace(/—/g, '-'.repeat(em))),
+      bodies.map(body =>
+        body.replace(/–/g, '-'.repeat(en)).replace(/—/g, '-'.repeat(em)),
+      ),
     ),
   );
   const costs = readings.map(raggedness);

@@ -7,7 +7,13 @@ const UNPLUCKED =
   /[br^]\(?(?:[13]\/[24]|\d?\.\d+)|[br]\(?(?:1\d|2[0-7]|\d)|[\d^]\(\d\d?\)|\(x\d\d?\)/gi;
 const REPEAT_DOT = /[*:o•]/;
 /** Semitones above the open string, for the natural harmonics that differ from their fret. */
-const HARMONICS: Partial<Record<number, number>> = { 3: 31, 4: 28, 5: 24, 7: 19, 9: 28 };
+const HARMONICS: Partial<Record<number, number>> = {
+  3: 31,
+  4: 28,
+  5: 24,
+  7: 19,
+  9: 28,
+};
 
 /** One string of a stave, lined up with the others. */
 export interface Course {
@@ -19,7 +25,11 @@ function digitRuns({ string, text }: Course): Mark[] {
   const plucked = text
     .replace(UNPLUCKED, target => target[0].padEnd(target.length))
     .replace(/-o(?=-)/gi, '-0');
-  return [...plucked.matchAll(/\d+/g)].map(run => ({ string, column: run.index, text: run[0] }));
+  return [...plucked.matchAll(/\d+/g)].map(run => ({
+    string,
+    column: run.index,
+    text: run[0],
+  }));
 }
 
 function notesOf(courses: Course[], tuning: Tuning): TabNote[] {
@@ -28,7 +38,11 @@ function notesOf(courses: Course[], tuning: Tuning): TabNote[] {
     const { string, column, text } = mark;
     const fret = Number(text);
     const harmonic = texts.get(string)?.[column - 1] === '<' && HARMONICS[fret];
-    return { ...mark, fret, midi: midiAt({ string, fret: harmonic || fret }, tuning) };
+    return {
+      ...mark,
+      fret,
+      midi: midiAt({ string, fret: harmonic || fret }, tuning),
+    };
   });
 }
 
@@ -57,16 +71,27 @@ export function readBars(courses: Course[], tuning: Tuning): Bar[] {
   const length = Math.max(...courses.map(({ text }) => text.length));
   const columns = Array.from({ length }, (_, column) =>
     courses
-      .map(({ string, text }) => ({ string, column, text: text[column] ?? '-' }))
+      .map(({ string, text }) => ({
+        string,
+        column,
+        text: text[column] ?? '-',
+      }))
       .filter(({ text }) => !'- '.includes(text)),
   );
   const outline = columns
-    .map(marks => (marks.filter(({ text }) => '|:+'.includes(text)).length > courses.length / 2 ? '|' : '-'))
+    .map(marks =>
+      marks.filter(({ text }) => '|:+'.includes(text)).length >
+      courses.length / 2
+        ? '|'
+        : '-',
+    )
     .join('');
   const notes = notesOf(courses, tuning);
   for (const note of notes) {
     for (const column of [note.column, note.column + note.text.length - 1]) {
-      columns[column] = columns[column].filter(({ string }) => string !== note.string);
+      columns[column] = columns[column].filter(
+        ({ string }) => string !== note.string,
+      );
     }
   }
   const stepAt = new Map(stepsOf(notes).map(step => [step.from, step]));
@@ -86,10 +111,15 @@ export function readBars(courses: Course[], tuning: Tuning): Bar[] {
         from,
         to,
         steps: [...span].flatMap((_, index) => stepAt.get(from + index) ?? []),
-        signs: columns.slice(from, to).flat().filter(mark => !isDot(mark) && mark.text !== '|'),
+        signs: columns
+          .slice(from, to)
+          .flat()
+          .filter(mark => !isDot(mark) && mark.text !== '|'),
         opensRepeat: dotted(from, -1),
         closesRepeat: dotted(to - 1, 1),
       };
     })
-    .filter(bar => bar.to - bar.from > 2 || bar.steps.length + bar.signs.length > 0);
+    .filter(
+      bar => bar.to - bar.from > 2 || bar.steps.length + bar.signs.length > 0,
+    );
 }

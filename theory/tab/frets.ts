@@ -24,7 +24,8 @@ function mayBeHigh(run: Mark) {
 /** Cuts a stave's runs of digits into frets, telling `12` from a 1 and a 2 by what is around it. */
 export function splitFrets(runs: Mark[]): Mark[] {
   const high = new Set(runs.filter(mayBeHigh));
-  const joins = (run: Mark) => [...run.text.slice(1)].map((_, index) => run.column + index);
+  const joins = (run: Mark) =>
+    [...run.text.slice(1)].map((_, index) => run.column + index);
   const squashed = new Set(runs.filter(run => !high.has(run)).flatMap(joins));
   const climbs = [...high].some(run => fretsOf(run).some(fret => fret < 20));
   const isHigh = (run: Mark) =>

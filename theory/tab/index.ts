@@ -11,12 +11,18 @@ import type { Block, Line, Problem, Row, Stave, Tab } from './types';
 function problem(lines: Line[], cause: string): Problem {
   const [first, last] = [lines[0].number, lines[lines.length - 1].number];
   const place = first === last ? `Line ${first}` : `Lines ${first} to ${last}`;
-  return { kind: 'problem', message: `${place}: ${cause}`, lines: lines.map(({ text }) => text) };
+  return {
+    kind: 'problem',
+    message: `${place}: ${cause}`,
+    lines: lines.map(({ text }) => text),
+  };
 }
 
 /** Rows that make no stave are a problem if they were meant as one, and otherwise text. */
 function unplaced(rows: Row[]): Block[] {
-  const meant = rows.some(({ body }) => /--|[–—]/.test(body) && /[\d|]/.test(body));
+  const meant = rows.some(
+    ({ body }) => /--|[–—]/.test(body) && /[\d|]/.test(body),
+  );
   const cause =
     rows.length === STRINGS.length
       ? 'these string names make no guitar tuning.'
@@ -45,12 +51,15 @@ function readStave(written: Row[], setup: Setup): Block[] {
   };
   const problems = written.flatMap(row => {
     const sign = strangeSignIn(row.body);
-    return sign ? problem([row], `“${sign}” is not a tab sign, so it is not played.`) : [];
+    return sign
+      ? problem([row], `“${sign}” is not a tab sign, so it is not played.`)
+      : [];
   });
   return [stave, ...problems];
 }
 
-export const stavesOf = (blocks: Block[]) => blocks.filter(block => block.kind === 'stave');
+export const stavesOf = (blocks: Block[]) =>
+  blocks.filter(block => block.kind === 'stave');
 
 /** Reads text tab as people write it. What is no stave comes back as text, or as a problem with its cause. */
 export function parseTab(text: string): Tab {
@@ -59,7 +68,10 @@ export function parseTab(text: string): Tab {
   let setup = sections
     .slice(sections.findLastIndex(Array.isArray) + 1)
     .flat()
-    .reduce<Setup>((last, line) => adjust(last, line.text), { tuning: STANDARD_TUNING, capo: 0 });
+    .reduce<Setup>((last, line) => adjust(last, line.text), {
+      tuning: STANDARD_TUNING,
+      capo: 0,
+    });
   const blocks = attachProse(
     sections.flatMap(section => {
       if (Array.isArray(section)) {
@@ -69,6 +81,8 @@ export function parseTab(text: string): Tab {
       return readProse(section.text);
     }),
   );
-  const steps = stavesOf(blocks).flatMap(({ bars }) => bars.flatMap(bar => bar.steps));
+  const steps = stavesOf(blocks).flatMap(({ bars }) =>
+    bars.flatMap(bar => bar.steps),
+  );
   return { blocks, steps };
 }

@@ -14,19 +14,25 @@ type Spacing = (step: TabStep) => number;
 const SPACINGS: Spacing[] = [step => step.from, step => step.to - 1];
 
 const gapsIn = (bars: Bar[], leave: Spacing) =>
-  bars.flatMap(({ steps }) => steps.slice(1).map((step, index) => Math.max(1, step.from - leave(steps[index]))));
+  bars.flatMap(({ steps }) =>
+    steps
+      .slice(1)
+      .map((step, index) => Math.max(1, step.from - leave(steps[index]))),
+  );
 
 /** How many columns beside each bar line are there only for looks. */
 function paddingOf(bars: Bar[], leave: Spacing, usualGap: number) {
   const played = bars.filter(({ steps }) => steps.length > 0);
-  const least = (measure: (bar: Bar) => number) => Math.min(...new Set(played.map(measure)));
+  const least = (measure: (bar: Bar) => number) =>
+    Math.min(...new Set(played.map(measure)));
   const lead = least(({ steps, from }) => steps[0].from - from);
   const tail = least(({ steps, to }) => to - leave(steps[steps.length - 1]));
   return played.length ? Math.max(0, lead + Math.min(0, tail - usualGap)) : 0;
 }
 
 function passesOf({ remark }: Stave) {
-  const [, after, before] = /(?:\bx|×) ?(\d+)|\b(\d+) ?(?:x\b|×|times)/i.exec(remark) ?? [];
+  const [, after, before] =
+    /(?:\bx|×) ?(\d+)|\b(\d+) ?(?:x\b|×|times)/i.exec(remark) ?? [];
   return Math.min(Number(after ?? before ?? 0), MOST_PASSES);
 }
 
@@ -59,11 +65,14 @@ function unfold(staves: Stave[]) {
 export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
   const staves = stavesOf(tab.blocks);
   const bars = staves.flatMap(stave => stave.bars);
-  const [grid, free] = SPACINGS.map(spacing => new Set(gapsIn(bars, spacing)).size);
+  const [grid, free] = SPACINGS.map(
+    spacing => new Set(gapsIn(bars, spacing)).size,
+  );
   const leave = SPACINGS[free < grid ? 1 : 0];
   const usualGap = commonest(gapsIn(bars, leave)) || WIDEST_EIGHTH;
   const eighth = Math.min(usualGap, WIDEST_EIGHTH);
-  const seconds = (columns: number) => (Math.min(columns / eighth, LONGEST_WAIT) * 30) / tempo;
+  const seconds = (columns: number) =>
+    (Math.min(columns / eighth, LONGEST_WAIT) * 30) / tempo;
   const starts = new Map(
     staves.flatMap(stave => {
       const padding = paddingOf(stave.bars, leave, usualGap);
@@ -75,13 +84,21 @@ export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
   const steps: Step[] = [];
   let at = 0;
   for (const bar of unfold(staves)) {
-    at += seconds((bar.steps[0]?.from ?? bar.to) - (starts.get(bar) ?? bar.from));
+    at += seconds(
+      (bar.steps[0]?.from ?? bar.to) - (starts.get(bar) ?? bar.from),
+    );
     for (const [index, step] of bar.steps.entries()) {
-      const length = seconds(Math.max(1, (bar.steps[index + 1]?.from ?? bar.to) - leave(step)));
+      const length = seconds(
+        Math.max(1, (bar.steps[index + 1]?.from ?? bar.to) - leave(step)),
+      );
       const notes = step.notes.map(note => note.midi);
       steps.push({ at, notes, length, spread: SPREAD, cue: cues.get(step) });
       at += length;
     }
   }
-  return { instrument: 'guitar', steps, loop: loop && steps.length ? at : undefined };
+  return {
+    instrument: 'guitar',
+    steps,
+    loop: loop && steps.length ? at : undefined,
+  };
 }

@@ -1,11 +1,19 @@
 import type { Line, Row } from './types';
 
 const LETTERS: Partial<Record<string, string>> = {
-  do: 'C', re: 'D', mi: 'E', fa: 'F', sol: 'G', la: 'A', si: 'B', h: 'B',
+  do: 'C',
+  re: 'D',
+  mi: 'E',
+  fa: 'F',
+  sol: 'G',
+  la: 'A',
+  si: 'B',
+  h: 'B',
 };
 const NAME = /(?:^|[^a-z])(sol|do|re|mi|fa|la|si|[a-h])([#b]?)(?![a-z])/i;
 /** Before a bar line, any few words are a label: `high e|`, `1st (E4) |`. */
-const LABEL_AT_BAR = /^[ >]*(?=[^-–—| >])(?![\dxhpbr/\\~]{2,}\||[\dx]\|)[^-–—|]{1,14}(?=\|)/;
+const LABEL_AT_BAR =
+  /^[ >]*(?=[^-–—| >])(?![\dxhpbr/\\~]{2,}\||[\dx]\|)[^-–—|]{1,14}(?=\|)/;
 /** Without one, only a note is: `e`, `F#:`, `(B)`, `1 e`, `E2 `. */
 const BARE_LABEL =
   /^[ >]*(?:(?:high |low |[1-6][ .)]+|[1-6](?=[ac-g]|b[ :]))?[([]?(?:sol|do|re|mi|fa|la|si|[a-h])[#b]?(?:'|\d(?=[ :]))?[)\]]? *[:.[]? *)?/i;
@@ -15,17 +23,23 @@ const TRAILING_COUNT = /[([]?[x×]\d{1,2}[)\]]?$/i;
 const TAB_STOP = 8;
 
 /** The markup that tab sites, ChordPro and chats put around tab. */
-const WRAPPERS = /\[\/?(?:tab|ch)\]|\{(?:sot|eot|(?:start|end)_of_tab)\}|^```\w*/gi;
+const WRAPPERS =
+  /\[\/?(?:tab|ch)\]|\{(?:sot|eot|(?:start|end)_of_tab)\}|^```\w*/gi;
 
 const expandTabs = (text: string) =>
   text
     .split('\t')
-    .reduce((left, right) => left + ' '.repeat(TAB_STOP - (left.length % TAB_STOP)) + right);
+    .reduce(
+      (left, right) =>
+        left + ' '.repeat(TAB_STOP - (left.length % TAB_STOP)) + right,
+    );
 
 export const linesOf = (text: string): Line[] =>
   text.split(/\r\n|[\r\n\u2028\u2029]/).map((line, index) => ({
     number: index + 1,
-    text: expandTabs(line.replace(/[\uFEFF\u200B\u00AD]/g, '').replace(WRAPPERS, ''))
+    text: expandTabs(
+      line.replace(/[\uFEFF\u200B\u00AD]/g, '').replace(WRAPPERS, ''),
+    )
       .replace(/\s/g, ' ')
       .trimEnd(),
   }));
@@ -57,7 +71,10 @@ function bodyOf(rest: string) {
 
 /** Reads a line as one string of a stave, if it could be one. Its neighbours decide whether it is. */
 export function readRow(line: Line): Row | undefined {
-  const text = plainly(line.text).replace(/(^ *[a-gA-G]? ?|[-\d])[I!l](?=[-\d]|$)/g, '$1|');
+  const text = plainly(line.text).replace(
+    /(^ *[a-gA-G]? ?|[-\d])[I!l](?=[-\d]|$)/g,
+    '$1|',
+  );
   const [label] = LABEL_AT_BAR.exec(text) ?? BARE_LABEL.exec(text) ?? [''];
   const name = nameIn(label);
   const body = bodyOf(text.slice(label.length));
@@ -71,4 +88,5 @@ export function readRow(line: Line): Row | undefined {
 }
 
 /** The first characters on a string that mean nothing in tab. */
-export const strangeSignIn = (body: string) => NO_NOTATION.exec(body.replace(TECHNIQUES, ''))?.[0];
+export const strangeSignIn = (body: string) =>
+  NO_NOTATION.exec(body.replace(TECHNIQUES, ''))?.[0];

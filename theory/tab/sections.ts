@@ -10,22 +10,29 @@ type Rows = (Row | undefined)[];
 
 /** One letter a line, so that patterns can find the staves: `r` a row, `_` blank, `t` text. */
 const outlineOf = (lines: Line[], rows: Rows) =>
-  lines.map(({ text }, index) => (rows[index] ? 'r' : text ? 't' : '_')).join('');
+  lines
+    .map(({ text }, index) => (rows[index] ? 'r' : text ? 't' : '_'))
+    .join('');
 
 /** Leaves out the underlines and brackets that touch a stave: they are unnamed, and unlike its strings. */
 function withoutStrays(run: Row[]): Rows {
   const named = run.filter(row => row.name).length > run.length / 2;
-  const barred = run.filter(row => row.body.includes('|')).length > run.length / 2;
+  const barred =
+    run.filter(row => row.body.includes('|')).length > run.length / 2;
   const width = commonest(run.map(row => row.body.length));
   const fits = ({ body }: Row) =>
-    !named && (run.length < STRINGS.length || (body.includes('|') === barred && Math.abs(body.length - width) < 3));
+    !named &&
+    (run.length < STRINGS.length ||
+      (body.includes('|') === barred && Math.abs(body.length - width) < 3));
   return run.map(row => (row.name || fits(row) ? row : undefined));
 }
 
 export function sectionsOf(lines: Line[]): Section[] {
   const rows = lines.map(readRow);
   const rowsIn = (match: RegExpExecArray) =>
-    rows.slice(match.index, match.index + match[0].length).flatMap(row => row ?? []);
+    rows
+      .slice(match.index, match.index + match[0].length)
+      .flatMap(row => row ?? []);
   for (const run of outlineOf(lines, rows).matchAll(/r+/g)) {
     if (run[0].length % STRINGS.length) {
       withoutStrays(rowsIn(run)).forEach((row, index) => {
@@ -34,12 +41,16 @@ export function sectionsOf(lines: Line[]): Section[] {
     }
   }
   // A paste may put a blank line after every string, or none between two staves.
-  return [...outlineOf(lines, rows).matchAll(/r(?:_r){5}(?!r)|r+|t|_+/g)].flatMap<Section>(match => {
+  return [
+    ...outlineOf(lines, rows).matchAll(/r(?:_r){5}(?!r)|r+|t|_+/g),
+  ].flatMap<Section>(match => {
     const run = rowsIn(match);
     if (run.length === 0) {
       return lines[match.index];
     }
     const size = run.length % STRINGS.length ? run.length : STRINGS.length;
-    return Array.from({ length: run.length / size }, (_, index) => run.slice(index * size, (index + 1) * size));
+    return Array.from({ length: run.length / size }, (_, index) =>
+      run.slice(index * size, (index + 1) * size),
+    );
   });
 }

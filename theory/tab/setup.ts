@@ -12,7 +12,8 @@ export interface Setup {
 const DEEPEST_DROP = 7;
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii'.split(' ');
 const CARDINALS = 'one two three four five six seven eight nine'.split(' ');
-const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
 const OPEN_TUNINGS: Partial<Record<string, Tuning>> = {
   a: TUNINGS.openG.notes.map(note => note + 2),
   c: [36, 43, 48, 55, 60, 64],
@@ -24,50 +25,77 @@ const OPEN_TUNINGS: Partial<Record<string, Tuning>> = {
 const shiftTo = (name: string, open: number) =>
   mod12(pitchClass(name) - open + DEEPEST_DROP) - DEEPEST_DROP;
 
-export const shifted = (tuning: Tuning, semitones: number) => tuning.map(open => open + semitones);
+export const shifted = (tuning: Tuning, semitones: number) =>
+  tuning.map(open => open + semitones);
 
 /** How unlike a guitar's strings these names are, from string 6 up. */
 function strangeness(names: string[]) {
-  const shifts = names.map((name, index) => shiftTo(name, STANDARD_TUNING[index]));
+  const shifts = names.map((name, index) =>
+    shiftTo(name, STANDARD_TUNING[index]),
+  );
   return shifts.reduce((sum, shift) => sum + Math.abs(shift - shifts[2]), 0);
 }
 
 /** Whether six names run from the thickest string to the thinnest. */
-export const runUpward = (names: string[]) => strangeness(names) < strangeness([...names].reverse());
+export const runUpward = (names: string[]) =>
+  strangeness(names) < strangeness([...names].reverse());
 
 /** The tuning with these six names, from string 6 up. */
 export const tuningOf = (names: string[]) =>
   STANDARD_TUNING.map((open, index) => open + shiftTo(names[index], open));
 
 function capoIn(line: string) {
-  if (/\b(?:no|without(?: a)?) capo|capo\W{1,4}(?:no(?!\W{0,2}\d)|none|off)\b/.test(line)) {
+  if (
+    /\b(?:no|without(?: a)?) capo|capo\W{1,4}(?:no(?!\W{0,2}\d)|none|off)\b/.test(
+      line,
+    )
+  ) {
     return 0;
   }
   const before = /\b(\w{1,7}) fret [ck]apo/.exec(line);
-  const after = /\b[ck]apo(?:\W{1,4}(?:on|at|in|the|fret|no)\b){0,4}\W{0,4}(\w{1,7})/.exec(line);
+  const after =
+    /\b[ck]apo(?:\W{1,4}(?:on|at|in|the|fret|no)\b){0,4}\W{0,4}(\w{1,7})/.exec(
+      line,
+    );
   const word = (before ?? after)?.[1];
   if (!word || /\bda capo|capo i (?!fret)\w/.test(line)) {
     return undefined;
   }
-  const spelled = Math.max(...[ROMAN, CARDINALS, ORDINALS].map(words => words.indexOf(word)));
+  const spelled = Math.max(
+    ...[ROMAN, CARDINALS, ORDINALS].map(words => words.indexOf(word)),
+  );
   const fret = spelled < 0 ? parseInt(word, 10) : spelled + 1;
   return fret <= ROMAN.length ? fret : undefined;
 }
 
 function tuningIn(line: string) {
-  if (!/\btun(?:ing|ed?)\b|^\W*(?:(?:drop|open) [a-g][#b]?\W*$|dadgad)|step down/.test(line)) {
+  if (
+    !/\btun(?:ing|ed?)\b|^\W*(?:(?:drop|open) [a-g][#b]?\W*$|dadgad)|step down/.test(
+      line,
+    )
+  ) {
     return undefined;
   }
   const names = /\b(?:[a-g][#b]?\d?[ ,-]{0,3}){6}(?![a-z])/.exec(line)?.[0];
-  const six = names && new RegExp(`^${'([a-g][#b]?)[^a-g]*'.repeat(6)}$`).exec(names)?.slice(1);
+  const six =
+    names &&
+    new RegExp(`^${'([a-g][#b]?)[^a-g]*'.repeat(6)}$`).exec(names)?.slice(1);
   if (six) {
     return tuningOf(runUpward(six) ? six : six.reverse());
   }
   const [, open] = /\bopen[ -]([a-g])(?![\w#])/.exec(line) ?? [];
   const [, drop] = /\bdrop(?:ped)?[ -]?([a-g][#b]?)(?!\w)/.exec(line) ?? [];
-  const [, level] = /(?:^|: ?|\()([b-e][#b]?) (?:standard|tuning)/.exec(line) ?? /tuning\W+([a-g][#b]?)$/.exec(line) ?? [];
+  const [, level] =
+    /(?:^|: ?|\()([b-e][#b]?) (?:standard|tuning)/.exec(line) ??
+    /tuning\W+([a-g][#b]?)$/.exec(line) ??
+    [];
   const half = /half|1\/2|semitone/.test(line);
-  const down = /(?:step|tone)\b/.test(line) && /down|lower/.test(line) ? (half ? -1 : -2) : 0;
+  const down =
+    /(?:step|tone)\b/.test(line) && /down|lower/.test(line)
+      ? half
+        ? -1
+        : -2
+      : 0;
   if (open) {
     return OPEN_TUNINGS[open];
   }
@@ -81,5 +109,8 @@ function tuningIn(line: string) {
 /** The setup after a line such as `Capo on 2nd fret` or `Tuning: drop D`. */
 export function adjust(setup: Setup, text: string): Setup {
   const line = plainly(text).toLowerCase().replace(/ +/g, ' ').trim();
-  return { capo: capoIn(line) ?? setup.capo, tuning: tuningIn(line) ?? setup.tuning };
+  return {
+    capo: capoIn(line) ?? setup.capo,
+    tuning: tuningIn(line) ?? setup.tuning,
+  };
 }

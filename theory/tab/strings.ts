@@ -20,16 +20,25 @@ interface Stringing {
 const reversed = <T>(items: readonly T[]) => [...items].reverse();
 
 const namesOf = (tuning: Tuning) =>
-  reversed(tuning).map(open => plainName(open, mod12(tuning[5]) === pitchClass('Eb') ? 'flats' : 'sharps'));
+  reversed(tuning).map(open =>
+    plainName(open, mod12(tuning[5]) === pitchClass('Eb') ? 'flats' : 'sharps'),
+  );
 
 function allSix(written: Row[], stated: Tuning): Stringing | undefined {
-  const numbering = written.map(row => /^[^-–—|\d]*(\d)/.exec(row.label + row.body)?.[1]).join('');
+  const numbering = written
+    .map(row => /^[^-–—|\d]*(\d)/.exec(row.label + row.body)?.[1])
+    .join('');
   const labels = written.flatMap(row => row.name ?? []);
   const named = labels.length === written.length;
   const upward = named ? runUpward(labels) : numbering === STRINGS.join('');
   const rows = (upward ? reversed(written) : written).map(row => {
-    const [number = ''] = (NUMBERINGS.includes(numbering) && /^\(?\d[).:]? */.exec(row.body)) || [];
-    return { ...row, label: row.label + number, body: row.body.slice(number.length) };
+    const [number = ''] =
+      (NUMBERINGS.includes(numbering) && /^\(?\d[).:]? */.exec(row.body)) || [];
+    return {
+      ...row,
+      label: row.label + number,
+      body: row.body.slice(number.length),
+    };
   });
   const names = upward ? reversed(labels) : labels;
   const tuning = named ? tuningOf(reversed(names)) : STANDARD_TUNING;
@@ -37,7 +46,9 @@ function allSix(written: Row[], stated: Tuning): Stringing | undefined {
   if (tuning.join() === STANDARD_TUNING.join()) {
     return { rows, first: 1, tuning: stated, names: namesOf(stated) };
   }
-  return new Set(tuning).size > 3 ? { rows, first: 1, tuning, names } : undefined;
+  return new Set(tuning).size > 3
+    ? { rows, first: 1, tuning, names }
+    : undefined;
 }
 
 /** A lick on a few neighbouring strings, which their names place. */
