@@ -18,6 +18,8 @@ export const userSchema = z.object({
   role: z.enum(['member', 'moderator']),
   /** The one dashboard that the Free plan can edit. */
   freeSlot: z.nullable(z.string()),
+  /** A device that last synced before this may have missed a purge. */
+  purgedThrough: z.optional(z.number()),
   prefs: prefsSchema,
   /** In seconds. A session whose `auth_time` is earlier has been revoked. */
   sessionsFrom: z.number(),
