@@ -43,6 +43,7 @@ export default defineConfig(({ mode }) => {
   const moduleTypes = { '.js': 'jsx' } as const;
   return {
     plugins: [worklets, react()],
+    publicDir: `${import.meta.dirname}/web/public`,
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {

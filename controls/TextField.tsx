@@ -1,6 +1,6 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { Detail, TOUCH_SIZE } from '../Elements';
+import { Detail, Fill, Line, TOUCH_SIZE } from '../Elements';
 import { typefaces } from '../Palette';
 import { Labelled } from './Labelled';
 
@@ -27,17 +27,24 @@ interface Props extends ComponentProps<typeof Entry> {
   label: string;
   hint?: string;
   error?: string;
+  /** A button in the field's row. */
+  beside?: ReactNode;
 }
 
-export function TextField({ label, hint, error, ...entry }: Props) {
+export function TextField({ label, hint, error, beside, ...entry }: Props) {
   return (
     <Labelled label={label} hint={hint}>
-      <Entry
-        aria-label={label}
-        $invalid={Boolean(error)}
-        textAlignVertical={entry.multiline ? 'top' : 'center'}
-        {...entry}
-      />
+      <Line>
+        <Fill>
+          <Entry
+            aria-label={label}
+            $invalid={Boolean(error)}
+            textAlignVertical={entry.multiline ? 'top' : 'center'}
+            {...entry}
+          />
+        </Fill>
+        {beside}
+      </Line>
       {error ? (
         <Detail role="alert" $tone="danger">
           {error}
