@@ -22,8 +22,8 @@ export interface View {
   column: number;
   /** If it reflows: the columns that a narrow, a medium and a broad widget take. */
   spans?: number[];
-  /** The rows that cards have grown to, by id, where a drawing needs more than it was given. */
-  grown: Record<string, number>;
+  /** By id, the heights of cards whose drawings outgrew them. Reflowed cards grow to fit. */
+  needs: ReadonlyMap<string, number>;
 }
 
 /** A pull on a card's grip or corner, in columns and rows. */
@@ -42,9 +42,9 @@ const SMALLEST = { gap: 12, spans: [12, 12, 12] };
 /** The stored width of a widget that was made narrow, medium or broad while reflowed. */
 const STORED_WIDTHS = [2, 4, 8];
 
-export function viewOf(width: number, grown: View['grown'] = {}): View {
+export function viewOf(width: number, needs: View['needs'] = new Map()): View {
   const { gap, spans } = SCREENS.find(({ from }) => width >= from) ?? SMALLEST;
-  return { gap, spans, grown, column: (width - gap) / COLUMNS };
+  return { gap, spans, needs, column: (width - gap) / COLUMNS };
 }
 
 export function boxOf({ x, y, w, h }: Cell, { gap, column }: View): Box {
@@ -64,26 +64,32 @@ export const heightOf = (shown: readonly Widget[], { gap }: View) =>
   bottom(toLayout(shown)) * ROW + gap;
 
 function breadthOf({ type, w }: Widget) {
-  if (w <= 3 && sizeOf(type).minW <= 2) {
+  if (w <= 2 || Math.max(w, sizeOf(type).w) <= 3) {
     return 0;
   }
   return w <= 6 ? 1 : 2;
 }
 
-const reflow = (ordered: Widget[], spans: number[], grown: View['grown']) =>
+/** A drawing too long for the tallest card scrolls in the card that it has. */
+function grownRows({ id, h }: Widget, { needs, gap }: View) {
+  const rows = Math.ceil(((needs.get(id) ?? 0) + gap) / ROW);
+  return rows > h && rows <= MAX_ROWS ? rows : h;
+}
+
+const reflow = (ordered: Widget[], spans: number[], view: View) =>
   pile(
     ordered.map(widget => ({
       ...widget,
       w: spans[breadthOf(widget)],
-      h: Math.max(widget.h, grown[widget.id] ?? 0),
+      h: grownRows(widget, view),
     })),
     () => true,
   );
 
 /** The widgets in reading order, at the cells where this view shows them. */
-export function show(widgets: readonly Widget[], { spans, grown }: View) {
+export function show(widgets: readonly Widget[], view: View) {
   const ordered = inReadingOrder(widgets);
-  return spans ? reflow(ordered, spans, grown) : pile(ordered);
+  return view.spans ? reflow(ordered, view.spans, view) : pile(ordered);
 }
 
 const compact = (widgets: Widget[]) =>
@@ -148,7 +154,7 @@ function storedWidth(widget: Widget, wanted: number, spans: number[]) {
 
 /** The layout to store after a pull in this view. */
 export function pulled(widgets: Widget[], view: View, pull: Pull): Widget[] {
-  const { spans, grown } = view;
+  const { spans } = view;
   const ordered = inReadingOrder(widgets);
   const shown = show(ordered, view);
   const index = shown.findIndex(({ id }) => id === pull.id);
@@ -163,7 +169,7 @@ export function pulled(widgets: Widget[], view: View, pull: Pull): Widget[] {
       : pullOnGrid(shown.filter(isOther), target, pull);
   }
   if (pull.handle === 'move') {
-    const rest = reflow(ordered.filter(isOther), spans, grown);
+    const rest = reflow(ordered.filter(isOther), spans, view);
     return reorder(ordered, index, target, rest);
   }
   const widget = ordered[index];

@@ -1,3 +1,51 @@
-export default function EditorScreen() {
-  return null;
+import { usePicked } from '../../contexts/services';
+import { useShelf } from '../../contexts/shelf';
+import { Callout } from '../../controls/Callout';
+import { Screen } from '../../controls/Screen';
+import { Empty, Loading } from '../../controls/States';
+import type { Summary } from '../../services/shelf/types';
+import type { ScreenProps } from '../navigation/routes';
+import { Viewer } from '../viewer/Viewer';
+import { Editor } from './Editor';
+import { useEditing } from './useEditing';
+
+const lockOn = (summary?: Summary) =>
+  summary?.deletedAt
+    ? 'This dashboard was deleted. Restore it from Home to edit it.'
+    : summary?.locked;
+
+export default function EditorScreen({ route }: ScreenProps<{ id: string }>) {
+  const { id } = route.params;
+  const locked = usePicked(useShelf().summaries, summaries =>
+    lockOn(summaries?.find(summary => summary.id === id)),
+  );
+  // Locking or unlocking opens it afresh, from what was last saved.
+  return <Opened key={id + locked} id={id} locked={locked} />;
+}
+
+function Opened({ id, locked }: { id: string; locked?: string }) {
+  const { editing, failure } = useEditing(id);
+  if (failure) {
+    return (
+      <Screen title="Dashboard">
+        <Empty
+          icon="alert-circle-outline"
+          title="This dashboard can't be opened"
+          text={failure}
+        />
+      </Screen>
+    );
+  }
+  if (!editing) {
+    return <Loading />;
+  }
+  return locked ? (
+    <Viewer
+      content={editing.base.get()}
+      byline="Read-only"
+      notice={<Callout tone="caution" text={locked} />}
+    />
+  ) : (
+    <Editor id={id} editing={editing} />
+  );
 }

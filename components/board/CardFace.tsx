@@ -1,0 +1,121 @@
+import {
+  Suspense,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
+import styled from 'styled-components/native';
+import { Callout } from '../../controls/Callout';
+import { Loading } from '../../controls/States';
+import type { Size } from '../../drawing/types';
+import { Detail } from '../../Elements';
+import type { WidgetType } from '../../widgets';
+import { nativeBodies } from '../lessons/nativeBodies';
+import { CardHeader, HEADER_HEIGHT } from './CardHeader';
+import { useBoard, type LiveWidget } from './context';
+import { DrawingWindow, overflows } from './DrawingWindow';
+import { useReadyNotes } from './useReadyNotes';
+
+const ONE_LINE_CAPTION = 27;
+
+const Well = styled.View`
+  flex: 1;
+  overflow: hidden;
+`;
+
+const Help = styled.ScrollView`
+  position: absolute;
+  top: 0;
+  width: 100%;
+  max-height: 100%;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+const HELP_MARGIN = { paddingHorizontal: 8, paddingBottom: 8 };
+
+export const Caption = styled(Detail).attrs({ $centred: true })`
+  padding: 0 12px 8px;
+`;
+
+interface Props extends Size {
+  live: LiveWidget;
+  /** How much of the height the card has grown by, to fit its drawing. */
+  grown?: number;
+  onScreen?: boolean;
+  fullScreen?: boolean;
+}
+
+/** A widget's header, body and caption, in a card or on the whole screen. */
+export function CardFace(props: Props) {
+  const { live, width, grown = 0, onScreen, fullScreen } = props;
+  const { widget, kind, config, scene, act } = live;
+  const { id, caption } = widget;
+  const { need } = useBoard();
+  const [helping, toggleHelp] = useReducer(shown => !shown, false);
+  const [captionHeight, setCaptionHeight] = useState(ONE_LINE_CAPTION);
+  const chrome = HEADER_HEIGHT + (caption ? captionHeight : 0);
+  const height = Math.max(HEADER_HEIGHT, props.height - chrome);
+
+  // A drawing is given the room that the layout stores, or growing would change what it needs.
+  const given = Math.max(HEADER_HEIGHT, height - grown);
+  const NativeBody = nativeBodies[widget.type as WidgetType];
+  const drawing = useMemo(
+    () =>
+      NativeBody
+        ? undefined
+        : kind.draw(config, scene, { width, height: given, use: 'screen' }),
+    [NativeBody, kind, config, scene, width, given],
+  );
+  const { title, detail } = useMemo(
+    () => kind.heading(config, scene),
+    [kind, config, scene],
+  );
+  useReadyNotes(onScreen ? drawing : undefined);
+
+  const needed =
+    drawing && overflows(drawing.height, given) ? drawing.height + chrome : 0;
+  useLayoutEffect(() => {
+    if (!fullScreen) {
+      need(id, needed);
+    }
+  }, [need, id, needed, fullScreen]);
+
+  const swipes = drawing && overflows(drawing.width, width);
+  const body = { width, height, onAction: act };
+  return (
+    <>
+      <CardHeader
+        {...{ live, title, width, fullScreen, helping }}
+        detail={[detail, swipes && 'swipe'].filter(Boolean).join(' · ')}
+        onHelp={toggleHelp}
+      />
+      <Well>
+        {drawing && (
+          <DrawingWindow {...body} label={title} drawing={drawing} owner={id} />
+        )}
+        {NativeBody && (
+          <Suspense fallback={<Loading />}>
+            <NativeBody {...body} config={config} scene={scene} />
+          </Suspense>
+        )}
+        {helping && (
+          <Help nestedScrollEnabled contentContainerStyle={HELP_MARGIN}>
+            <Callout text={kind.help} />
+          </Help>
+        )}
+      </Well>
+      {caption ? (
+        <Caption
+          onLayout={({ nativeEvent }) =>
+            setCaptionHeight(
+              Math.round(nativeEvent.layout.height) || captionHeight,
+            )
+          }
+        >
+          {caption}
+        </Caption>
+      ) : null}
+    </>
+  );
+}

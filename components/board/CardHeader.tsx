@@ -1,0 +1,132 @@
+import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { Icon, type IconName } from '../../controls/Icon';
+import { useStable } from '../../controls/useStable';
+import { textWidth } from '../../drawing/measure';
+import { Body, Detail, Touch, TOUCH_SIZE } from '../../Elements';
+import type { Paint } from '../../Palette';
+import { useBoard, type LiveWidget } from './context';
+
+export const HEADER_HEIGHT = TOUCH_SIZE;
+export const GRIP_WIDTH = 36;
+const BUTTON_WIDTH = 44;
+const TITLE_SIZE = 18;
+/** A narrower card leaves help and full screen to its sheet. */
+const ROOMY = 400;
+
+export const HeaderBar = styled.View<{ $gripped: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  height: ${HEADER_HEIGHT}px;
+  padding-left: ${({ $gripped }) => ($gripped ? GRIP_WIDTH : 16)}px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+export const CardTitle = styled(Body).attrs({ numberOfLines: 1 })`
+  font-size: ${TITLE_SIZE / 16}rem;
+  line-height: 1.5rem;
+`;
+
+const Name = styled(Touch)`
+  flex: 1;
+  justify-content: center;
+  height: ${HEADER_HEIGHT}px;
+`;
+
+const Square = styled(Touch)`
+  align-items: center;
+  justify-content: center;
+  width: ${BUTTON_WIDTH}px;
+  height: ${HEADER_HEIGHT}px;
+`;
+
+interface ButtonProps {
+  label: string;
+  icon: IconName;
+  tone?: Paint;
+  expanded?: boolean;
+  onPress: () => void;
+}
+
+const HeaderButton = memo((props: ButtonProps) => (
+  <Square
+    role="button"
+    aria-label={props.label}
+    aria-expanded={props.expanded}
+    onPress={props.onPress}
+  >
+    <Icon name={props.icon} tone={props.tone ?? 'inkMuted'} />
+  </Square>
+));
+
+interface Props {
+  live: LiveWidget;
+  title: string;
+  detail: string;
+  width: number;
+  fullScreen?: boolean;
+  helping: boolean;
+  onHelp: () => void;
+}
+
+export function CardHeader(props: Props) {
+  const { live, title, detail, width, fullScreen, helping } = props;
+  const { widget, playing, togglePlay } = live;
+  const { editable, openPanel } = useBoard();
+  const { fontScale } = useWindowDimensions();
+  const openSheet = useStable(() => openPanel(widget.id, 'sheet'));
+  const toggleFullScreen = useStable(() =>
+    openPanel(widget.id, fullScreen ? undefined : 'fullScreen'),
+  );
+  const sheetName = editable ? 'Settings' : 'Options';
+  // The title opens the sheet too, so that button gives way to it.
+  const titleWidth = textWidth(title, TITLE_SIZE * fontScale);
+  const cramped =
+    width - GRIP_WIDTH - 2 * BUTTON_WIDTH < Math.min(titleWidth, 120);
+
+  return (
+    <HeaderBar $gripped={editable && !fullScreen}>
+      <Name
+        role="button"
+        aria-label={`${`${title} ${detail}`.trim()}: ${sheetName.toLowerCase()}`}
+        onPress={openSheet}
+      >
+        <CardTitle>
+          {title}
+          {detail ? <Detail>{`  ${detail}`}</Detail> : null}
+        </CardTitle>
+      </Name>
+      {togglePlay && (
+        <HeaderButton
+          label={playing ? 'Stop' : 'Play'}
+          icon={playing ? 'stop' : 'play'}
+          tone="accent"
+          onPress={togglePlay}
+        />
+      )}
+      {(width >= ROOMY || helping) && (
+        <HeaderButton
+          label="About this widget"
+          icon={helping ? 'information-off-outline' : 'information-outline'}
+          expanded={helping}
+          onPress={props.onHelp}
+        />
+      )}
+      {(width >= ROOMY || fullScreen) && (
+        <HeaderButton
+          label={fullScreen ? 'Leave full screen' : 'Full screen'}
+          icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
+          onPress={toggleFullScreen}
+        />
+      )}
+      {!fullScreen && !cramped && (
+        <HeaderButton
+          label={sheetName}
+          icon={editable ? 'tune-variant' : 'dots-vertical'}
+          onPress={openSheet}
+        />
+      )}
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,99 @@
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { useServices } from '../../contexts/services';
+import { useStable } from '../../controls/useStable';
+import type { Drawing, Size } from '../../drawing/types';
+import type { Action } from '../../widgets/kind';
+import { Playable } from '../painter/Playable';
+
+/** A drawing that is over by no more than its card's border is not worth scrolling. */
+export const overflows = (length: number, room: number) => length > room + 2;
+
+const CENTRED = { alignItems: 'center' } as const;
+
+const Middle = styled.View`
+  align-items: center;
+  justify-content: center;
+`;
+
+interface Props extends Size {
+  label: string;
+  drawing: Drawing<Action>;
+  owner?: string;
+  onAction: (action: Action) => void;
+}
+
+/** Scrolls one way. It starts at the drawing's focus and keeps the playing in view. */
+function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
+  const { drawing, owner, width, height, sideways, children } = props;
+  const { sounding } = useServices().sound;
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const axis = sideways ? 'x' : 'y';
+  const room = sideways ? width : height;
+  const focus = sideways ? drawing.focusX : undefined;
+
+  const showFocus = useStable(() => {
+    if (focus !== undefined) {
+      const x = Math.max(0, Math.min(focus - room / 2, drawing.width - room));
+      scroller.current?.scrollTo({ x, animated: false });
+    }
+  });
+  useEffect(showFocus, [showFocus, focus]);
+
+  const follow = useStable(() => {
+    const now = sounding.get();
+    const box = now.cue && now.owner === owner && drawing.cueBox?.(now.cue);
+    if (!box) {
+      return;
+    }
+    const start = box[axis] - offset.current;
+    const spare = room - (sideways ? box.width : box.height);
+    if (start < 0 || start > spare) {
+      const to = Math.max(0, box[axis] - Math.max(0, spare / 2));
+      scroller.current?.scrollTo({ [axis]: to, animated });
+    }
+  });
+  useEffect(() => sounding.subscribe(follow), [sounding, follow]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal={sideways}
+      nestedScrollEnabled
+      persistentScrollbar={!sideways}
+      style={sideways ? { width, maxHeight: drawing.height } : { width }}
+      contentContainerStyle={sideways ? undefined : CENTRED}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset[axis];
+      }}
+      onContentSizeChange={showFocus}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Shows a drawing in the room that there is: centred if it is smaller, and scrolling if it is larger. */
+export const DrawingWindow = memo((props: Props) => {
+  const { width, height, ...playable } = props;
+  const scrolled = (sideways: boolean, content: ReactNode) => {
+    const side = sideways ? 'width' : 'height';
+    return overflows(props.drawing[side], props[side]) ? (
+      <Scroller {...props} sideways={sideways}>
+        {content}
+      </Scroller>
+    ) : (
+      content
+    );
+  };
+  return (
+    <Middle style={{ width, height }}>
+      {scrolled(false, scrolled(true, <Playable {...playable} />))}
+    </Middle>
+  );
+});

@@ -1,0 +1,103 @@
+import { memo, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import type { Box, Point } from '../../drawing/types';
+import { Card } from '../../Elements';
+import type { Pull } from '../../model/gridView';
+import { nameOf } from './BrokenCard';
+import { Handle } from './Handle';
+import type { Drag } from './useDrag';
+import { WidgetCard, type CardProps } from './WidgetCard';
+
+const GLIDE = { duration: 160 };
+const LEAST_SIDE = 96;
+
+const { placed, lifted } = StyleSheet.create({
+  placed: { position: 'absolute' },
+  lifted: { zIndex: 1, opacity: 0.92 },
+});
+
+const Border = styled(Card)<{ $marked: boolean }>`
+  flex: 1;
+  border-color: ${({ theme, $marked }) => ($marked ? theme.accent : theme.rule)};
+`;
+
+interface FollowProps extends Box {
+  handle: Pull['handle'];
+  drag: Drag;
+  box: SharedValue<Box>;
+}
+
+/** Keeps the held card under the pointer. No other card listens to it. */
+function Follow({ x, y, width, height, handle, drag, box }: FollowProps) {
+  const { pointer, scrolled } = drag;
+  useAnimatedReaction(
+    () => ({ x: pointer.get().x, y: pointer.get().y + scrolled.get() }),
+    by =>
+      box.set(
+        handle === 'move'
+          ? { x: x + by.x, y: y + by.y, width, height }
+          : {
+              x,
+              y,
+              width: Math.max(LEAST_SIDE, width + by.x),
+              height: Math.max(LEAST_SIDE, height + by.y),
+            },
+      ),
+  );
+  return null;
+}
+
+interface Props extends CardProps, Point {
+  /** Absent where cards cannot be moved. */
+  drag?: Drag;
+  heldBy?: Pull['handle'];
+}
+
+/** A card's place on the board. It glides there without drawing the card again. */
+export const Slot = memo(({ x, y, drag, heldBy, ...card }: Props) => {
+  const { widget, width, height } = card;
+  const name = nameOf(widget);
+  const box = useSharedValue<Box>({ x, y, width, height });
+  const mounted = useRef(false);
+  useLayoutEffect(() => {
+    if (mounted.current && !heldBy) {
+      box.set(withTiming({ x, y, width, height }, GLIDE));
+    }
+    mounted.current = true;
+  }, [box, heldBy, x, y, width, height]);
+  const place = useAnimatedStyle(() => {
+    const now = box.get();
+    return {
+      width: now.width,
+      height: now.height,
+      transform: [{ translateX: now.x }, { translateY: now.y }],
+    };
+  });
+  const handle = (which: Pull['handle']) =>
+    drag && <Handle id={widget.id} handle={which} name={name} drag={drag} />;
+
+  return (
+    <Animated.View
+      role="article"
+      aria-label={name}
+      style={[placed, heldBy && lifted, place]}
+    >
+      <Border $marked={Boolean(heldBy ?? card.panel)}>
+        <WidgetCard {...card} width={width - 2} height={height - 2} />
+      </Border>
+      {handle('move')}
+      {handle('resize')}
+      {drag && heldBy && (
+        <Follow {...{ x, y, width, height, drag, box }} handle={heldBy} />
+      )}
+    </Animated.View>
+  );
+});

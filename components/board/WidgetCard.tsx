@@ -1,0 +1,56 @@
+import { memo, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { Side } from '../../controls/sheet/SidePanel';
+import type { Size } from '../../drawing/types';
+import {
+  BLANK,
+  openWidget,
+  type OpenWidget,
+  type Widget,
+} from '../../model/content';
+import type { Key } from '../../theory/types';
+import { BrokenCard } from './BrokenCard';
+import { CardFace } from './CardFace';
+import { CardSheet } from './CardSheet';
+import type { Panel } from './context';
+import { FullScreen } from './FullScreen';
+import { useLiveWidget } from './useLiveWidget';
+
+export interface CardProps extends Size {
+  widget: Widget;
+  /** The dashboard's key, or its own. */
+  inKey: Key;
+  grown: number;
+  onScreen: boolean;
+  panel?: Panel;
+  /** Where its sheet leaves it in view. */
+  sheetSide?: Side;
+}
+
+function ReadableCard(props: CardProps & { open: OpenWidget }) {
+  const { widget, open, inKey, panel, sheetSide, ...face } = props;
+  // A widget without a key is not drawn again for a new one.
+  const live = useLiveWidget(widget, open, open.kind.keyed ? inKey : BLANK.key);
+  return (
+    <>
+      <CardFace live={live} {...face} />
+      {panel === 'sheet' && <CardSheet live={live} side={sheetSide} />}
+      {panel === 'fullScreen' && <FullScreen live={live} />}
+    </>
+  );
+}
+
+/** All that is inside a card's border. A widget that fails takes down only this. */
+export const WidgetCard = memo((props: CardProps) => {
+  const { widget, inKey, width, height } = props;
+  const { type, config } = widget;
+  const open = useMemo(() => openWidget({ type, config }), [type, config]);
+  const broken = <BrokenCard widget={widget} />;
+  return open ? (
+    <ErrorBoundary fallback={broken} resetKeys={[open, inKey, width, height]}>
+      <ReadableCard {...props} open={open} />
+    </ErrorBoundary>
+  ) : (
+    broken
+  );
+});

@@ -1,0 +1,30 @@
+import { createContext, use } from 'react';
+import type { OpenWidget, Widget } from '../../model/content';
+import type { Pull } from '../../model/gridView';
+import type { Action, Scene } from '../../widgets/kind';
+
+/** What a card can open over the board. */
+export type Panel = 'sheet' | 'fullScreen';
+
+/** What a card may ask of its board. It never changes while the board is open. */
+export interface BoardControls {
+  editable: boolean;
+  openPanel: (id: string, panel?: Panel) => void;
+  /** Reports the height that would show a card's whole drawing, or 0 if it fits. */
+  need: (id: string, height: number) => void;
+  nudge: (step: Pull) => void;
+}
+
+export const BoardContext = createContext({} as BoardControls);
+
+export const useBoard = () => use(BoardContext);
+
+/** A readable widget as the parts of its card see it. */
+export interface LiveWidget extends OpenWidget {
+  widget: Widget;
+  scene: Scene;
+  playing: boolean;
+  /** Absent if it has nothing to play. */
+  togglePlay?: () => void;
+  act: (action: Action, run?: string) => void;
+}

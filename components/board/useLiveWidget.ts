@@ -1,0 +1,77 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { adding, useDispatch } from '../../contexts/draft';
+import { usePicked, useServices } from '../../contexts/services';
+import { useViewpoint } from '../../contexts/session';
+import { useStable } from '../../controls/useStable';
+import type { OpenWidget, Widget } from '../../model/content';
+import type { Phrase } from '../../theory/phrase';
+import type { Key } from '../../theory/types';
+import type { Action } from '../../widgets/kind';
+import type { LiveWidget } from './context';
+
+/** Gives a widget its scene and its sound, and carries out its actions. */
+export function useLiveWidget(
+  widget: Widget,
+  { kind, config }: OpenWidget,
+  { root, scale }: Key,
+): LiveWidget {
+  const { id } = widget;
+  const { sound } = useServices();
+  const dispatch = useDispatch();
+  const { showBoundary } = useErrorBoundary();
+  const viewpoint = useViewpoint();
+  const scene = useMemo(
+    () => ({ ...viewpoint, key: { root, scale } }),
+    [viewpoint, root, scale],
+  );
+  const playing = usePicked(sound.sounding, ({ owner }) => owner === id);
+
+  // The card's own phrase as it last sounded. A tap may start another, which is left to finish.
+  const sounded = useRef<string>(undefined);
+  function play(phrase: Phrase, from?: number) {
+    sound.play(phrase, { owner: id, from });
+    if (phrase.steps.length > 1 || phrase.loop) {
+      const own = JSON.stringify(kind.phrase?.(config, scene));
+      sounded.current = JSON.stringify(phrase) === own ? own : undefined;
+    }
+  }
+  useEffect(() => {
+    const phrase = playing && sounded.current && kind.phrase?.(config, scene);
+    if (phrase && JSON.stringify(phrase) !== sounded.current) {
+      sounded.current = JSON.stringify(phrase);
+      sound.revise(phrase);
+    }
+  }, [playing, kind, config, scene, sound]);
+
+  const togglePlay = useStable(() => {
+    try {
+      const phrase = !playing && kind.phrase?.(config, scene);
+      return phrase ? play(phrase) : sound.stop();
+    } catch (error) {
+      showBoundary(error);
+    }
+  });
+
+  const act = useStable((action: Action, run?: string) => {
+    switch (action.type) {
+      case 'play':
+        return play(action.phrase, action.from);
+      case 'setKey':
+      case 'configure':
+        return dispatch({ ...action, id, run });
+      case 'addWidgets':
+        return dispatch(adding(action.seeds));
+    }
+  });
+
+  return {
+    widget,
+    kind,
+    config,
+    scene,
+    playing,
+    togglePlay: kind.phrase && togglePlay,
+    act,
+  };
+}

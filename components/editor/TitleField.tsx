@@ -1,0 +1,61 @@
+import styled from 'styled-components/native';
+import { useDispatch, useDraft } from '../../contexts/draft';
+import { Entry } from '../../controls/TextField';
+import { Detail, Headline, Line } from '../../Elements';
+import { BLANK, titleRefusal } from '../../model/content';
+import { useTyping } from '../fields/useTyping';
+import { usePageTitle } from '../viewer/usePageTitle';
+
+const Frame = styled.View<{ $grow: boolean }>`
+  flex-grow: ${({ $grow }) => Number($grow)};
+  flex-shrink: 1;
+  min-width: 120px;
+`;
+
+const Title = styled(Entry)`
+  flex-grow: 1;
+  width: 0;
+  padding: 4px 7px;
+  border-color: ${({ theme, $invalid }) => ($invalid ? theme.danger : 'transparent')};
+  font-size: 1.5rem;
+`;
+
+/** An input has no width of its own, so unseen text gives it one. */
+const Gauge = styled(Headline)`
+  height: 0;
+  padding: 0 10px;
+  opacity: 0;
+`;
+
+export function TitleField({ grow }: { grow: boolean }) {
+  const { title } = useDraft().content;
+  const dispatch = useDispatch();
+  const { text, refusal, type } = useTyping(title, titleRefusal, typed =>
+    dispatch({ type: 'rename', title: typed, run: 'title' }),
+  );
+  usePageTitle(title);
+  return (
+    <Frame $grow={grow}>
+      <Gauge role="heading" numberOfLines={1}>
+        {text.trim() || title}
+      </Gauge>
+      <Line>
+        <Title
+          aria-label="Title"
+          placeholder="Title"
+          enterKeyHint="done"
+          selectTextOnFocus={text === BLANK.title}
+          $invalid={Boolean(refusal)}
+          value={text}
+          onChangeText={type}
+          onBlur={() => dispatch({ type: 'endRun' })}
+        />
+      </Line>
+      {refusal ? (
+        <Detail role="alert" $tone="danger">
+          {refusal}
+        </Detail>
+      ) : null}
+    </Frame>
+  );
+}

@@ -1,0 +1,98 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { useDispatch, useDraft } from '../../contexts/draft';
+import { Button } from '../../controls/Button';
+import { BackButton, HeaderPanel } from '../../controls/Screen';
+import { Line } from '../../Elements';
+import type { Editing } from '../../services/shelf/types';
+import { KeyButton } from '../fields/KeyButton';
+import { CloudButton } from '../sync/CloudButton';
+import { MoreMenu } from './MoreMenu';
+import { TitleField } from './TitleField';
+import { TOOLS } from './tools';
+import { useTools } from './useTools';
+
+/** The widths, at the usual text size, from which the toolbar has room for more. */
+const ONE_LINE = 720;
+const LABELS = 960;
+const TOOLS_IN_VIEW = 1280;
+
+const Halves = styled.View<{ $abreast: boolean }>`
+  flex-direction: ${({ $abreast }) => ($abreast ? 'row' : 'column')};
+  justify-content: space-between;
+  gap: 8px;
+`;
+
+const Naming = styled(Line)`
+  flex-shrink: 1;
+`;
+
+function StepButton({ type }: { type: 'undo' | 'redo' }) {
+  const { past, future } = useDraft();
+  const dispatch = useDispatch();
+  const disabled = (type === 'undo' ? past : future).length === 0;
+  return useMemo(
+    () => (
+      <Button
+        label={type === 'undo' ? 'Undo' : 'Redo'}
+        icon={type}
+        iconOnly
+        disabled={disabled}
+        onPress={() => dispatch({ type })}
+      />
+    ),
+    [type, disabled, dispatch],
+  );
+}
+
+interface Props {
+  id: string;
+  editing: Editing;
+  onAdd: () => void;
+}
+
+export function Toolbar({ id, editing, onAdd }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const fits = (least: number) => width >= least * fontScale;
+  const oneLine = fits(ONE_LINE);
+  const { start, sheet } = useTools(id, editing);
+  const inView = TOOLS.filter(({ bar }) => bar && fits(TOOLS_IN_VIEW));
+  const inMenu = TOOLS.filter(tool => !inView.includes(tool));
+  return (
+    <HeaderPanel>
+      <Halves $abreast={oneLine}>
+        <Naming>
+          <BackButton />
+          <TitleField grow={!oneLine} />
+          <CloudButton editing={editing} labelled={fits(LABELS)} />
+        </Naming>
+        <Line>
+          <KeyButton grow={!oneLine} />
+          <StepButton type="undo" />
+          {oneLine && <StepButton type="redo" />}
+          {inView.map(tool => (
+            <Button
+              key={tool.label}
+              label={tool.label}
+              icon={tool.icon}
+              iconOnly={tool.bar === 'icon'}
+              onPress={() => start(tool)}
+            />
+          ))}
+          {(inMenu.length > 0 || !oneLine) && (
+            <MoreMenu tools={inMenu} withRedo={!oneLine} onStart={start} />
+          )}
+          <Button
+            label="Add widget"
+            icon="plus"
+            iconOnly={!fits(LABELS)}
+            look="filled"
+            onPress={onAdd}
+          />
+        </Line>
+      </Halves>
+      {sheet}
+    </HeaderPanel>
+  );
+}

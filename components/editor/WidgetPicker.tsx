@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+import styled from 'styled-components/native';
+import { adding, useDispatch, useDraft } from '../../contexts/draft';
+import { Sheet } from '../../controls/Sheet';
+import { Body, Detail, Fill, Stack, Touch } from '../../Elements';
+import { kindOf, WIDGET_TYPES } from '../../widgets';
+import { Thumbnail } from '../painter/Thumbnail';
+
+const Row = styled(Touch)`
+  flex-direction: row;
+  align-items: center;
+  gap: 16px;
+`;
+
+export function WidgetPicker({ onClose }: { onClose: () => void }) {
+  const { key } = useDraft().content;
+  const dispatch = useDispatch();
+  const covers = useMemo(
+    () => WIDGET_TYPES.map(type => ({ type, config: {}, key })),
+    [key],
+  );
+  return (
+    <Sheet title="Add a widget" onClose={onClose}>
+      <Stack>
+        {covers.map(cover => {
+          const { name, summary } = kindOf(cover.type);
+          return (
+            <Row
+              key={cover.type}
+              role="button"
+              aria-label={name}
+              accessibilityHint={summary}
+              onPress={() => {
+                dispatch(adding([{ type: cover.type }]));
+                onClose();
+              }}
+            >
+              <Thumbnail cover={cover} width={112} height={80} />
+              <Fill>
+                <Body $bold>{name}</Body>
+                <Detail>{summary}</Detail>
+              </Fill>
+            </Row>
+          );
+        })}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { Suspense, useCallback, useState, type ComponentType } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useDispatch, useDraft } from '../../contexts/draft';
+import { useServices } from '../../contexts/services';
+import { useStable } from '../../controls/useStable';
+import { OFFLINE } from '../../model/Refusal';
+import type { Shortcut } from '../../services/parts';
+import type { Editing } from '../../services/shelf/types';
+import { useGate } from '../plans/useGate';
+import { TOOLS, type Tool, type ToolSheetProps } from './tools';
+
+interface SheetProps extends Omit<ToolSheetProps, 'content'> {
+  Sheet: ComponentType<ToolSheetProps>;
+}
+
+function ToolSheet({ Sheet, id, onClose }: SheetProps) {
+  const { notices } = useServices();
+  function fail(error: unknown) {
+    notices.report(error);
+    onClose();
+  }
+  return (
+    <ErrorBoundary fallback={null} onError={fail}>
+      <Suspense>
+        <Sheet id={id} content={useDraft().content} onClose={onClose} />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}
+
+/** Starts tools and answers the keyboard's shortcuts. `sheet` is the open tool's. */
+export function useTools(id: string, editing: Editing) {
+  const services = useServices();
+  const { notices, online, onShortcut } = services;
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const gate = useGate();
+  const [opened, setOpened] = useState<Tool>();
+
+  async function begin(tool: Tool) {
+    if (tool.needsConnection && !online.get()) {
+      return notices.post({ text: OFFLINE });
+    }
+    try {
+      await editing.flush();
+      setOpened(tool);
+      await tool.run?.({ id, services, navigation });
+    } catch (error) {
+      notices.report(error);
+    }
+  }
+  const start = (tool: Tool) =>
+    tool.feature ? gate(tool.feature, () => begin(tool)) : begin(tool);
+
+  const answer = useStable((name: Shortcut) =>
+    name === 'undo' || name === 'redo'
+      ? dispatch({ type: name })
+      : TOOLS.filter(tool => tool.shortcut === name).forEach(start),
+  );
+  useFocusEffect(useCallback(() => onShortcut?.(answer), [onShortcut, answer]));
+
+  const sheet = opened?.Sheet && (
+    <ToolSheet
+      Sheet={opened.Sheet}
+      id={id}
+      onClose={() => setOpened(undefined)}
+    />
+  );
+  return { start, sheet };
+}

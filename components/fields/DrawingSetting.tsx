@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { Card } from '../../Elements';
+import type { Action, Field } from '../../widgets/kind';
+import { DrawingWindow } from '../board/DrawingWindow';
+
+interface Props {
+  field: Extract<Field<object>, { kind: 'drawing' }>;
+  onAction: (action: Action) => void;
+}
+
+export function DrawingSetting({ field, onAction }: Props) {
+  const [width, setWidth] = useState(0);
+  const drawing =
+    width > 0 && field.draw({ width, height: field.height, use: 'screen' });
+  return (
+    <Card
+      style={{ minHeight: field.height + 2 }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2)}
+    >
+      {drawing && (
+        <DrawingWindow
+          label={field.label}
+          drawing={drawing}
+          width={width}
+          height={Math.max(field.height, drawing.height)}
+          onAction={onAction}
+        />
+      )}
+    </Card>
+  );
+}

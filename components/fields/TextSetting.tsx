@@ -1,0 +1,65 @@
+import { Suspense } from 'react';
+import { Loading } from '../../controls/States';
+import { TextField } from '../../controls/TextField';
+import { Detail, Fill, Line, Stack } from '../../Elements';
+import type { Field } from '../../widgets/kind';
+import { textInputs } from '../lessons/textInputs';
+import { useTyping } from './useTyping';
+
+const figure = (count: number) => count.toLocaleString('en-US');
+
+type Rules = Omit<Extract<Field<object>, { kind: 'text' }>, 'kind' | 'patch'>;
+
+interface Props extends Rules {
+  /** A line of prose is corrected by the keyboard. Chords and links are not. */
+  prose?: boolean;
+  onChange: (text: string) => void;
+}
+
+export function TextSetting(props: Props) {
+  const { label, hint, placeholder, format, limit, prose = false } = props;
+  const { text, refusal, type } = useTyping(
+    props.value,
+    typed =>
+      limit && typed.length > limit
+        ? `The limit is ${figure(limit)} characters. Remove ${figure(typed.length - limit)} to keep this text.`
+        : props.refusal?.(typed),
+    props.onChange,
+  );
+  const Input = format !== 'line' && textInputs[format];
+  const shared = { label, placeholder, value: text };
+  return (
+    <Stack>
+      {Input ? (
+        <Suspense fallback={<Loading />}>
+          <Input {...shared} onChange={type} />
+        </Suspense>
+      ) : (
+        <TextField
+          {...shared}
+          $invalid={Boolean(refusal)}
+          autoCapitalize={prose ? 'sentences' : 'none'}
+          autoCorrect={prose}
+          onChangeText={type}
+        />
+      )}
+      {refusal ? (
+        <Detail role="alert" $tone="danger">
+          {refusal}
+        </Detail>
+      ) : null}
+      {hint || limit ? (
+        <Line $gap={16}>
+          <Fill>
+            <Detail>{hint}</Detail>
+          </Fill>
+          {limit ? (
+            <Detail $tone={text.length > limit ? 'danger' : undefined}>
+              {figure(text.length)} / {figure(limit)}
+            </Detail>
+          ) : null}
+        </Line>
+      ) : null}
+    </Stack>
+  );
+}
