@@ -8,7 +8,6 @@ import {
 import { diatonicChords } from '../theory/diatonic';
 import { keyName } from '../theory/keys';
 import { withSigns } from '../theory/notes';
-import { scaleTones } from '../theory/scales';
 import { followKey } from '../theory/transpose';
 import type { Chord, Key } from '../theory/types';
 import type { Field, Scene } from './kind';
@@ -59,9 +58,6 @@ export function chordFields<Config extends ChordChoice>(
       ...alongWith?.(chord),
     } as Partial<Config>;
   };
-  const inKey = (root: string, pitch: number) =>
-    scaleTones(key).find(it => it.pitchClass === pitch && it.note.length < 3)
-      ?.note ?? root;
   return [
     {
       kind: 'actions',
@@ -83,7 +79,7 @@ export function chordFields<Config extends ChordChoice>(
     {
       kind: 'note',
       label: 'Chord root',
-      names: chordRoots(shown.quality, accidentals).map(inKey),
+      names: chordRoots(shown.quality, accidentals, key),
       value: shown.root,
       patch: root => choose(root + shown.quality),
     },

@@ -1,22 +1,33 @@
 import { rootsFor } from '../keys';
-import { mod12, plainName } from '../notes';
-import type { Accidentals } from '../types';
+import { mod12 } from '../notes';
+import { scaleTones } from '../scales';
+import type { Accidentals, Key } from '../types';
 import { parseChord } from './parse';
 import { QUALITIES } from './qualities';
-import { isSpare, toneIn } from './tones';
+import { isSpare, symbolOver, toneIn } from './tones';
 
 /** Named when a shape is one, though no list offers them. */
 const RARE = `no5 7sus2 7no3 maj7sus2 maj7sus4 maj7no3 6sus2 6sus4 sus2sus4 13sus4 7sus4b9
   madd11 m7add11 m7add13 7add11 7add13 maj7add13 add9add11 add#11 addb9 mb6 (b5) m#5
   m7#5 m7b9 m9b5 m11b5 dimMaj7 9b5 7b5b9 7b5#9 13#9 13#11 maj9#11 maj11`;
 
-/** The twelve roots from C as charts spell them for a quality: Db major but C# minor. */
-export function chordRoots(quality: string, accidentals: Accidentals) {
+function homeScale(quality: string) {
   if (/^(dim|m\d+b5)/.test(quality)) {
-    return rootsFor('locrian', accidentals);
+    return 'locrian';
   }
-  return rootsFor(/^m(?!aj)/.test(quality) ? 'minor' : 'major', accidentals);
+  return /^m(?!aj)/.test(quality) ? 'minor' : 'major';
 }
+
+/** The twelve roots from C as the key spells them, or else as charts do for a quality: Db but C#m. */
+export const chordRoots = (
+  quality: string,
+  accidentals: Accidentals,
+  key?: Key,
+) =>
+  rootsFor(homeScale(quality), accidentals).map((root, pitch) => {
+    const own = key && scaleTones(key).find(tone => tone.pitchClass === pitch);
+    return own && own.note.length < 3 ? own.note : root;
+  });
 
 /** How far-fetched it is to hear these semitones above a root as a quality: Infinity if they are not it. */
 function strain(quality: string, bass: number, upper: number[]) {
@@ -42,6 +53,7 @@ function strain(quality: string, bass: number, upper: number[]) {
 export function nameChord(
   midiNotes: readonly number[],
   accidentals: Accidentals = 'sharps',
+  key?: Key,
 ) {
   const [bass, ...upper] = [...midiNotes].sort((a, b) => a - b);
   const qualities = [...QUALITIES.map(it => it.symbol), ...RARE.split(/\s+/)];
@@ -57,9 +69,7 @@ export function nameChord(
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => a.cost - b.cost)
     .map(({ root, quality }) => {
-      const symbol = chordRoots(quality, accidentals)[root] + quality;
-      const { note } = toneIn(parseChord(symbol)!, bass);
-      const under = note.length > 2 ? plainName(bass, accidentals) : note;
-      return mod12(bass) === root ? symbol : `${symbol}/${under}`;
+      const symbol = chordRoots(quality, accidentals, key)[root] + quality;
+      return symbolOver(parseChord(symbol)!, bass);
     });
 }

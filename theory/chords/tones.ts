@@ -1,3 +1,4 @@
+import { Note } from 'tonal';
 import { mod12, pitchClass, toneOf } from '../notes';
 import type { Chord, Tone } from '../types';
 
@@ -43,3 +44,22 @@ export function toneIn(chord: Chord, pitch: number): Tone {
 /** 0 with the root in the bass, 1 with the next tone, and so on. -1 if the bass is not of the chord. */
 export const inversionOf = ({ tones }: Chord, bass: number) =>
   tones.findIndex(tone => tone.pitchClass === mod12(bass));
+
+/** Whether some MIDI notes are the chord: its defining tones, its slash bass lowest, and nothing foreign. */
+export function spells(chord: Chord, notes: readonly number[]) {
+  const [root, bass] = [chord.root, chord.bass].map(pitchClass);
+  const pitches = notes.map(mod12);
+  const needs = definingTones(chord).slice(chord.tones.length > 4 ? 1 : 0);
+  return (
+    (bass === root || mod12(Math.min(...notes)) === bass) &&
+    pitches.every(pitch => pitch === bass || inversionOf(chord, pitch) >= 0) &&
+    needs.every(group => group.some(tone => pitches.includes(tone.pitchClass)))
+  );
+}
+
+/** A chord's symbol over the given bass, which never takes a double sign: `C/E`, `Cdim7/A`. */
+export function symbolOver(chord: Chord, bass: number) {
+  const { note, role } = toneIn(chord, bass);
+  const under = note.length > 2 ? Note.simplify(note) : note;
+  return chord.root + chord.quality + (role === 'root' ? '' : `/${under}`);
+}

@@ -3,15 +3,18 @@ import type { Frets } from './types';
 
 export interface Fingering {
   fingers: number[];
-  /** 0 for a shape that lies under the hand, and about 6 for a hard one. */
+  /** 0 for a shape that lies under the hand, and about 5 for a hard one. */
   effort: number;
 }
+
+const LITTLE = 4;
+const TOO_HARD = 6.5;
 
 /** How many frets apart two fingers can be: `REACH[1][3]` is from index to ring finger. */
 const REACH = [
   [],
   [0, 0, 2, 3, 4],
-  [0, 0, 0, 1, 3],
+  [0, 0, 0, 2, 3],
   [0, 0, 0, 0, 2],
   [0, 0, 0, 0, 0],
 ];
@@ -57,18 +60,19 @@ function stepEffort(
     }
   }
   const apart = frets[string] - frets[last];
-  const stretch = apart - (finger - fingers[last]);
-  // Neighbours that part along the neck cannot also part far across it.
-  const across = Math.max(0, Math.abs(string - last) - 2);
-  const isTied = fingers[last] > 1 && finger - fingers[last] === 1;
-  if (isTied && stretch > 0 && (across > 1 || last - string > 1)) {
-    return Infinity;
+  const skip = finger - fingers[last];
+  const weakness = finger === LITTLE ? 0.35 : 0;
+  // The last three fingers share tendons: parted along the neck, they cannot part far across it.
+  const isTied = fingers[last] > 1 && skip === 1;
+  const across = isTied && apart > 0 ? Math.abs(string - last - 0.5) - 0.5 : 0;
+  if (apart <= skip) {
+    return (
+      weakness + (skip - apart) * skip * 0.25 + Math.max(0, across - 2) * 0.4
+    );
   }
-  const splay = isTied && apart > 0 ? across * 0.4 : 0;
-  return (
-    splay +
-    (stretch > 0 ? stretch * 1.2 : -stretch * (finger - fingers[last]) * 0.25)
-  );
+  return finger === LITTLE && across > 2
+    ? Infinity
+    : weakness + (isTied && finger < LITTLE ? 3 : 1.2) + across * 0.4;
 }
 
 /**
@@ -95,7 +99,7 @@ export function fingeringOf(frets: Frets): Fingering | undefined {
         index === 0
           ? finger - 1
           : effort + stepEffort(frets, fingers, held[index - 1], string);
-      if (total < (best?.effort ?? Infinity)) {
+      if (total < (best?.effort ?? TOO_HARD)) {
         place(index + 1, total);
       }
     }

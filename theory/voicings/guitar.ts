@@ -6,11 +6,14 @@ import type { Chord } from '../types';
 import { fingeringOf } from './fingering';
 import { MUTED, notesOf, writeFrets } from './frets';
 import { gripOf } from './grips';
-import { costOf } from './rank';
+import { costOf, flawsOf, varied } from './rank';
 import { shapesOf } from './search';
 import type { Frets, GuitarVoicing } from './types';
 
 const LAST_OPEN_FRET = 4;
+
+/** A shape with this many more flaws than the chord's best is one that nobody would choose. */
+const TOLERANCE = 6.5;
 
 /** Four different notes that would lie within an octave if the bass went up one. */
 function dropForm(notes: number[]) {
@@ -93,17 +96,20 @@ export const guitarVoicings = cached((symbol: string): GuitarVoicing[] => {
   if (!chord) {
     return [];
   }
+  const shapes = shapesOf(chord).map(frets => ({
+    frets,
+    flaws: flawsOf(chord, frets, notesOf(frets)),
+  }));
+  const tolerated = Math.min(...shapes.map(({ flaws }) => flaws)) + TOLERANCE;
   const ranked = [];
-  for (const frets of shapesOf(chord)) {
-    const found = fingeringOf(frets);
+  for (const { frets, flaws } of shapes) {
+    const found = flaws <= tolerated && fingeringOf(frets);
     if (found) {
       const grip = gripOf(frets);
       const voicing = guitarVoicing(chord, frets, (grip ?? found).fingers);
-      ranked.push({
-        voicing,
-        cost: costOf(chord, voicing, found.effort, grip?.stage),
-      });
+      const cost = costOf(chord, voicing, flaws + found.effort, grip?.stage);
+      ranked.push({ voicing, cost });
     }
   }
-  return ranked.sort((a, b) => a.cost - b.cost).map(({ voicing }) => voicing);
+  return varied(ranked.sort((a, b) => a.cost - b.cost).map(it => it.voicing));
 });

@@ -10,7 +10,7 @@ import type { PianoVoicing } from './types';
 export const MOST_NOTES = 6;
 
 /** The lowest MIDI note on which each kind of voicing starts. */
-const FLOORS = { oneHand: 57, rootless: 50, bass: 43, right: 55 };
+const FLOORS = { rootless: 50, bass: 43, right: 55 };
 
 /** Pitch classes from the bottom up, for each hand. */
 interface Layout {
@@ -111,19 +111,30 @@ export const pianoVoicing = (
   isTriad: chord.tones.length === 3 && notes.length === 3,
 });
 
+/** One hand's inversions climb from root position. Over a bass, the right hand stays near middle C. */
 function voice(chord: Chord, { form, left, right }: Layout): PianoVoicing {
   const low = stack(left, right.length ? FLOORS.bass : FLOORS.rootless);
   const floor = low.length
     ? Math.max(FLOORS.right, low[low.length - 1] + 3)
-    : FLOORS.oneHand;
+    : stack([pitchClass(chord.root)], FLOORS.right)[0];
   const notes = [...low, ...stack(right, floor)];
   return { ...pianoVoicing(chord, notes, low.length), form };
 }
 
+/** A semitone at either edge of the right hand sours a voicing that has room to avoid it. */
+const isSour = ({ left, right }: Layout) =>
+  left.length > 0 &&
+  [right.slice(0, 2), right.slice(-2)].some(([a, b]) => mod12(b - a) === 1);
+
 /** Inversions for one hand, then two-hand, open, shell and rootless voicings. */
 export const pianoVoicings = cached((symbol: string): PianoVoicing[] => {
   const chord = parseChord(symbol);
-  return (chord ? layoutsOf(chord).map(layout => voice(chord, layout)) : [])
+  if (!chord) {
+    return [];
+  }
+  return layoutsOf(chord)
+    .filter(layout => !isSour(layout))
+    .map(layout => voice(chord, layout))
     .filter(
       ({ notes, fingers }) => notes.length <= MOST_NOTES && fingers[0] > 0,
     )

@@ -5,22 +5,16 @@ import type { Chord } from '../types';
 import { MUTED, WIDEST_STRETCH } from './frets';
 import type { Frets } from './types';
 
-/** A hand can damp one string between those that sound, or the two beside the bass. */
-function canDamp(frets: Frets, sounding: number) {
-  const first = frets.findIndex(fret => fret !== MUTED);
-  const last = frets.findLastIndex(fret => fret !== MUTED);
-  const skipped = last - first + 1 - sounding;
-  if (skipped === 0) {
+/** Whether a finger can damp the strings skipped before this one: the two beside the bass, or any one. */
+function canSkip(frets: Frets, last: number, string: number, sounding: number) {
+  const skipped = string - last - 1;
+  if (sounding === 0 || skipped === 0) {
     return true;
   }
-  const gap = frets.indexOf(MUTED, first);
+  const isFirstGap = frets.lastIndexOf(MUTED, last) <= last - sounding;
   return skipped === 1
-    ? frets[gap - 1] > 0 || frets[gap + 1] > 0
-    : skipped === 2 &&
-        frets[first] > 0 &&
-        gap === first + 1 &&
-        frets[gap + 1] === MUTED &&
-        sounding === 4;
+    ? isFirstGap && (frets[last] > 0 || frets[string] > 0)
+    : skipped === 2 && sounding === 1 && frets[last] > 0;
 }
 
 /** Every shape within a hand's stretch that has the chord's defining tones and nothing foreign. */
@@ -29,7 +23,10 @@ export function shapesOf(chord: Chord): Frets[] {
   const [root, bass] = [chord.root, chord.bass].map(pitchClass);
   const needs = definingTones(chord)
     .slice(1)
-    .map(group => group.map(tone => tone.pitchClass));
+    .map(([tone, other = tone]) => ({
+      either: tone.pitchClass,
+      or: other.pitchClass,
+    }));
   const fretsWith = (pitches: number[]) =>
     STANDARD_TUNING.map(open =>
       everyIn([0, LAST_FRET]).filter(fret =>
@@ -38,54 +35,60 @@ export function shapesOf(chord: Chord): Frets[] {
     );
   const upperFrets = fretsWith(own);
   const bassFrets = bass === root ? upperFrets : fretsWith([bass]);
+  // A compact voicing of a ninth or more may leave its root to the bass player.
+  const rootlessSize =
+    own.length > 4 && bass === root ? Math.max(4, needs.length) : -1;
 
   const shapes: Frets[] = [];
   const frets = STANDARD_TUNING.map(() => MUTED);
   const heard = new Array<number>(12).fill(0);
-  const isHeard = (pitch: number) => heard[pitch] > 0;
-  const countMissing = (count: number, group: number[]) =>
-    group.some(isHeard) ? count : count + 1;
 
-  /** Only a close four-string voicing of a ninth or more leaves its root to the bass player. */
-  const hasRoot = (sounding: number) =>
-    isHeard(root) ||
-    (own.length > 4 &&
-      bass === root &&
-      sounding >= 4 &&
-      sounding <= Math.max(4, needs.length) &&
-      !frets.includes(0));
-
-  function extend(
-    string: number,
-    sounding: number,
-    lowest: number,
-    low: number,
-    high: number,
-  ) {
-    if (needs.reduce(countMissing, 0) > frets.length - string) {
-      return;
+  function countMissing() {
+    let missing = 0;
+    for (const { either, or } of needs) {
+      missing += heard[either] || heard[or] ? 0 : 1;
     }
-    if (string === frets.length) {
-      if (hasRoot(sounding) && canDamp(frets, sounding)) {
-        shapes.push(frets.slice());
-      }
-      return;
-    }
-    for (const fret of (sounding ? upperFrets : bassFrets)[string]) {
-      const note = STANDARD_TUNING[string] + fret;
-      const from = fret > 0 ? Math.min(low, fret) : low;
-      const to = Math.max(high, fret);
-      if (to - from <= WIDEST_STRETCH && note > lowest) {
-        frets[string] = fret;
-        heard[note % 12]++;
-        extend(string + 1, sounding + 1, lowest || note, from, to);
-        heard[note % 12]--;
-      }
-    }
-    frets[string] = MUTED;
-    extend(string + 1, sounding, lowest, low, high);
+    return missing;
   }
 
-  extend(0, 0, 0, LAST_FRET, 0);
+  /** Adds a note on each string past `last`. The frets held so far run from `low` to `high`. */
+  function extend(last: number, sounding: number, low: number, high: number) {
+    const missing = countMissing();
+    if (
+      !missing &&
+      (heard[root] || (sounding === rootlessSize && !frets.includes(0)))
+    ) {
+      shapes.push(frets.slice());
+    }
+    const top = sounding ? STANDARD_TUNING[last] + frets[last] : 0;
+    for (
+      let string = last + 1;
+      string <= frets.length - (missing || 1);
+      string++
+    ) {
+      for (const fret of (sounding ? upperFrets : bassFrets)[string]) {
+        const note = STANDARD_TUNING[string] + fret;
+        const from = fret > 0 && fret < low ? fret : low;
+        const to = fret > high ? fret : high;
+        // A small chord has strings to spare, for a unison or an open top string that rings under the rest.
+        const rings =
+          note === top || (string === 5 && fret === 0 && sounding > 2);
+        const rises = note > top || (rings && own.length < 5);
+        frets[string] = fret;
+        if (
+          rises &&
+          to - from <= WIDEST_STRETCH &&
+          canSkip(frets, last, string, sounding)
+        ) {
+          heard[note % 12]++;
+          extend(string, sounding + 1, from, to);
+          heard[note % 12]--;
+        }
+      }
+      frets[string] = MUTED;
+    }
+  }
+
+  extend(-1, 0, LAST_FRET, 0);
   return shapes;
 }

@@ -38,3 +38,8 @@ export interface PianoVoicing extends Voiced {
 }
 
 export type Voicing = GuitarVoicing | PianoVoicing;
+
+/** A voicing as it is stored or entered. Fingers and hands are worked out where they are left out. */
+export type HandShape =
+  | { frets: Frets; fingers?: readonly number[] }
+  | { notes: number[]; left?: number };
