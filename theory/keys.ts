@@ -85,11 +85,12 @@ export function rootsFor(scale: string, accidentals: Accidentals) {
   });
 }
 
-/** A root has one sign at most, so the key of F## minor is chosen as G minor. */
-export const choosable = ({ root, scale }: Key): Key => ({
-  root: root.length > 2 ? Note.simplify(root) : root,
-  scale,
-});
+/** A major or minor key within seven sharps or flats: G# major is chosen as Ab major. */
+export function choosable({ root, scale }: Key): Key {
+  const { fifths } = keySignature(root, scale);
+  const turns = Math.abs(fifths) > 7 ? Math.round(fifths / 12) : 0;
+  return { root: noteAtFifths(fifthsOf(root) - 12 * turns), scale };
+}
 
 /** Spells a pitch as the key or its parent does. The setting names the notes outside both. */
 export function nameInKey(pitch: number, key: Key, accidentals: Accidentals) {

@@ -1,0 +1,52 @@
+import { rootsFor } from '../keys';
+import { mod12, pitchClass } from '../notes';
+import { analyse, type Origin } from '../numerals';
+import type { Accidentals, Chord, Key } from '../types';
+
+const FIT: Record<Origin, number> = {
+  diatonic: 1,
+  secondary: 0.55,
+  borrowed: 0.45,
+  chromatic: 0,
+};
+
+/** What the tonic chord adds by where it stands. */
+const TONIC = { anywhere: 0.12, first: 0.15, last: 0.1, afterDominant: 0.12 };
+
+function weigh(chords: Chord[], key: Key) {
+  const origins = new Map(
+    [...new Set(chords)].map(chord => [chord, analyse(chord, key).origin]),
+  );
+  const fits = chords.map(chord => FIT[origins.get(chord)!]);
+  const degrees = chords.map(({ root }) =>
+    mod12(pitchClass(root) - pitchClass(key.root)),
+  );
+  const tonics = degrees.map((degree, at) => degree === 0 && fits[at] === 1);
+  const fit = fits.reduce((sum, it) => sum + it) / fits.length;
+  const cadence = tonics.some((tonic, at) => tonic && degrees[at - 1] === 7);
+  const score =
+    fit +
+    TONIC.anywhere * Number(tonics.includes(true)) +
+    TONIC.first * Number(tonics[0]) +
+    TONIC.last * Number(tonics[tonics.length - 1]) +
+    TONIC.afterDominant * Number(cadence);
+  return { key, score, settled: fit === 1 && tonics.includes(true) };
+}
+
+/** The major, minor or blues key that explains the chords best, if it does better than the present one. */
+export function likeliestKey(
+  chords: Chord[],
+  present: Key,
+  accidentals: Accidentals,
+) {
+  const own = chords.length > 1 && weigh(chords, present);
+  if (!own || own.settled) {
+    return undefined;
+  }
+  const best = ['major', 'minor', 'blues']
+    .flatMap(scale =>
+      rootsFor(scale, accidentals).map(root => weigh(chords, { root, scale })),
+    )
+    .reduce((a, b) => (b.score > a.score ? b : a), own);
+  return best === own ? undefined : best.key;
+}

@@ -1,0 +1,91 @@
+import { analyse } from '../../theory/numerals';
+import { MOST_CHORDS } from '../../theory/progression/read';
+import { withBar, withoutChord } from '../../theory/progression/write';
+import type { Scene } from '../kind';
+import type { Config } from './config';
+import { keyChords, playChord, progressionOf, retype, voice } from './music';
+import { widthOf, type Group, type Tile } from './tiles';
+
+const BARS_A_ROW = 4;
+
+/** As few equal groups as fit the width. */
+function split(tiles: Tile[], width: number) {
+  const most = Math.max(1, Math.floor(width / Math.max(...tiles.map(widthOf))));
+  const count = Math.ceil(tiles.length / most);
+  const each = Math.ceil(tiles.length / count);
+  return Array.from({ length: count }, (_, n) =>
+    tiles.slice(n * each, (n + 1) * each),
+  );
+}
+
+/** The key's own chords. While editing, a tap also adds one to the progression. */
+export function keyRows(
+  config: Config,
+  scene: Scene,
+  width: number,
+): Group[][] {
+  const { text, chords: typed } = progressionOf(config, scene);
+  const adds = config.editing && typed.length < MOST_CHORDS;
+  const chords = keyChords(config, scene.key);
+  const tiles = voice(config, chords).map((voicing, index): Tile => {
+    const chord = chords[index];
+    const play = playChord(config.instrument, voicing?.notes);
+    return {
+      chord,
+      numeral: chord.numeral,
+      prefix: adds ? 'Add' : undefined,
+      actions: adds
+        ? [play, retype(withBar(text, chord.symbol), scene.key)]
+        : [play],
+    };
+  });
+  return split(tiles, width).map((row, _, [first]) =>
+    row.map((tile, index) => ({
+      tiles: [tile],
+      from: index / first.length,
+      share: 1 / first.length,
+    })),
+  );
+}
+
+function barsOf(config: Config, scene: Scene): Tile[][] {
+  const { bars, chords } = progressionOf(config, scene);
+  const voicings = voice(config, chords);
+  let count = 0;
+  return bars.map((bar, number) =>
+    bar.map(({ chord }) => {
+      const index = count++;
+      const next = chords.slice(index).find(it => it.symbol !== chord.symbol);
+      const { numeral, origin } = analyse(chord, scene.key, next);
+      return {
+        chord,
+        numeral,
+        remark: origin === 'diatonic' ? undefined : origin,
+        prefix: `${config.editing ? 'Remove from bar' : 'Bar'} ${number + 1}`,
+        cue: String(index),
+        actions: [
+          config.editing
+            ? retype(withoutChord(bars, index), scene.key)
+            : playChord(config.instrument, voicings[index]?.notes),
+        ],
+      };
+    }),
+  );
+}
+
+/** The progression as on a lead sheet: four bars to a row, a crowded bar taking the room of several. */
+export function progressionRows(config: Config, scene: Scene, width: number) {
+  const rows: Group[][] = [];
+  let used = 1;
+  for (const bar of barsOf(config, scene).flatMap(it => split(it, width))) {
+    const needed = (bar.length * Math.max(...bar.map(widthOf))) / width;
+    const share = Math.min(1, Math.ceil(needed * BARS_A_ROW) / BARS_A_ROW);
+    if (used + share > 1) {
+      rows.push([]);
+      used = 0;
+    }
+    rows[rows.length - 1].push({ tiles: bar, from: used, share });
+    used += share;
+  }
+  return rows;
+}
