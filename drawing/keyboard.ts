@@ -54,7 +54,7 @@ function outlineOf(key: Box, before?: Box, after?: Box): Point[] {
 
 /** The usual glow alone is too pale for a white key. */
 const press = (d: string): Outline[] => [
-  { d, fill: 'accent', opacity: 0.45 },
+  { d, fill: 'accent', opacity: 0.3 },
   ...glow(d),
 ];
 
@@ -63,7 +63,7 @@ export function keyboard(range: Span, { x, y, width, height }: Box) {
   const whites = whiteKeysIn(range);
   const step = width / whites.length;
   const back = height * BLACK_LENGTH;
-  const radius = Math.min(step * 0.39, (height - back) * 0.42, 22);
+  const radius = Math.min(step * 0.39, (height - back) * 0.42, 13 + step / 14);
   const inset = radius + Math.min(radius * 0.6, (height - back) / 2 - radius);
 
   const boxes = new Map<number, Box>();
@@ -104,7 +104,7 @@ export function keyboard(range: Span, { x, y, width, height }: Box) {
   /** The marker for a key of the range, outlined to stand out from that key. */
   function mark(midi: number, role: Role, text?: string): Shape[] {
     const { centre, black } = keyAt(midi);
-    const stroke = black ? 'whiteKey' : 'blackKey';
+    const stroke = black ? 'ink' : 'blackKey';
     return marker(centre, radius, role, text).map(shape =>
       'd' in shape ? { ...shape, stroke } : shape,
     );

@@ -1,4 +1,11 @@
+import * as z from 'zod/mini';
+import { everyIn } from '../theory/neck';
 import type { Field } from './kind';
+
+export interface Range {
+  min: number;
+  max: number;
+}
 
 type NamesOf<Config, Value> = {
   [Name in keyof Config]: Config[Name] extends Value ? Name : never;
@@ -32,14 +39,38 @@ export function fieldsOf<Config>(config: Config) {
     number: (
       name: NamesOf<Config, number>,
       label: string,
-      range: { min: number; max: number; step?: number },
+      range: Range & { step?: number },
     ): Field<Config> => ({
       kind: 'number',
       ...bind<number>(name, label),
       ...range,
     }),
+    /** A choice among a few whole numbers. */
+    numbered: (
+      name: NamesOf<Config, number>,
+      label: string,
+      { min, max }: Range,
+      labelOf: (value: number) => string = String,
+    ): Field<Config> => ({
+      kind: 'choice',
+      label,
+      value: String(config[name]),
+      patch: value => bind<number>(name, label).patch(Number(value)),
+      options: everyIn([min, max]).map(value => ({
+        value: String(value),
+        label: labelOf(value),
+      })),
+    }),
   };
 }
+
+/** The schema for a number field's range. */
+export const wholeNumber = ({ min, max }: Range) =>
+  z.int().check(z.gte(min), z.lte(max));
+
+/** The schema for a choice field's labels. */
+export const oneOf = <Name extends string>(labels: Record<Name, unknown>) =>
+  z.enum(Object.keys(labels) as Name[]);
 
 export const INSTRUMENT_LABELS = { guitar: 'Guitar', piano: 'Piano' };
 

@@ -1,14 +1,21 @@
-import * as z from 'zod/mini';
 import type { WidgetKind } from '../kind';
+import { schema, type Config } from './config';
+import { draw } from './draw';
+import { fields } from './fields';
+import { phrase } from './phrase';
+import { heading, task } from './words';
 
-export const fretboard: WidgetKind<object> = {
+export const fretboard: WidgetKind<Config> = {
   name: 'Fretboard',
-  summary: '',
-  help: '',
+  summary: 'Scales, chords and CAGED shapes across the guitar neck.',
+  help: 'This is the neck as you see it when you look down at your guitar, and fret 0 is the open string. Tap any fret to hear it. The square is the root, the note that feels like home; the third is yellow, the fifth blue and the seventh purple. To learn one position at a time, choose a CAGED shape or a pentatonic box in Settings.',
   keyed: true,
-  size: { w: 8, h: 8, minW: 2, minH: 5 },
-  schema: z.object({}),
-  heading: () => ({ title: 'Fretboard' }),
-  fields: () => [],
-  draw: (_config, _scene, frame) => ({ ...frame, shapes: [], spots: [] }),
+  instrument: 'guitar',
+  size: { w: 8, h: 8, minW: 3, minH: 7 },
+  schema,
+  heading,
+  fields,
+  draw,
+  phrase,
+  task,
 };
