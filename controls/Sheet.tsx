@@ -24,20 +24,23 @@ interface Props {
   low?: boolean;
   /** Where it stands on a wide screen. */
   side?: Side;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Open while mounted: a bottom sheet on a phone, and a side panel on a wide screen. */
-export function Sheet({ title, side = 'right', ...panel }: Props) {
+export function Sheet({ title, side = 'right', actions, ...panel }: Props) {
   const wide = useWide();
   const header = (
-    <Header>
+    <Header $gap={0}>
       <Fill>
         <Heading role="heading" aria-level={2} numberOfLines={2}>
           {title}
         </Heading>
       </Fill>
+      {actions && <Line $gap={0}>{actions}</Line>}
       <Button
         label="Close"
         icon="close"
