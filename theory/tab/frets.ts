@@ -1,6 +1,8 @@
 import type { Mark } from './types';
 
 const FRET = /1\d|2[0-4]|\d/g;
+const PADDED = /^0[5-9]$/;
+const WHOLE = /\d+/g;
 const DIGIT = /\d/g;
 /** How many frets a hand spans, low on the neck and from fret 10 up. */
 const REACH = { low: 5, high: 7 };
@@ -26,11 +28,17 @@ export function splitFrets(runs: Mark[]): Mark[] {
   const high = new Set(runs.filter(mayBeHigh));
   const joins = (run: Mark) =>
     [...run.text.slice(1)].map((_, index) => run.column + index);
-  const squashed = new Set(runs.filter(run => !high.has(run)).flatMap(joins));
+  const wide = new Set([...high].flatMap(joins));
+  const isPadded = (run: Mark) => PADDED.test(run.text) && wide.has(run.column);
+  const squashed = new Set(
+    runs.filter(run => !high.has(run) && !isPadded(run)).flatMap(joins),
+  );
   const climbs = [...high].some(run => fretsOf(run).some(fret => fret < 20));
   const isHigh = (run: Mark) =>
     high.has(run) &&
     !joins(run).some(column => squashed.has(column)) &&
     (climbs || (squashed.size === 0 && run.text.length === 2));
-  return runs.flatMap(run => split(run, isHigh(run) ? FRET : DIGIT));
+  return runs.flatMap(run =>
+    split(run, isPadded(run) ? WHOLE : isHigh(run) ? FRET : DIGIT),
+  );
 }

@@ -96,9 +96,11 @@ export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
       at += length;
     }
   }
+  // The wait before the first note belongs to a loop, but not to its start.
+  const lead = steps[0]?.at;
   return {
     instrument: 'guitar',
-    steps,
+    steps: steps.map(step => ({ ...step, at: step.at - lead })),
     loop: loop && steps.length ? at : undefined,
   };
 }

@@ -14,6 +14,13 @@ const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii'.split(' ');
 const CARDINALS = 'one two three four five six seven eight nine'.split(' ');
 const ORDINALS =
   'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
+/** A tuning's name counts alone only as a whole line, since lyrics and playing hints use the same words. */
+const ABOUT_TUNING =
+  /\btun(?:ing|ed?)\b|^\W*(?:(?:drop|open) [a-g][#b]?|dadgad|[\w/]+[ -]step down)\W*$/;
+const STEP = /\b(half|1\/2|semi|whole|full|one|1)(?: a)?[ -]?(?:step|tone)/;
+const SIX_NOTES = new RegExp(
+  `(?:^|tuning|tuned|\\b(?:to|is)|[:(=-]) ?${'([a-g][#b]?)\\d?[ ,-]{0,3}'.repeat(6)}(?![a-z#])`,
+);
 const OPEN_TUNINGS: Partial<Record<string, Tuning>> = {
   a: TUNINGS.openG.notes.map(note => note + 2),
   c: [36, 43, 48, 55, 60, 64],
@@ -68,43 +75,35 @@ function capoIn(line: string) {
   return fret <= ROMAN.length ? fret : undefined;
 }
 
-function tuningIn(line: string) {
-  if (
-    !/\btun(?:ing|ed?)\b|^\W*(?:(?:drop|open) [a-g][#b]?\W*$|dadgad)|step down/.test(
-      line,
-    )
-  ) {
-    return undefined;
-  }
-  const names = /\b(?:[a-g][#b]?\d?[ ,-]{0,3}){6}(?![a-z])/.exec(line)?.[0];
-  const six =
-    names &&
-    new RegExp(`^${'([a-g][#b]?)[^a-g]*'.repeat(6)}$`).exec(names)?.slice(1);
-  if (six) {
-    return tuningOf(runUpward(six) ? six : six.reverse());
-  }
+function spelledTuning(line: string) {
+  const [, ...names] = SIX_NOTES.exec(line) ?? [];
+  return names.length
+    ? tuningOf(runUpward(names) ? names : names.reverse())
+    : undefined;
+}
+
+function namedTuning(line: string) {
   const [, open] = /\bopen[ -]([a-g])(?![\w#])/.exec(line) ?? [];
-  const [, drop] = /\bdrop(?:ped)?[ -]?([a-g][#b]?)(?!\w)/.exec(line) ?? [];
-  const [, level] =
-    /(?:^|: ?|\()([b-e][#b]?) (?:standard|tuning)/.exec(line) ??
-    /tuning\W+([a-g][#b]?)$/.exec(line) ??
-    [];
-  const half = /half|1\/2|semitone/.test(line);
-  const down =
-    /(?:step|tone)\b/.test(line) && /down|lower/.test(line)
-      ? half
-        ? -1
-        : -2
-      : 0;
   if (open) {
     return OPEN_TUNINGS[open];
   }
+  const [, drop] = /\bdrop(?:ped)?[ -]?([a-g][#b]?)(?!\w)/.exec(line) ?? [];
+  const [, lowest = drop] =
+    /(?:^|: ?|\()([b-e][#b]?) (?:standard|tuning)/.exec(line) ??
+    /tuning\W+([a-g][#b]?)$/.exec(line) ??
+    [];
+  const [, step] = (/down|lower/.test(line) && STEP.exec(line)) || [];
+  const lowering = step && (/half|1\/2|semi/.test(step) ? -1 : -2);
   const base = drop ? TUNINGS.dropD.notes : STANDARD_TUNING;
-  const lowest = drop ?? level;
-  return lowest || down || line.includes('standard')
-    ? shifted(base, (lowest && shiftTo(lowest, base[0])) || down)
+  return lowest || step || line.includes('standard')
+    ? shifted(base, (lowest && shiftTo(lowest, base[0])) || lowering || 0)
     : undefined;
 }
+
+const tuningIn = (line: string) =>
+  ABOUT_TUNING.test(line)
+    ? (spelledTuning(line) ?? namedTuning(line))
+    : undefined;
 
 /** The setup after a line such as `Capo on 2nd fret` or `Tuning: drop D`. */
 export function adjust(setup: Setup, text: string): Setup {

@@ -32,8 +32,8 @@ function allSix(written: Row[], stated: Tuning): Stringing | undefined {
   const named = labels.length === written.length;
   const upward = named ? runUpward(labels) : numbering === STRINGS.join('');
   const rows = (upward ? reversed(written) : written).map(row => {
-    const [number = ''] =
-      (NUMBERINGS.includes(numbering) && /^\(?\d[).:]? */.exec(row.body)) || [];
+    const unread = NUMBERINGS.includes(numbering) && !/\d/.test(row.label);
+    const [number = ''] = (unread && /^\(?\d[).:]? */.exec(row.body)) || [];
     return {
       ...row,
       label: row.label + number,

@@ -1,0 +1,269 @@
+import fc from 'fast-check';
+import { parseTab } from '.';
+import { tabPhrase } from './rhythm';
+
+const LABELS = ['e|', 'B|', 'G|', 'D|', 'A|', 'E|'];
+const OPEN = [40, 45, 50, 55, 59, 64];
+
+const stave = (rows, labels = LABELS) =>
+  labels
+    .map(
+      (label, index) => label + (rows[index] ?? rows[0].replace(/[^|]/g, '-')),
+    )
+    .join('\n');
+const strum = (labels = LABELS) => stave(Array(6).fill('--0--|'), labels);
+const frets = text =>
+  parseTab(text)
+    .steps.map(({ notes }) => notes.map(note => note.fret).join('+'))
+    .join(' ');
+const midis = text =>
+  parseTab(text).steps.map(({ notes }) => notes.map(note => note.midi));
+const problems = text =>
+  parseTab(text).blocks.filter(block => block.kind === 'problem');
+
+const RIFF = [
+  '--0-----12--|',
+  '--1--3------|',
+  '------------|',
+  '------------|',
+  '--------10--|',
+  '3-----------|',
+];
+const RIFF_NOTES = [[43], [60, 64], [62], [55, 76]];
+
+describe('however it is written, a riff is the same', () => {
+  test.each([
+    'E|,B|,G|,D|,A|,E|',
+    'e,b,g,d,a,e',
+    'e ,B ,G ,D ,A ,E ',
+    'e:,B:,G:,D:,A:,E:',
+    'e |,H |,G |,D |,A |,E |',
+    'e||,B||,G||,D||,A||,E||',
+    'e-|,B-|,G-|,D-|,A-|,E-|',
+    '(e),(B),(G),(D),(A),(E)',
+    'e],B],G],D],A],E]',
+    '1|,2|,3|,4|,5|,6|',
+    '1) ,2) ,3) ,4) ,5) ,6) ',
+    '1e|,2B|,3G|,4D|,5A|,6E|',
+    '1 e ,2 B ,3 G ,4 D ,5 A ,6 E ',
+    'E4|,B3|,G3|,D3|,A2|,E2|',
+    'E4-,B3-,G3-,D3-,A2-,E2-',
+    'high e|,B|,G|,D|,A|,low E|',
+    '1st|,2nd|,3rd|,4th|,5th|,6th|',
+    'Mi|,Si|,Sol|,Re|,La|,Mi|',
+    'E I-,B I-,G I-,D I-,A I-,E I-',
+    '|,|,|,|,|,|',
+    ',,,,,',
+    'e|,  B|,  G|,  D|,  A|,  E|',
+    '> e|,> B|,> G|,> D|,> A|,> E|',
+    ' |,T|,A|,B|, |, |',
+  ])('labelled %s', labels => {
+    const text = stave(RIFF, labels.split(','));
+    expect(midis(text)).toEqual(RIFF_NOTES);
+    expect(problems(text)).toEqual([]);
+  });
+
+  test.each(
+    Object.entries({
+      'CRLF and a byte order mark': text =>
+        `\uFEFF${text.replace(/\n/g, '\r\n')}`,
+      'a blank line after each string': text => text.replace(/\n/g, '\n\n'),
+      'en dashes': text => text.replace(/-/g, '–'),
+      'em dashes': text => text.replace(/-/g, '—'),
+      'a phone’s dash for two hyphens': text => text.replace(/--/g, '—'),
+      'a blog’s dashes for two and three': text =>
+        text.replace(/---/g, '—').replace(/--/g, '–'),
+      'box drawing': text => text.replace(/-/g, '─').replace(/\|/g, '│'),
+      'spaces for dashes': text => text.replace(/-/g, ' '),
+      'a letter O for zero': text => text.replace('-0-', '-O-'),
+      'a site’s markup': text => `[tab]${text}[/tab]`,
+      'an underlined heading': text => `Pre-Chorus\n----------\n${text}`,
+      'palm muting and counts': text => `   PM---|\n${text}\n  1 & 2 &`,
+      'a triplet bracket': text => `  |--3--|\n${text}`,
+      'remarks beside it': text =>
+        text.replace('|\n', '| 2nd time - slow (bars 3-4)\n'),
+      'lyrics and a list': text =>
+        `A well-known song\n- 2\n${text}\nBe-bop-a-lula\n\nG 3-2-0-0-0-3\nD x-x-0-2-3-2`,
+      'a legend': text =>
+        `${text}\n\n| h  hammer-on\n| p  pull-off\n| /  slide`,
+    }),
+  )('with %s', (_, rewrite) => {
+    const text = rewrite(stave(RIFF));
+    expect(midis(text)).toEqual(RIFF_NOTES);
+    expect(problems(text)).toEqual([]);
+  });
+
+  test('twice with no blank line between', () => {
+    expect(midis(`${stave(RIFF)}\n${stave(RIFF)}`)).toEqual([
+      ...RIFF_NOTES,
+      ...RIFF_NOTES,
+    ]);
+  });
+});
+
+test.each([
+  [['-12-10-24-'], '12 10 24'],
+  [['-0-22-'], '0 22'],
+  [['-0230-23-'], '0 2 3 0 2 3'],
+  [['-579-12-'], '5 7 9 12'],
+  [['-101214-810-'], '10 12 14 8 10'],
+  [['-310-2222-'], '3 1 0 2 2 2 2'],
+  [['-11-', '-00-'], '0+1 0+1'],
+  [['-10-10-', '-9---9-'], '9+10 9+10'],
+  [['-10-12-', '-09-08-'], '9+10 8+12'],
+  [['-12---', '--13--'], '12 13'],
+  [['-12-|-3-|', '---|-5-|'], '12 5+3'],
+  [['-5h7p5/9\\7s5~~-t12-'], '5 7 5 9 7 5 12'],
+  [['-8b10r8p5-7b(9)-7b1/2-7b½-7pb9-7(9)-7bfull-'], '8 5 7 7 7 7 7 7'],
+  [['-7b9--r7-5-'], '7 5'],
+  [['-x-(5)-X-3--x4'], '5 3'],
+])('%j is played as %s', (rows, played) => {
+  expect(frets(stave(rows))).toBe(played);
+  expect(problems(stave(rows))).toEqual([]);
+});
+
+test('a natural harmonic has its own pitch', () => {
+  expect(midis(stave(['-<12>-<7>-<5>-']))).toEqual([[76], [83], [88]]);
+});
+
+test.each([
+  ['e B G D A D', [38, 45, 50, 55, 59, 64]],
+  ['eb Bb Gb Db Ab Eb', [39, 44, 49, 54, 58, 63]],
+  ['e♭ b♭ g♭ d♭ a♭ e♭', [39, 44, 49, 54, 58, 63]],
+  ['D A F# D A D', [38, 45, 50, 54, 57, 62]],
+  ['D A G D A D', [38, 45, 50, 55, 57, 62]],
+  ['D B G D G D', [38, 43, 50, 55, 59, 62]],
+  ['E B G# E B E', [40, 47, 52, 56, 59, 64]],
+  ['E C G C G C', [36, 43, 48, 55, 60, 64]],
+  ['B F# D A E B', [35, 40, 45, 50, 54, 59]],
+])('the labels %s give the tuning', (names, notes) => {
+  expect(midis(strum(names.split(' ').map(name => `${name}|`)))).toEqual([
+    notes,
+  ]);
+});
+
+test.each([
+  ['Capo: 2', 2],
+  ['CAPO ON 3RD FRET', 3],
+  ['capo IV', 4],
+  ['(Capo on the second fret)', 2],
+  ['5th fret capo', 5],
+  ['Standard tuning, capo 1', 1],
+  ['No capo, 4 bars', 0],
+  ['Da capo 2 times', 0],
+  ['Tuning: half step down', -1],
+  ['Tuning: Eb Ab Db Gb Bb Eb', -1],
+  ['Tuning: D standard', -2],
+  ['Tuning: eadgbe', 0],
+  ['Tuning: 4/4', 0],
+  ['I take a step down the road', 0],
+  ['A tune for a decade', 0],
+  ['Standard tuning, 1/2 step down', -1],
+  ['Slide a half step down', 0],
+])('“%s” moves the strings by %i', (line, shift) => {
+  expect(midis(`${line}\n${strum()}`)).toEqual([
+    OPEN.map(open => open + shift),
+  ]);
+});
+
+test('a tuning line holds for unnamed strings, and a capo as a footnote', () => {
+  expect(midis(`Drop D\n${strum(Array(6).fill('|'))}\n\nCapo 2`)).toEqual([
+    [40, 47, 52, 57, 61, 66],
+  ]);
+});
+
+test('names place a stave that is upside down or has only some strings', () => {
+  expect(midis(stave(RIFF).split('\n').reverse().join('\n'))).toEqual(
+    RIFF_NOTES,
+  );
+  expect(midis('B|--5--|\nG|--7--|\n\nE|--3--|\n\ne|--3--|')).toEqual([
+    [62, 64],
+    [43],
+    [67],
+  ]);
+});
+
+test('what cannot be read is kept as text, with its line and the cause', () => {
+  const five = stave(RIFF, Array(5).fill('|'));
+  expect(problems(`Intro\n${five}`)).toEqual([
+    {
+      kind: 'problem',
+      message: 'Lines 2 to 6: a stave needs 6 strings, and this one has 5.',
+      lines: five.split('\n'),
+    },
+  ]);
+  const garbled = stave(RIFF.with(2, '---??-------|'));
+  expect(midis(garbled)).toEqual(RIFF_NOTES);
+  expect(problems(garbled)).toMatchObject([
+    { message: 'Line 3: “??” is not a tab sign, so it is not played.' },
+  ]);
+});
+
+test('headings, chords and lyrics go with what they belong to', () => {
+  expect(
+    parseTab(
+      `[Intro]\n    Am\n${stave(RIFF)}\n    la    sing it\n\nC   G\nSing along`,
+    ).blocks,
+  ).toMatchObject([
+    { kind: 'heading', text: 'Intro' },
+    {
+      above: [[{ text: 'Am', column: 3 }]],
+      below: [[{ text: 'la' }, { text: 'sing it' }]],
+    },
+    { text: '' },
+    { text: 'Sing along', chords: [{ text: 'C' }, { text: 'G', column: 4 }] },
+  ]);
+});
+
+describe('rhythm', () => {
+  const play = (text, loop = false) => tabPhrase(parseTab(text), 60, loop);
+  const order = text =>
+    play(text)
+      .steps.map(step => step.cue)
+      .join('');
+
+  test.each([
+    ['-0-2-3---5-|', [0, 0.5, 1, 2], 2.5],
+    ['-0-2-|-3-5-|', [0, 0.5, 1, 1.5], 2],
+    ['--0--2--|--3--5--|', [0, 0.5, 1, 1.5], 2],
+    ['-8-10-12-7-|', [0, 0.5, 1, 1.5], 2],
+    ['8---10--12--7---|', [0, 0.5, 1, 1.5], 2],
+    ['--0---2-|--3---5-|', [0, 0.5, 1, 1.5], 2],
+  ])('comes from the spacing of %s', (row, times, loop) => {
+    expect(play(stave([row]), true)).toMatchObject({
+      steps: times.map(at => ({ at })),
+      loop,
+    });
+  });
+
+  test('repeats are played but not written out', () => {
+    const dotted = stave(['-0-|--1-2--|-3-|', '---|*-----*|---|']);
+    expect(frets(dotted)).toBe('0 1 2 3');
+    expect(order(dotted)).toBe('012123');
+    expect(order(stave(Array(6).fill('-0-|:-1-:|-2-|')))).toBe('0112');
+    expect(order(`${stave(['-0-1-|'])} x3`)).toBe('010101');
+    expect(order(`${stave(['-0-1-|'])}\n(2 times)`)).toBe('0101');
+  });
+});
+
+describe('properties', () => {
+  const seeded = { seed: 4, numRuns: 200 };
+
+  test('any chords, written out, read back the same', () => {
+    const chord = fc
+      .array(fc.option(fc.nat(24)), { minLength: 6, maxLength: 6 })
+      .filter(row => row.some(Number.isInteger));
+    fc.assert(
+      fc.property(fc.array(chord, { minLength: 1 }), chords => {
+        const rows = LABELS.map((_, string) =>
+          chords.map(row => `-${row[string] ?? ''}`.padEnd(4, '-')).join(''),
+        );
+        const played = chords.map(row =>
+          row.filter(Number.isInteger).reverse().join('+'),
+        );
+        expect(frets(stave(rows))).toBe(played.join(' '));
+      }),
+      seeded,
+    );
+  });
+});
