@@ -1,0 +1,95 @@
+import { circle, line, rect } from '../../drawing/paths';
+import type { Box, Point, Shape } from '../../drawing/types';
+import { withSigns } from '../../theory/notes';
+import type { Mark } from '../../theory/tab/types';
+import { INKED, type Piece, type System } from './layout';
+
+const STRING_GAP = 17;
+const OVERHANG = 11;
+
+export const SYSTEM_HEIGHT = 5 * STRING_GAP + 2 * OVERHANG;
+
+/** A system at its top left corner. The names of its strings hang to the left of that. */
+export interface PlacedSystem extends System, Point {}
+
+const stringY = ({ y }: Point, string: number) =>
+  y + OVERHANG + (string - 1) * STRING_GAP + 0.5;
+
+export const boxOf = (mark: Mark, system: PlacedSystem, margin = 1): Box => ({
+  x: system.x + system.xOf(mark.column) - margin,
+  y: stringY(system, mark.string) - STRING_GAP / 2,
+  width: mark.text.length * INKED + 2 * margin,
+  height: STRING_GAP,
+});
+
+function written(mark: Mark, system: PlacedSystem): Shape[] {
+  const box = boxOf(mark, system);
+  const place = {
+    x: box.x + box.width / 2,
+    y: stringY(system, mark.string),
+    text: mark.text,
+    layer: 1,
+  };
+  return [
+    { d: rect({ ...box, y: place.y - 2, height: 4 }), fill: 'page', layer: 1 },
+    'fret' in mark
+      ? { ...place, size: 14, weight: 'bold' }
+      : { ...place, size: 13, fill: 'accent' },
+  ];
+}
+
+function repeatSign(x: number, inward: number, system: PlacedSystem): Shape[] {
+  const dots = [2.5, 4.5].map(between =>
+    circle(x + inward * 7, stringY(system, between), 2.2),
+  );
+  const post = line(x, stringY(system, 1), x, stringY(system, 6));
+  return [
+    { d: post, stroke: 'ink', width: 3, layer: 2 },
+    { d: dots.join(''), fill: 'ink', layer: 2 },
+  ];
+}
+
+function drawPiece(
+  { bar, from, to }: Piece,
+  [left, right]: number[],
+  system: PlacedSystem,
+): Shape[] {
+  const barLine = (x: number): Shape => ({
+    d: line(x, stringY(system, 1), x, stringY(system, 6)),
+    stroke: 'inkMuted',
+    layer: 2,
+  });
+  const opening = bar.opensRepeat
+    ? repeatSign(left, 1, system)
+    : [barLine(left)];
+  const closing = bar.closesRepeat
+    ? repeatSign(right, -1, system)
+    : [barLine(right)];
+  return [
+    ...(from === bar.from ? opening : []),
+    ...(to === bar.to ? closing : []),
+  ];
+}
+
+export function drawSystem(system: PlacedSystem, names: string[]): Shape[] {
+  const { x, width, pieces, xOf } = system;
+  const inner = pieces
+    .slice(1)
+    .map((piece, index) => (xOf(pieces[index].to) + xOf(piece.from)) / 2);
+  const edges = [0, ...inner, width].map(edge => Math.round(x + edge) - 0.5);
+  const marks = [...system.steps.flatMap(step => step.notes), ...system.signs];
+  return [
+    ...names.flatMap((name, index): Shape[] => {
+      const y = stringY(system, index + 1);
+      const text = index ? withSigns(name) : withSigns(name).toLowerCase();
+      return [
+        { d: line(x, y, x + width, y), stroke: 'line' },
+        { x: x - 12, y, text, size: 12, fill: 'inkMuted' },
+      ];
+    }),
+    ...pieces.flatMap((piece, index) =>
+      drawPiece(piece, edges.slice(index, index + 2), system),
+    ),
+    ...marks.flatMap(mark => written(mark, system)),
+  ];
+}
