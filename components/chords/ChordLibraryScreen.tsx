@@ -1,3 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../controls/Button';
+import { Choice } from '../../controls/Choice';
+import { Screen } from '../../controls/Screen';
+import { SearchField } from '../../controls/SearchField';
+import { useWide } from '../../controls/useWide';
+import { Line } from '../../Elements';
+import type { Instrument } from '../../theory/types';
+import type { Filters } from '../../theory/voicings/library';
+import { FilterBar } from './FilterBar';
+import { FilterSheet } from './FilterSheet';
+import { INSTRUMENTS } from './instruments';
+import { Results } from './Results';
+
 export default function ChordLibraryScreen() {
-  return null;
+  const navigation = useNavigation();
+  const wide = useWide();
+  const [instrument, setInstrument] = useState<Instrument>('guitar');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [refining, setRefining] = useState(false);
+
+  const onChange = (change: Filters) =>
+    setFilters(now => ({ ...now, ...change }));
+  const filtering = { instrument, filters, onChange };
+  function switchTo(other: Instrument) {
+    if (other !== instrument) {
+      setInstrument(other);
+      onChange({ open: undefined, startingString: undefined, form: undefined });
+    }
+  }
+
+  const compact = {
+    iconOnly: !wide,
+    look: wide ? 'outlined' : 'bare',
+    tone: 'ink',
+  } as const;
+  const actions = (
+    <Line $gap={wide ? 8 : 0}>
+      <Button
+        label="Name this shape"
+        icon="gesture-tap"
+        {...compact}
+        onPress={() => navigation.navigate('NameShape', { instrument })}
+      />
+      <Button
+        label="More filters"
+        icon="filter-variant"
+        {...compact}
+        onPress={() => setRefining(true)}
+      />
+    </Line>
+  );
+  const panel = (
+    <>
+      <Line>
+        <SearchField
+          label="Search chords"
+          placeholder="Am7, F#m…"
+          value={search}
+          onChange={setSearch}
+        />
+        <Choice
+          label="Instrument"
+          options={INSTRUMENTS}
+          value={instrument}
+          onChange={switchTo}
+        />
+      </Line>
+      <FilterBar {...filtering} />
+    </>
+  );
+  return (
+    <Screen tab title="Chord Library" actions={actions} filters={panel}>
+      <Results {...filtering} search={search} onSearch={setSearch} />
+      {refining && (
+        <FilterSheet {...filtering} onClose={() => setRefining(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,21 @@
+import { lazy } from 'react';
 import type { Routes } from '../navigation/routes';
 
-export type ChordRoutes = {};
+export type ChordRoutes = {
+  /** `voicing` is a voicing's id, or a chord's name for its most usual one. */
+  Chord: { instrument: string; voicing: string };
+  NameShape: { instrument: string };
+};
 
-export const chordRoutes: Routes<ChordRoutes> = {};
+export const chordRoutes: Routes<ChordRoutes> = {
+  Chord: {
+    path: 'chords/:instrument/:voicing',
+    title: 'Chord',
+    screen: lazy(() => import('./ChordScreen')),
+  },
+  NameShape: {
+    path: 'name-a-shape/:instrument',
+    title: 'Name this shape',
+    screen: lazy(() => import('./NameShapeScreen')),
+  },
+};

@@ -72,7 +72,7 @@ export function guitarVoicing(
 ) {
   const notes = notesOf(frets);
   const voicing: GuitarVoicing = {
-    id: `${chord.symbol} ${writeFrets(frets)}`,
+    id: `${chord.symbol}_${writeFrets(frets)}`,
     instrument: 'guitar',
     name: chord.symbol,
     root: chord.root,

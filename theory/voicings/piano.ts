@@ -99,7 +99,7 @@ export const pianoVoicing = (
   notes: number[],
   left = leftShare(notes),
 ): PianoVoicing => ({
-  id: `${chord.symbol} ${notes.join('-')}`,
+  id: `${chord.symbol}_${notes.join('-')}`,
   instrument: 'piano',
   name: chord.symbol,
   root: chord.root,

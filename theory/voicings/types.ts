@@ -2,7 +2,7 @@
 export type Frets = readonly number[];
 
 interface Voiced {
-  /** The same in every release: `Am x02210`, `Am 57-60-64`. */
+  /** The same in every release: `Am_x02210`, `Am_57-60-64`. */
   id: string;
   /** The chord's symbol. */
   name: string;

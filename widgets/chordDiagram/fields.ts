@@ -25,8 +25,6 @@ import type { Parts, Reshape } from './parts';
 
 const NAMES_SHOWN = 4;
 
-export const OUT_OF_REACH = 'No usual fingering reaches all these notes.';
-
 const only = <T>(wanted: boolean, item: T) => (wanted ? [item] : []);
 
 function voicingFields(
@@ -61,7 +59,7 @@ function voicingFields(
   ];
 }
 
-function ownShapeFields(
+export function ownShapeFields(
   parts: Parts,
   chord: Chord,
   voicing: Voicing,
@@ -77,7 +75,7 @@ function ownShapeFields(
     {
       ...parts.editor,
       kind: 'drawing',
-      label: 'Edit the shape',
+      label: 'Shape',
       draw: frame =>
         parts.editor.draw(
           { chord, voicing, labels: 'note', leftHanded },
@@ -89,7 +87,7 @@ function ownShapeFields(
     ...only<Field<ChordConfig>>(!isPlayable(voicing), {
       kind: 'problems',
       label: 'Hard to play',
-      lines: [OUT_OF_REACH],
+      lines: ['No usual fingering reaches all these notes.'],
     }),
     ...only<Field<ChordConfig>>(names.length > 1, {
       kind: 'actions',
@@ -104,12 +102,19 @@ function ownShapeFields(
   ];
 }
 
+export function displayFields(config: ChordConfig) {
+  const { choice } = fieldsOf(config);
+  return [
+    choice('labels', 'Labels', LABELS),
+    choice('stroke', 'Play as', STROKE_LABELS),
+  ];
+}
+
 export function diagramFields(
   parts: Parts,
   config: ChordConfig,
   scene: Scene,
 ): Field<ChordConfig>[] {
-  const { choice } = fieldsOf(config);
   const { chord, voicing } = shownBy(parts.instrument, config, scene.key);
   const withUsualShape = ({ symbol }: Chord) => {
     const [usual] = voicingsOf(parts.instrument, symbol);
@@ -118,8 +123,7 @@ export function diagramFields(
   return [
     ...chordFields(config, scene, withUsualShape),
     ...(voicing ? voicingFields(voicing, config, scene) : []),
-    choice('labels', 'Labels', LABELS),
-    choice('stroke', 'Play as', STROKE_LABELS),
+    ...displayFields(config),
     ...(voicing ? ownShapeFields(parts, chord, voicing, scene) : []),
   ];
 }

@@ -13,7 +13,7 @@ import { markOf, type Figure, type Subject } from '../chordDiagram/parts';
 export const FINGER_NAMES = ['', '1', '2', '3', '4', 'T'];
 
 /** In gaps between strings: the room above the nut, under the last fret, and across the whole box. */
-const [HEAD, FOOT, BREADTH] = [1.2, 1, 7.5];
+const [HEAD, FOOT, BREADTH] = [1.25, 0.95, 7.5];
 const LEAST_FRETS = 4;
 
 /** Where things stand in a chord box. Strings count from 0, the thickest. */
@@ -26,7 +26,7 @@ export function layOut(
   const rows = frets[1] - frets[0] + 1;
   const gap = Math.min(width / BREADTH, height / (rows * squat + HEAD + FOOT));
   const step = Math.min(gap * 1.3, (height - gap * (HEAD + FOOT)) / rows);
-  const top = gap * HEAD;
+  const top = (height - rows * step + gap * (HEAD - FOOT)) / 2;
   const at = (string: number, fret: number): Point => ({
     x: width / 2 + (string - 2.5) * (leftHanded ? -gap : gap),
     y: fret > 0 ? top + (fret - frets[0] + 0.5) * step : top - gap * 0.66,
@@ -35,6 +35,7 @@ export function layOut(
   return {
     frets,
     width,
+    height,
     gap,
     step,
     top,
@@ -142,7 +143,7 @@ export function drawBox(
   const { frets } = subject.voicing;
   return {
     width: layout.width,
-    height: layout.bottom + layout.gap * FOOT,
+    height: layout.height,
     shapes: [
       ...grid(layout),
       ...barres(subject.voicing, layout),

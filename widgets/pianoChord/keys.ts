@@ -39,8 +39,8 @@ function rangeFor(notes: number[], width: number): Span {
 /** Moves labels apart that would touch, and keeps them within the box. */
 function spread(labels: Label[], { x, width }: Box) {
   const half = (label: Label) => textWidth(label.text, label.size) / 2 + 1.5;
-  const sweep = (row: Label[], edge: number, way: number) =>
-    row.map(label => {
+  const sweep = (inTurn: Label[], edge: number, way: number) =>
+    inTurn.map(label => {
       const at = way * Math.max(way * label.x, way * edge + half(label));
       edge = at + way * half(label);
       return { ...label, x: at };
@@ -62,9 +62,10 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
   );
   const width = step * whiteKeysIn(range).length;
   const height = Math.min(step * KEY_LENGTH, room.height - 2 * band);
+  const top = room.y + (room.height - height) / 2;
   const keys = keyboard(range, {
     x: room.x + (room.width - width) / 2,
-    y: room.y + band,
+    y: top,
     width,
     height,
   });
@@ -75,14 +76,14 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
     const x =
       over.reduce((sum, midi) => sum + keys.keyAt(midi).centre.x, 0) /
       over.length;
-    return { x, y: room.y + y, text, size, fill: 'inkMuted' };
+    return { x, y: top + y, text, size, fill: 'inkMuted' };
   };
   const hands = [
     voicing.notes.slice(0, voicing.left),
     voicing.notes.slice(voicing.left),
   ].flatMap((held, hand) =>
     notes.includes(held[0])
-      ? label(hand ? 'right hand' : 'left hand', held, band / 2)
+      ? label(hand ? 'right hand' : 'left hand', held, -band / 2)
       : [],
   );
   const names = (labels === 'question' ? [] : notes).map(midi => {
@@ -91,7 +92,7 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
       labels === 'finger'
         ? withSigns(note) + octaveOf(note, midi)
         : fingerOn(midi);
-    return label(text, [midi], height + band * 1.55);
+    return label(text, [midi], height + band * 0.55);
   });
   return {
     shapes: [
@@ -102,7 +103,6 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
       ...spread(hands, room),
       ...spread(names, room),
     ],
-    bottom: room.y + height + 2 * band,
     light: (heard: readonly number[]) =>
       keys.overlay({ notes: notes.filter(midi => heard.includes(midi)) }),
   };
@@ -114,7 +114,7 @@ export function chordKeys(subject: Subject<PianoVoicing>, room: Size): Figure {
   const width = room.width - 2 * MARGIN;
   const isCramped =
     keyWidth(rangeFor(notes, width), width) <
-    Math.min(LEGIBLE_KEY - 3, room.height / 10);
+    Math.min(LEGIBLE_KEY, room.height / 10);
   const hands = [notes.slice(left), notes.slice(0, left)].filter(
     hand => hand.length,
   );
@@ -129,8 +129,7 @@ export function chordKeys(subject: Subject<PianoVoicing>, room: Size): Figure {
     }),
   );
   return {
-    width: room.width,
-    height: rows[rows.length - 1].bottom,
+    ...room,
     shapes: rows.flatMap(({ shapes }) => shapes),
     overlay: heard => rows.flatMap(({ light }) => light(heard.notes)),
   };

@@ -1,0 +1,127 @@
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { Button } from '../../controls/Button';
+import { useWide } from '../../controls/useWide';
+import { Body, Fill, Stack } from '../../Elements';
+import { shapeOf, type Voicing } from '../../theory/voicings';
+import {
+  BEST_COUNT,
+  placeOf,
+  withVoicing,
+} from '../../widgets/chordDiagram/config';
+import { displayFields } from '../../widgets/chordDiagram/fields';
+import { DrawingSetting } from '../fields/DrawingSetting';
+import { Setting } from '../fields/Setting';
+import { ActionBar } from './ActionBar';
+import { ChordFacts } from './ChordFacts';
+import { useDiagram } from './useDiagram';
+import { VoicingList } from './VoicingList';
+
+const Panes = styled(Fill)`
+  flex-direction: row;
+`;
+
+const Aside = styled.View`
+  width: 40%;
+  min-width: 340px;
+  max-width: 520px;
+  border-right-width: 1px;
+  border-right-color: ${({ theme }) => theme.rule};
+`;
+
+const Block = styled(Stack)<{ $side?: number }>`
+  gap: 16px;
+  padding: 16px ${({ $side = 6 }) => $side}px 8px;
+`;
+
+export function ChordDetail({ first }: { first: Voicing }) {
+  const wide = useWide();
+  const diagram = useDiagram(first.instrument, {
+    chord: first.name,
+    shape: shapeOf(first),
+    all: placeOf(first, false).index >= BEST_COUNT,
+  });
+  const {
+    kind,
+    scene,
+    config,
+    chord,
+    voicing = first,
+    configure,
+    onAction,
+    play,
+  } = diagram;
+  const { offered, total } = placeOf(voicing, config.all);
+
+  // After the navigator has silenced the screen that this one covers.
+  useEffect(() => {
+    const timer = setTimeout(play);
+    return () => clearTimeout(timer);
+  }, [play, voicing.id, config.stroke]);
+
+  const about = (
+    <>
+      <DrawingSetting
+        field={{
+          kind: 'drawing',
+          label: kind.name,
+          height: wide ? 340 : 280,
+          draw: frame => kind.draw(config, scene, frame),
+        }}
+        onAction={onAction}
+      />
+      <ChordFacts chord={chord} />
+      {displayFields(config).map(field => (
+        <Setting key={field.label} field={field} onAction={onAction} />
+      ))}
+    </>
+  );
+  const voicings = (
+    <VoicingList
+      instrument={first.instrument}
+      sections={[{ items: offered }]}
+      chosen={voicing}
+      onPress={other =>
+        other.id === voicing.id
+          ? play()
+          : configure(withVoicing(other, scene.key))
+      }
+      ListHeaderComponent={
+        <Block>
+          {!wide && about}
+          <Body role="heading" aria-level={2} $bold>
+            Voicings
+          </Body>
+        </Block>
+      }
+      ListFooterComponent={
+        offered.length < total ? (
+          <Block>
+            <Button
+              label={`Show all ${total} voicings`}
+              onPress={() => configure({ all: true })}
+            />
+          </Block>
+        ) : null
+      }
+    />
+  );
+  const actions = <ActionBar voicing={voicing} onPlay={play} />;
+  return wide ? (
+    <Panes>
+      <Aside>
+        <ScrollView>
+          <Block $side={16}>{about}</Block>
+        </ScrollView>
+        {actions}
+      </Aside>
+      {voicings}
+    </Panes>
+  ) : (
+    <>
+      {voicings}
+      {actions}
+    </>
+  );
+}

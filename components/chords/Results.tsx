@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useViewpoint } from '../../contexts/session';
+import { Loading } from '../../controls/States';
+import { browse } from '../../theory/voicings/library';
+import type { FilterProps } from './FilterSheet';
+import { FilteredOut, Unreadable } from './NoChords';
+import { searchChords } from './search';
+import { usePages } from './usePages';
+import { VoicingList } from './VoicingList';
+
+const PAGE = 24;
+
+interface Props extends FilterProps {
+  search: string;
+  onSearch: (text: string) => void;
+}
+
+/** Only the chords that come near the screen are ever worked out. */
+export function Results({ search, onSearch, ...filtering }: Props) {
+  const { instrument, filters } = filtering;
+  const navigation = useNavigation();
+  const { accidentals } = useViewpoint();
+  const symbols = useMemo(
+    () => searchChords(search, instrument, accidentals),
+    [search, instrument, accidentals],
+  );
+  const { items, done, more } = usePages(
+    useCallback(
+      () => browse(instrument, symbols, filters),
+      [instrument, symbols, filters],
+    ),
+    PAGE,
+  );
+  const nothing =
+    symbols.length > 0 ? (
+      <FilteredOut {...filtering} symbols={symbols} />
+    ) : (
+      <Unreadable text={search} onPick={onSearch} />
+    );
+  return (
+    <VoicingList
+      instrument={instrument}
+      sections={[{ items }]}
+      subject={JSON.stringify([instrument, search, filters])}
+      onEndReached={more}
+      onPress={({ id }) =>
+        navigation.navigate('Chord', { instrument, voicing: id })
+      }
+      ListEmptyComponent={done ? nothing : <Loading />}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useEffect, useMemo, useReducer } from 'react';
+
+/** Work stops after this long, so that a frame can be drawn. */
+const SLICE_MS = 12;
+
+function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
+  const pager = {
+    items: [] as Item[],
+    wanted: size,
+    done: false,
+    isShort: () => !pager.done && pager.items.length < pager.wanted,
+    work() {
+      const until = performance.now() + SLICE_MS;
+      while (pager.isShort() && performance.now() < until) {
+        const { value, done = false } = steps.next();
+        pager.done = done;
+        pager.items = pager.items.concat(value ?? []);
+      }
+    },
+  };
+  pager.work();
+  return pager;
+}
+
+/** Takes a page at a time from a slow source, without holding up the screen. */
+export function usePages<Item>(
+  source: () => Iterator<Item | undefined>,
+  size: number,
+) {
+  const pager = useMemo(() => pagerOf(source(), size), [source, size]);
+  const [, refresh] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (pager.isShort()) {
+      const timer = setTimeout(() => {
+        pager.work();
+        refresh();
+      });
+      return () => clearTimeout(timer);
+    }
+  });
+  function more() {
+    pager.wanted = pager.items.length + size;
+    refresh();
+  }
+  return { items: pager.items, done: pager.done, more };
+}
