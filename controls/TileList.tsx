@@ -1,4 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   SectionList,
   useWindowDimensions,
@@ -34,14 +40,28 @@ interface Props<Item> extends ListParts {
   sections: { title?: string; items: readonly Item[] }[];
   /** A row holds as many tiles as have this width. */
   tileWidth: number;
+  /** What the list shows. When it changes, the list goes back to its top. */
+  subject?: string;
   keyOf: (item: Item) => string;
   renderTile: (item: Item, width: number) => ReactElement;
 }
 
 /** A long list that uses the width that it has, and draws only what is near the screen. */
 export function TileList<Item>(props: Props<Item>) {
-  const { sections, tileWidth, keyOf, renderTile, ...parts } = props;
-  const [room, setRoom] = useState(useWindowDimensions().width);
+  const { sections, tileWidth, subject, keyOf, renderTile, ...parts } = props;
+  const frame = useRef<View>(null);
+  const list = useRef<SectionList<Item[], { title?: string }>>(null);
+  const guess = useWindowDimensions().width;
+  const [room, setRoom] = useState(0);
+  // Measured before the first paint, so that no tile is drawn twice.
+  useLayoutEffect(() => {
+    const measured = frame.current?.offsetWidth;
+    setRoom(known => measured || known || guess);
+  }, [guess]);
+  useEffect(() => {
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [subject]);
+
   const columns = Math.max(1, Math.floor(room / tileWidth));
   const width = Math.floor(room / columns);
   const rows = sections
@@ -59,31 +79,34 @@ export function TileList<Item>(props: Props<Item>) {
     <Fill
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
     >
-      <SectionList
-        sections={rows}
-        keyExtractor={row => keyOf(row[0])}
-        contentContainerStyle={GROW}
-        keyboardShouldPersistTaps="handled"
-        stickySectionHeadersEnabled={false}
-        windowSize={5}
-        renderSectionHeader={({ section }) =>
-          section.title ? (
-            <SectionName role="heading" aria-level={2}>
-              {section.title}
-            </SectionName>
-          ) : null
-        }
-        renderItem={({ item: row }) => (
-          <Tiles>
-            {row.map(item => (
-              <View key={keyOf(item)} style={{ width: `${100 / columns}%` }}>
-                {renderTile(item, width)}
-              </View>
-            ))}
-          </Tiles>
-        )}
-        {...parts}
-      />
+      {room > 0 && (
+        <SectionList
+          ref={list}
+          sections={rows}
+          keyExtractor={row => keyOf(row[0])}
+          contentContainerStyle={GROW}
+          keyboardShouldPersistTaps="handled"
+          stickySectionHeadersEnabled={false}
+          windowSize={5}
+          renderSectionHeader={({ section }) =>
+            section.title ? (
+              <SectionName role="heading" aria-level={2}>
+                {section.title}
+              </SectionName>
+            ) : null
+          }
+          renderItem={({ item: row }) => (
+            <Tiles>
+              {row.map(item => (
+                <View key={keyOf(item)} style={{ width: `${100 / columns}%` }}>
+                  {renderTile(item, width)}
+                </View>
+              ))}
+            </Tiles>
+          )}
+          {...parts}
+        />
+      )}
     </Fill>
   );
 }

@@ -9,15 +9,10 @@ export const PARTS: Record<Instrument, Parts> = {
   piano: pianoParts,
 };
 
-export const optionsOf = <Value extends string>(
-  labels: Record<Value, string>,
-) =>
-  (Object.keys(labels) as Value[]).map(value => ({
-    value,
-    label: labels[value],
-  }));
-
-export const INSTRUMENTS = optionsOf(INSTRUMENT_LABELS);
+export const INSTRUMENTS = Object.values(PARTS).map(({ instrument }) => ({
+  value: instrument,
+  label: INSTRUMENT_LABELS[instrument],
+}));
 
 /** An address can hold any text. */
 export const instrumentFrom = (text: string): Instrument =>

@@ -16,6 +16,7 @@ import {
   chosenChord,
   type ChordChoice,
 } from '../chordChoice';
+import { oneOf, STROKE_LABELS } from '../fields';
 import type { Scene } from '../kind';
 
 export const BEST_COUNT = 12;
@@ -37,8 +38,8 @@ export const chordSchema = (shape: z.ZodMiniType<HandShape>, stroke: Stroke) =>
   z.object({
     ...chordChoiceShape,
     shape: z.optional(shape),
-    labels: z._default(z.enum(['finger', 'note', 'degree']), 'finger'),
-    stroke: z._default(z.enum(['block', 'strum', 'slow']), stroke),
+    labels: z._default(oneOf(LABELS), 'finger'),
+    stroke: z._default(oneOf(STROKE_LABELS), stroke),
     all: z._default(z.boolean(), false),
   });
 

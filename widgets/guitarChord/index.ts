@@ -5,14 +5,13 @@ import { MUTED } from '../../theory/voicings/frets';
 import { chordDiagram } from '../chordDiagram';
 import { chordSchema, type ChordConfig } from '../chordDiagram/config';
 import type { Parts } from '../chordDiagram/parts';
+import { wholeNumber } from '../fields';
 import type { WidgetKind } from '../kind';
 import { chordBox, FINGER_NAMES } from './box';
 import { neckEditor, typedFields } from './editor';
 
 const perString = (min: number, max: number) =>
-  z
-    .array(z.int().check(z.gte(min), z.lte(max)))
-    .check(z.length(STRINGS.length));
+  z.array(wholeNumber({ min, max })).check(z.length(STRINGS.length));
 
 export const guitarParts: Parts<GuitarVoicing> = {
   instrument: 'guitar',

@@ -4,11 +4,12 @@ import { MOST_NOTES } from '../../theory/voicings/piano';
 import { chordDiagram } from '../chordDiagram';
 import { chordSchema, type ChordConfig } from '../chordDiagram/config';
 import type { Parts } from '../chordDiagram/parts';
+import { wholeNumber } from '../fields';
 import type { WidgetKind } from '../kind';
 import { keysEditor } from './editor';
 import { chordKeys } from './keys';
 
-const pianoKey = z.int().check(z.gte(21), z.lte(108));
+const pianoKey = wholeNumber({ min: 21, max: 108 });
 
 const isRising = (notes: number[]) =>
   notes.every((note, index) => index === 0 || note > notes[index - 1]);
@@ -30,7 +31,7 @@ export const pianoChord: WidgetKind<ChordConfig> = {
       notes: z
         .array(pianoKey)
         .check(z.maxLength(MOST_NOTES), z.refine(isRising)),
-      left: z.optional(z.int().check(z.gte(0), z.lte(MOST_NOTES))),
+      left: z.optional(wholeNumber({ min: 0, max: MOST_NOTES })),
     }),
     'block',
   ),
