@@ -33,9 +33,9 @@ export interface Pull extends Point {
 }
 
 const SCREENS = [
-  { from: 1000, gap: 16 },
-  { from: 680, gap: 16, spans: [3, 6, 12] },
-  { from: 340, gap: 12, spans: [6, 12, 12] },
+  { from: 1080, gap: 16 },
+  { from: 700, gap: 16, spans: [3, 6, 12] },
+  { from: 356, gap: 12, spans: [6, 12, 12] },
 ];
 const SMALLEST = { gap: 12, spans: [12, 12, 12] };
 

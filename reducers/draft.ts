@@ -4,19 +4,21 @@ import { applyEdit, type Edit } from './draftEdits';
 
 const UNDO_STEPS = 200;
 
+/** Edits in a row with the same run, such as the letters of a word, undo as one. */
+export type Run = string | symbol;
+
 export interface Draft {
   content: Content;
   past: Content[];
   future: Content[];
   /** The run that the last edit belonged to. */
-  run?: string;
+  run?: Run;
   /** Why the last edit was not made. It is a new object each time. */
   refused?: { reason: string };
 }
 
-/** Edits in a row with the same `run`, such as the letters of a word, undo as one. */
 export type DraftAction =
-  | (Edit & { run?: string })
+  | (Edit & { run?: Run })
   | { type: 'undo' }
   | { type: 'redo' }
   | { type: 'endRun' }
@@ -41,7 +43,7 @@ function sameContent(a: Content, b: Content) {
   );
 }
 
-function record(draft: Draft, content: Content, run?: string): Draft {
+function record(draft: Draft, content: Content, run?: Run): Draft {
   if (sameContent(draft.content, content)) {
     return draft.refused ? { ...draft, refused: undefined } : draft;
   }
@@ -54,7 +56,10 @@ function record(draft: Draft, content: Content, run?: string): Draft {
     run && run === draft.run
       ? draft.past
       : [...draft.past, draft.content].slice(-UNDO_STEPS);
-  return { content, past, future: [], run };
+  // A run that ends where it began leaves nothing to undo.
+  return sameContent(past[past.length - 1], content)
+    ? { content, past: past.slice(0, -1), future: [] }
+    : { content, past, future: [], run };
 }
 
 export function draftReducer(draft: Draft, action: DraftAction): Draft {

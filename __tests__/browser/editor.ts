@@ -1,3 +1,5 @@
+import { placeSeeds } from '../../model/grid';
+import { writeLayout } from '../../model/layout';
 import { button, expect, openAsGuest } from './fixtures';
 
 /** The open sheet, or a widget in full screen. */
@@ -65,4 +67,40 @@ export async function openSettings(ofCard) {
   await heading(ofCard).click();
   await expect(button(sheet(ofCard.page()), 'Close')).toBeInViewport();
   return sheet(ofCard.page());
+}
+
+/** The open dashboard's layout in this browser's store, after writing one if it is given. */
+export const storedLayout = (page, layout?) =>
+  page.evaluate(async written => {
+    const done = request =>
+      new Promise(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    const database = await done(indexedDB.open('tonequilt'));
+    const [table] = database.objectStoreNames;
+    const store = database.transaction(table, 'readwrite').objectStore(table);
+    const ending = `/dashboard/${location.pathname.split('/')[2]}`;
+    const key = (await done(store.getAllKeys())).find(one =>
+      one.endsWith(ending),
+    );
+    const record = JSON.parse(await done(store.get(key)));
+    const { snapshot } = record.copies[0];
+    if (written) {
+      snapshot.layout = written;
+      store.put(JSON.stringify(record), key);
+      await new Promise(resolve => (store.transaction.oncomplete = resolve));
+    }
+    return snapshot.layout;
+  }, layout);
+
+/** Opens a guest's dashboard of these seeds, without the time that adding each would take. */
+export async function openWith(page, seeds) {
+  await newDashboard(page);
+  let count = 0;
+  await storedLayout(
+    page,
+    writeLayout(placeSeeds([], seeds, () => `w${count++}`)),
+  );
+  await page.reload();
+  await expect(card(page).first()).toBeVisible();
 }

@@ -12,8 +12,9 @@ export const HEADER_HEIGHT = TOUCH_SIZE;
 export const GRIP_WIDTH = 36;
 const BUTTON_WIDTH = 44;
 const TITLE_SIZE = 18;
-/** A narrower card leaves help and full screen to its sheet. */
-const ROOMY = 400;
+const EN_SPACE = '\u2002';
+/** Narrower cards leave these buttons to their sheet. */
+const ROOM_FOR = { help: 400, fullScreen: 520 };
 
 export const HeaderBar = styled.View<{ $gripped: boolean }>`
   flex-direction: row;
@@ -94,7 +95,7 @@ export function CardHeader(props: Props) {
       >
         <CardTitle>
           {title}
-          {detail ? <Detail>{`  ${detail}`}</Detail> : null}
+          {detail ? <Detail>{EN_SPACE + detail}</Detail> : null}
         </CardTitle>
       </Name>
       {togglePlay && (
@@ -105,7 +106,7 @@ export function CardHeader(props: Props) {
           onPress={togglePlay}
         />
       )}
-      {(width >= ROOMY || helping) && (
+      {(width >= ROOM_FOR.help || helping) && (
         <HeaderButton
           label="About this widget"
           icon={helping ? 'information-off-outline' : 'information-outline'}
@@ -113,7 +114,7 @@ export function CardHeader(props: Props) {
           onPress={props.onHelp}
         />
       )}
-      {(width >= ROOMY || fullScreen) && (
+      {(width >= ROOM_FOR.fullScreen || fullScreen) && (
         <HeaderButton
           label={fullScreen ? 'Leave full screen' : 'Full screen'}
           icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}

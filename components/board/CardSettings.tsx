@@ -1,9 +1,9 @@
-import { useId } from 'react';
+import { useId, type ReactNode } from 'react';
 import { duplicating, useDispatch, useDraft } from '../../contexts/draft';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
 import { SwitchRow } from '../../controls/SwitchRow';
-import { Body, Fill, Line } from '../../Elements';
+import { Body, Fill, Line, Stack } from '../../Elements';
 import type { Pull } from '../../model/gridView';
 import { LIMITS } from '../../model/limits';
 import { keyName } from '../../theory/keys';
@@ -34,9 +34,15 @@ function Nudges({ id, handle }: Pick<Pull, 'id' | 'handle'>) {
   );
 }
 
+interface Props {
+  live: LiveWidget;
+  /** Shown after the widget's own fields. */
+  commands: ReactNode;
+}
+
 /** A widget's own fields, and those that every widget has. */
-export function CardSettings({ live }: { live: LiveWidget }) {
-  const { widget, kind, config, scene, act } = live;
+export function CardSettings({ live, commands }: Props) {
+  const { widget, kind, config, scene, act, unapplied } = live;
   const { id, followGlobal, caption = '' } = widget;
   const { openPanel } = useBoard();
   const { content, refused } = useDraft();
@@ -47,11 +53,17 @@ export function CardSettings({ live }: { live: LiveWidget }) {
     dispatch(duplicating(id));
   }
   return (
-    <>
+    <Stack $gap={16}>
       {refused && <Callout tone="danger" text={refused.reason} />}
       {kind.fields(config, scene).map(field => (
-        <Setting key={field.kind + field.label} field={field} onAction={act} />
+        <Setting
+          key={field.kind + field.label}
+          field={field}
+          unapplied={unapplied}
+          onAction={act}
+        />
       ))}
+      {commands}
       {kind.keyed && (
         <SwitchRow
           label="Follow the dashboard's key"
@@ -73,6 +85,7 @@ export function CardSettings({ live }: { live: LiveWidget }) {
         placeholder="A line under the widget"
         limit={LIMITS.caption}
         value={caption}
+        unapplied={unapplied}
         onChange={text => dispatch({ type: 'caption', id, caption: text, run })}
       />
       <Nudges id={id} handle="move" />
@@ -86,6 +99,6 @@ export function CardSettings({ live }: { live: LiveWidget }) {
         />
         <RemoveButton grow id={id} />
       </Line>
-    </>
+    </Stack>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
-import { MenuRow } from '../../controls/MenuRow';
 import { Sheet } from '../../controls/Sheet';
 import type { Side } from '../../controls/sheet/SidePanel';
+import { Line } from '../../Elements';
 import { CardSettings } from './CardSettings';
 import { useBoard, type LiveWidget } from './context';
 
@@ -11,36 +11,41 @@ import { useBoard, type LiveWidget } from './context';
 export function CardSheet({ live, side }: { live: LiveWidget; side?: Side }) {
   const { widget, kind, config, scene, act } = live;
   const { editable, openPanel } = useBoard();
-  const [helping, setHelping] = useState(false);
+  const [helping, setHelping] = useState(!editable);
   const close = () => openPanel(widget.id);
+  const actions = (
+    <Line $gap={0}>
+      <Button
+        label="About this widget"
+        icon={helping ? 'information-off-outline' : 'information-outline'}
+        iconOnly
+        look="bare"
+        aria-expanded={helping}
+        onPress={() => setHelping(!helping)}
+      />
+      <Button
+        label="Full screen"
+        icon="fullscreen"
+        iconOnly
+        look="bare"
+        onPress={() => openPanel(widget.id, 'fullScreen')}
+      />
+    </Line>
+  );
+  const commands = kind.commands?.(config, scene).map(({ label, value }) => (
+    <Button
+      key={label}
+      label={label}
+      onPress={() => {
+        close();
+        value.forEach(action => act(action));
+      }}
+    />
+  ));
   return (
-    <Sheet title={kind.name} low side={side} onClose={close}>
-      {editable && <CardSettings live={live} />}
-      <View>
-        {kind.commands?.(config, scene).map(({ label, value }) => (
-          <MenuRow
-            key={label}
-            icon="music-note"
-            label={label}
-            onPress={() => {
-              close();
-              value.forEach(action => act(action));
-            }}
-          />
-        ))}
-        <MenuRow
-          icon="fullscreen"
-          label="Full screen"
-          onPress={() => openPanel(widget.id, 'fullScreen')}
-        />
-        <MenuRow
-          icon="information-outline"
-          label="About this widget"
-          trailingIcon={helping ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setHelping(!helping)}
-        />
-        {helping && <Callout text={kind.help} />}
-      </View>
+    <Sheet title={kind.name} low side={side} actions={actions} onClose={close}>
+      {helping && <Callout text={kind.help} />}
+      {editable ? <CardSettings live={live} commands={commands} /> : commands}
     </Sheet>
   );
 }

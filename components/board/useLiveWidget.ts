@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { adding, useDispatch } from '../../contexts/draft';
 import { usePicked, useServices } from '../../contexts/services';
 import { useViewpoint } from '../../contexts/session';
 import { useStable } from '../../controls/useStable';
 import type { OpenWidget, Widget } from '../../model/content';
+import type { Run } from '../../reducers/draft';
 import type { Phrase } from '../../theory/phrase';
 import type { Key } from '../../theory/types';
 import type { Action } from '../../widgets/kind';
@@ -25,6 +26,7 @@ export function useLiveWidget(
     () => ({ ...viewpoint, key: { root, scale } }),
     [viewpoint, root, scale],
   );
+  const [unapplied] = useState(() => new Map<string, string>());
   const playing = usePicked(sound.sounding, ({ owner }) => owner === id);
 
   // The card's own phrase as it last sounded. A tap may start another, which is left to finish.
@@ -53,15 +55,19 @@ export function useLiveWidget(
     }
   });
 
-  const act = useStable((action: Action, run?: string) => {
+  // The actions of one tap all come before the next render, and undo as one.
+  const tap = Symbol();
+  const act = useStable((action: Action, run: Run = tap) => {
     switch (action.type) {
       case 'play':
         return play(action.phrase, action.from);
       case 'setKey':
       case 'configure':
         return dispatch({ ...action, id, run });
-      case 'addWidgets':
-        return dispatch(adding(action.seeds));
+      case 'addWidgets': {
+        const key = widget.followGlobal ? undefined : widget.key;
+        return dispatch(adding(action.seeds.map(seed => ({ key, ...seed }))));
+      }
     }
   });
 
@@ -73,5 +79,6 @@ export function useLiveWidget(
     playing,
     togglePlay: kind.phrase && togglePlay,
     act,
+    unapplied,
   };
 }

@@ -4,6 +4,7 @@ import { useWatch } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { Empty } from '../../controls/States';
 import { Page } from '../../Elements';
+import type { Content } from '../../model/content';
 import type { Editing } from '../../services/shelf/types';
 import { Board } from '../board/Board';
 import { SoundBanner } from '../sound/SoundBanner';
@@ -11,9 +12,9 @@ import { Toolbar } from './Toolbar';
 import { WidgetPicker } from './WidgetPicker';
 
 /** Hands on every edit, undo and redo. A draft that has just begun is none of those. */
-function Autosave({ editing }: { editing: Editing }) {
-  const { content, past, future } = useDraft();
-  const edited = past.length + future.length > 0;
+function Autosave({ editing, base }: { editing: Editing; base: Content }) {
+  const { content, future } = useDraft();
+  const edited = content !== base || future.length > 0;
   const seen = useRef(content);
   useLayoutEffect(() => {
     if (edited && content !== seen.current) {
@@ -25,11 +26,12 @@ function Autosave({ editing }: { editing: Editing }) {
 }
 
 export function Editor({ id, editing }: { id: string; editing: Editing }) {
+  const base = useWatch(editing.base);
   const [picking, setPicking] = useState(false);
   const pick = () => setPicking(true);
   return (
-    <DraftProvider base={useWatch(editing.base)}>
-      <Autosave editing={editing} />
+    <DraftProvider base={base}>
+      <Autosave editing={editing} base={base} />
       <Page>
         <Toolbar id={id} editing={editing} onAdd={pick} />
         <SoundBanner />

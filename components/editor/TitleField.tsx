@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import styled from 'styled-components/native';
 import { useDispatch, useDraft } from '../../contexts/draft';
 import { Entry } from '../../controls/TextField';
@@ -30,10 +31,20 @@ const Gauge = styled(Headline)`
 export function TitleField({ grow }: { grow: boolean }) {
   const { title } = useDraft().content;
   const dispatch = useDispatch();
-  const { text, refusal, type } = useTyping(title, titleRefusal, typed =>
-    dispatch({ type: 'rename', title: typed, run: 'title' }),
-  );
+  const rename = (typed: string) =>
+    dispatch({ type: 'rename', title: typed, run: 'title' });
+  const { text, refusal, type } = useTyping(title, titleRefusal, rename);
   usePageTitle(title);
+
+  // Erased letter by letter, the title would otherwise be left as its first one.
+  const atFocus = useRef(title);
+  function change(typed: string) {
+    type(typed);
+    if (!typed.trim()) {
+      rename(atFocus.current);
+    }
+  }
+
   return (
     <Frame $grow={grow}>
       <Gauge role="heading" numberOfLines={1}>
@@ -47,7 +58,8 @@ export function TitleField({ grow }: { grow: boolean }) {
           selectTextOnFocus={text === BLANK.title}
           $invalid={Boolean(refusal)}
           value={text}
-          onChangeText={type}
+          onChangeText={change}
+          onFocus={() => (atFocus.current = title)}
           onBlur={() => dispatch({ type: 'endRun' })}
         />
       </Line>

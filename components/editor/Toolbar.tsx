@@ -10,7 +10,6 @@ import { KeyButton } from '../fields/KeyButton';
 import { CloudButton } from '../sync/CloudButton';
 import { MoreMenu } from './MoreMenu';
 import { TitleField } from './TitleField';
-import { TOOLS } from './tools';
 import { useTools } from './useTools';
 
 /** The widths, at the usual text size, from which the toolbar has room for more. */
@@ -56,9 +55,9 @@ export function Toolbar({ id, editing, onAdd }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const fits = (least: number) => width >= least * fontScale;
   const oneLine = fits(ONE_LINE);
-  const { start, sheet } = useTools(id, editing);
-  const inView = TOOLS.filter(({ bar }) => bar && fits(TOOLS_IN_VIEW));
-  const inMenu = TOOLS.filter(tool => !inView.includes(tool));
+  const { tools, start, sheet } = useTools(id, editing);
+  const inView = tools.filter(({ bar }) => bar && fits(TOOLS_IN_VIEW));
+  const inMenu = tools.filter(tool => !inView.includes(tool));
   return (
     <HeaderPanel>
       <Halves $abreast={oneLine}>

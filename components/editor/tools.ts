@@ -1,10 +1,9 @@
-import type { NavigationProp } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../controls/Icon';
 import type { Content } from '../../model/content';
 import type { Feature } from '../../model/plans';
-import type { Services } from '../../services';
 import type { Shortcut } from '../../services/parts';
+import { useOpenHistory } from '../history/useOpenHistory';
 
 export interface ToolSheetProps {
   id: string;
@@ -12,26 +11,23 @@ export interface ToolSheetProps {
   onClose: () => void;
 }
 
-interface Surroundings {
-  id: string;
-  services: Services;
-  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
-}
-
 /** Something done to the whole dashboard, once its edits are saved. */
 export interface Tool {
   label: string;
   icon: IconName;
-  /** Where a wide toolbar shows it. Without this it is only in the More menu. */
+  /** How a wide toolbar shows it. Without this it is only in the More menu. */
   bar?: 'labelled' | 'icon';
+  /** Plans opens first for whoever lacks it. */
   feature?: Feature;
   needsConnection?: boolean;
   shortcut?: Shortcut;
-  /** A lazy sheet to open. */
+  /** A sheet to open, made with `lazy` outside the list. */
   Sheet?: ComponentType<ToolSheetProps>;
-  /** Or something to do, such as opening a screen. A failure is reported. */
-  run?: (surroundings: Surroundings) => void | Promise<void>;
+  /** Or something to do, such as opening a screen. */
+  run?: () => void;
 }
 
 /** In the order of the toolbar and of the More menu. */
-export const TOOLS: Tool[] = [];
+export const useToolList = (id: string): Tool[] => [
+  { label: 'History', icon: 'history', bar: 'icon', run: useOpenHistory(id) },
+];

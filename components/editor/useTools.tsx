@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { Suspense, useCallback, useState, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useDispatch, useDraft } from '../../contexts/draft';
@@ -8,7 +8,7 @@ import { OFFLINE } from '../../model/Refusal';
 import type { Shortcut } from '../../services/parts';
 import type { Editing } from '../../services/shelf/types';
 import { useGate } from '../plans/useGate';
-import { TOOLS, type Tool, type ToolSheetProps } from './tools';
+import { useToolList, type Tool, type ToolSheetProps } from './tools';
 
 interface SheetProps extends Omit<ToolSheetProps, 'content'> {
   Sheet: ComponentType<ToolSheetProps>;
@@ -31,9 +31,8 @@ function ToolSheet({ Sheet, id, onClose }: SheetProps) {
 
 /** Starts tools and answers the keyboard's shortcuts. `sheet` is the open tool's. */
 export function useTools(id: string, editing: Editing) {
-  const services = useServices();
-  const { notices, online, onShortcut } = services;
-  const navigation = useNavigation();
+  const { notices, online, onShortcut } = useServices();
+  const tools = useToolList(id);
   const dispatch = useDispatch();
   const gate = useGate();
   const [opened, setOpened] = useState<Tool>();
@@ -42,13 +41,9 @@ export function useTools(id: string, editing: Editing) {
     if (tool.needsConnection && !online.get()) {
       return notices.post({ text: OFFLINE });
     }
-    try {
-      await editing.flush();
-      setOpened(tool);
-      await tool.run?.({ id, services, navigation });
-    } catch (error) {
-      notices.report(error);
-    }
+    await editing.flush();
+    setOpened(tool);
+    tool.run?.();
   }
   const start = (tool: Tool) =>
     tool.feature ? gate(tool.feature, () => begin(tool)) : begin(tool);
@@ -56,7 +51,7 @@ export function useTools(id: string, editing: Editing) {
   const answer = useStable((name: Shortcut) =>
     name === 'undo' || name === 'redo'
       ? dispatch({ type: name })
-      : TOOLS.filter(tool => tool.shortcut === name).forEach(start),
+      : tools.filter(tool => tool.shortcut === name).forEach(start),
   );
   useFocusEffect(useCallback(() => onShortcut?.(answer), [onShortcut, answer]));
 
@@ -67,5 +62,5 @@ export function useTools(id: string, editing: Editing) {
       onClose={() => setOpened(undefined)}
     />
   );
-  return { start, sheet };
+  return { tools, start, sheet };
 }

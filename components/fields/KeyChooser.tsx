@@ -1,8 +1,9 @@
+import { useViewpoint } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Labelled } from '../../controls/Labelled';
 import { NoteGrid } from '../../controls/NoteGrid';
 import { useStable } from '../../controls/useStable';
-import { useViewpoint } from '../../contexts/session';
+import { Stack } from '../../Elements';
 import {
   fifthsOf,
   keyName,
@@ -38,7 +39,7 @@ export function KeyChooser({ value, onChange }: Props) {
     onChange({ root: rootsFor(scale, accidentals)[pitch], scale }),
   );
   return (
-    <>
+    <Stack $gap={16}>
       <Labelled label="Key note">
         <NoteGrid
           label="Key note"
@@ -55,6 +56,6 @@ export function KeyChooser({ value, onChange }: Props) {
           onPress={() => onChange(twin)}
         />
       )}
-    </>
+    </Stack>
   );
 }

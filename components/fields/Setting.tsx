@@ -18,12 +18,13 @@ const MOST_IN_VIEW = 7;
 
 interface Props {
   field: Field<object>;
+  unapplied: Map<string, string>;
   /** Actions with the same `run` undo as one. */
   onAction: (action: Action, run?: string) => void;
 }
 
 /** Shows any field that a widget lists. */
-export function Setting({ field, onAction }: Props) {
+export function Setting({ field, unapplied, onAction }: Props) {
   const run = useId();
   const { label } = field;
   const setting =
@@ -66,7 +67,13 @@ export function Setting({ field, onAction }: Props) {
         </Stack>
       );
     case 'text':
-      return <TextSetting {...field} onChange={setting(field.patch, run)} />;
+      return (
+        <TextSetting
+          {...field}
+          unapplied={unapplied}
+          onChange={setting(field.patch, run)}
+        />
+      );
     case 'actions':
       return (
         <Labelled label={label}>

@@ -5,8 +5,9 @@ export function useTyping(
   value: string,
   refusalOf: (text: string) => string | undefined,
   apply: (text: string) => void,
+  initial = value,
 ) {
-  const [text, setText] = useState(value);
+  const [text, setText] = useState(initial);
   const [seen, setSeen] = useState({ value, text });
   if (value !== seen.value || text !== seen.text) {
     setSeen({ value, text });
