@@ -40,3 +40,7 @@ export function useCall<Name extends CallName>(
     ...options,
   });
 }
+
+/** Which optional parts the server has. Nothing until it has answered. */
+export const useStatus = () =>
+  useRemote(['status'], ({ call }) => call('status', undefined)).data;

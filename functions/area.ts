@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase-admin/auth';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type * as z from 'zod/mini';
 import type { Status } from '../model/calls/accounts';
 import type { Contract, OutputOf } from '../model/calls/contract';
@@ -45,12 +45,6 @@ export interface Area<Calls extends Record<string, Contract> = {}> {
   nightly?(server: Server): Promise<unknown>;
   /** Removes every record and file that the area keeps for a user. */
   eraseUser?(server: Server, user: User): Promise<unknown>;
-  /** Reads what else must be written to a user's record together with a new plan. */
-  onPlanChange?(
-    server: Server,
-    transaction: Transaction,
-    userId: string,
-  ): Promise<Partial<User>>;
   status?(server: Server): Status;
   /** Cloud Functions of its own, such as triggers, by their deployed names. */
   functions?(server: () => Server): Record<string, unknown>;

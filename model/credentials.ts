@@ -18,6 +18,10 @@ export const emailSchema = z
     z.regex(z.regexes.email, BAD_EMAIL),
   );
 
+export const passwordSchema = z
+  .string()
+  .check(z.minLength(1, 'Enter your password.'));
+
 export const newPasswordSchema = z
   .string()
   .check(

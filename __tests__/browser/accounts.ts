@@ -22,3 +22,6 @@ export async function signIn(page, user) {
 /** Opens Home as a new account on a plan, and gives its record. */
 export const openAs = async (page, plan, fields?) =>
   signIn(page, await makeAccount(plan, fields));
+
+export const openSettings = page =>
+  page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,2 +1,17 @@
-/** Offers Sign-in the first time that Home opens. */
-export function useWelcome() {}
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useServices } from '../../contexts/services';
+
+/** Offers Sign-in the first time that Home opens, before Home is painted. Offline, Home just opens. */
+export function useWelcome() {
+  const { session, connect, online } = useServices();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  useLayoutEffect(() => {
+    const isNew = !session.account.get() && !session.welcome.wasShown();
+    if (focused && isNew && connect && online.get()) {
+      session.welcome.markShown();
+      navigation.navigate('SignIn');
+    }
+  }, [focused, session, connect, online, navigation]);
+}

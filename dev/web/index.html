@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.svg" />
     <title>Tonequilt</title>
     <script type="module" src="./main.ts"></script>
   </head>

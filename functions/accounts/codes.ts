@@ -25,7 +25,10 @@ const hashOf = (code: string, salt: string) =>
   promisify<string, string, number, Buffer>(scrypt)(code, salt, 32);
 
 /** Never looks for an account, so neither its reply nor its timing tells of one. */
-export async function sendCode(context: Context, { email }: { email: string }) {
+export async function sendCode(
+  context: Context,
+  { email, reset }: { email: string; reset?: boolean },
+) {
   const { db, now, parts, caller } = context;
   if (caller.address) {
     await throttle(context, caller.address, SENDS_PER_HOUR.network, TOO_MANY);
@@ -37,7 +40,7 @@ export async function sendCode(context: Context, { email }: { email: string }) {
   const hash = await hashOf(code, salt);
   const expiresAt = now() + CODE.minutes * 60_000;
   await codes(db).doc(idFor(email)).set({ salt, hash, tries: 0, expiresAt });
-  await mailCode(parts, email, code);
+  await mailCode(parts, email, code, reset);
 }
 
 /** Uses up the address's code, or one of its tries. */

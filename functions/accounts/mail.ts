@@ -7,11 +7,17 @@ export async function mailCode(
   parts: ServerParts,
   email: string,
   code: string,
+  reset?: boolean,
 ) {
+  const query = new URLSearchParams({
+    email,
+    code,
+    ...(reset && { reset: '1' }),
+  });
   const text = [
     `Your Tonequilt code is ${code.slice(0, 4)} ${code.slice(4)}`,
     'Type it into the app, or open this link:',
-    `${parts.webOrigin}/sign-in/link?${new URLSearchParams({ email, code })}`,
+    `${parts.webOrigin}/sign-in?${query}`,
     `It works once, for ${CODE.minutes} minutes. Give it to nobody. If you didn't ask for it, you can ignore this email.`,
   ].join('\n\n');
   try {

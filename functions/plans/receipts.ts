@@ -31,14 +31,8 @@ const writePlan = (server: Server, user: User): Promise<User> =>
       planExpiresAt: null,
     };
     const [best] = [endless, ...paid].sort(bestFirst);
-    const further = await Promise.all(
-      server.areas.map(area =>
-        area.onPlanChange?.(server, transaction, user.id),
-      ),
-    );
-    const change: Partial<User> = Object.assign({}, best, ...further);
-    transaction.update(users(server.db).doc(user.id), change);
-    return { ...user, ...change };
+    transaction.update(users(server.db).doc(user.id), best);
+    return { ...user, ...best };
   });
 
 export async function redeemReceipt(

@@ -20,7 +20,10 @@ export interface Redeemed {
 
 export const accountCalls = {
   status: takes(z.void()).gives<Status>(),
-  sendCode: takes(z.object({ email: emailSchema })).gives(),
+  /** With `reset`, the mail's link goes on to a new password. */
+  sendCode: takes(
+    z.object({ email: emailSchema, reset: z.optional(z.boolean()) }),
+  ).gives(),
   redeemCode: takes(
     z.object({ email: emailSchema, code: codeSchema }),
   ).gives<Redeemed>(),

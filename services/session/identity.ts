@@ -5,7 +5,16 @@ import { watchable } from '../watchable';
 import { createPrefs } from './prefs';
 import { setIfChanged, type Saved } from './saved';
 
-const accountSchema = z.omit(userSchema, { prefs: true, sessionsFrom: true });
+const accountSchema = z.pick(userSchema, {
+  id: true,
+  email: true,
+  emailProved: true,
+  displayName: true,
+  plan: true,
+  planExpiresAt: true,
+  role: true,
+  deleting: true,
+});
 
 export type Account = z.infer<typeof accountSchema>;
 

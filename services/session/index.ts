@@ -6,6 +6,7 @@ import type { Parts } from '../parts';
 import type { Watchable } from '../watchable';
 import { createConnection } from './connection';
 import { createIdentity, type Account } from './identity';
+import { createPurchases, type Purchases } from './purchases';
 import { createSaved } from './saved';
 import { createWelcome, type Welcome } from './welcome';
 
@@ -17,6 +18,7 @@ export interface Session {
   prefs: Watchable<Prefs>;
   setPrefs(change: Partial<Prefs>): void;
   welcome: Welcome;
+  purchases: Purchases;
   /** Loads the back end, or refuses when it is out of reach. */
   backend(): Promise<Backend>;
   /** The same, and refuses unless its requests would go out as this user. */
@@ -29,6 +31,7 @@ export interface Session {
     displayName?: string,
   ): Promise<void>;
   signOut(): Promise<void>;
+  rename(displayName: string): Promise<void>;
   /** Deletes the account on the server, and what the session keeps of it here. */
   deleteAccount(id: string): Promise<void>;
 }
@@ -76,6 +79,12 @@ export function createSession(parts: Parts, notices: Notices): Session {
 
   const refresh = () => started.then(follow).catch(() => undefined);
 
+  const purchases = createPurchases(parts.billing, {
+    account,
+    backend: reach,
+    refresh,
+  });
+
   /** A guest never loads Firebase for this. */
   async function wake() {
     await started;
@@ -84,6 +93,7 @@ export function createSession(parts: Parts, notices: Notices): Session {
       (account.get() || (await identity.stored()))
     ) {
       await refresh();
+      await purchases.catchUp();
     }
   }
 
@@ -101,6 +111,7 @@ export function createSession(parts: Parts, notices: Notices): Session {
     account,
     prefs: prefs.shown,
     welcome,
+    purchases,
     backend: reach,
     refresh,
     signOut,
@@ -117,6 +128,15 @@ export function createSession(parts: Parts, notices: Notices): Session {
         throw new Refusal(SIGNED_OUT);
       }
       return backend;
+    },
+
+    async rename(displayName) {
+      const id = account.get()?.id;
+      if (!id) {
+        throw new Refusal(SIGNED_OUT);
+      }
+      await (await reach()).profile.rename(id, displayName);
+      await refresh();
     },
 
     signIn: (method, displayName) =>

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Icon } from '../../controls/Icon';
+import {
+  Body,
+  Card,
+  Detail,
+  Fill,
+  Headline,
+  Line,
+  Stack,
+} from '../../Elements';
+import { PLAN_NAMES, type Plan } from '../../model/plans';
+
+const OFFERS = {
+  free: {
+    pitch: 'For getting started',
+    points: [
+      'One dashboard',
+      'Every widget, with sound',
+      'The chord library',
+      'The “Find the note” game',
+      'Community dashboards to browse',
+    ],
+  },
+  plus: {
+    pitch: 'For players and teachers',
+    points: [
+      'Unlimited dashboards',
+      'All games',
+      'Share links and publishing',
+      'Screenshots and worksheets',
+      'Version history',
+    ],
+  },
+  premium: {
+    pitch: 'For building with AI',
+    points: [
+      'Everything in Plus',
+      'A dashboard from a song description',
+      'Chord diagrams on demand',
+      'Up to 50 AI jobs a day',
+    ],
+  },
+};
+
+const Frame = styled(Card)<{ $marked: boolean }>`
+  flex: 1 1 280px;
+  border: 2px solid
+    ${({ theme, $marked }) => ($marked ? theme.accent : theme.rule)};
+`;
+
+const Top = styled.View`
+  padding: 12px 16px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+const Contents = styled.View`
+  flex-grow: 1;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 16px;
+`;
+
+interface Props {
+  plan: Plan;
+  marked: boolean;
+  children: ReactNode;
+}
+
+export function PlanCard({ plan, marked, children }: Props) {
+  const { pitch, points } = OFFERS[plan];
+  return (
+    <Frame role="group" aria-label={PLAN_NAMES[plan]} $marked={marked}>
+      <Top>
+        <Headline role="heading" aria-level={2} $bold>
+          {PLAN_NAMES[plan]}
+        </Headline>
+        <Detail>{pitch}</Detail>
+      </Top>
+      <Contents>
+        <Stack role="list">
+          {points.map(point => (
+            <Line key={point} role="listitem">
+              <Icon name="check" tone="accent" size={20} />
+              <Fill>
+                <Body>{point}</Body>
+              </Fill>
+            </Line>
+          ))}
+        </Stack>
+        {children}
+      </Contents>
+    </Frame>
+  );
+}
