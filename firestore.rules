@@ -47,7 +47,7 @@ service cloud.firestore {
       // An empty slot, for a dashboard that the same batch creates.
       function claimsSlot(id) {
         let dashboard = /databases/$(database)/documents/dashboards/$(id);
-        return resource.data.slot == null && !exists(dashboard) && existsAfter(dashboard);
+        return resource.data.freeSlot == null && !exists(dashboard) && existsAfter(dashboard);
       }
 
       allow get: if isUser(userId);
@@ -56,8 +56,8 @@ service cloud.firestore {
         && isText(request.resource.data.displayName, 2, 30)
         && arePrefs(request.resource.data.prefs);
       allow update: if writesAs(userId)
-        && changed().hasOnly(['slot'])
-        && claimsSlot(request.resource.data.slot);
+        && changed().hasOnly(['freeSlot'])
+        && claimsSlot(request.resource.data.freeSlot);
     }
 
     match /dashboards/{id} {
@@ -96,7 +96,7 @@ service cloud.firestore {
         && id.matches('[\\w-]{1,128}')
         && isNew(request.resource.data)
         && isEdit(request.resource.data)
-        && (getAfter(userPath()).data.slot == id || (isPaid() && user().slot != null));
+        && (getAfter(userPath()).data.freeSlot == id || (isPaid() && user().freeSlot != null));
       allow update: if writesAs(resource.data.ownerId)
         && changed().hasOnly([
           'title', 'globalKey', 'globalScale', 'layout', 'lineage', 'rev', 'updatedAt', 'syncedAt'
@@ -104,11 +104,15 @@ service cloud.firestore {
         && request.resource.data.rev == resource.data.rev + 1
         && resource.data.deletedAt == null
         && isEdit(request.resource.data)
-        && (isPaid() || user().slot == id);
+        && (isPaid() || user().freeSlot == id);
 
       match /versions/{versionId} {
         allow read: if isUser(resource.data.ownerId) && (isPaid() || resource.data.kind == 'conflict');
       }
+    }
+
+    match /gameResults/{id} {
+      allow read: if isUser(resource.data.userId);
     }
 
     match /aiJobs/{id} {

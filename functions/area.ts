@@ -4,6 +4,7 @@ import type * as z from 'zod/mini';
 import type { Status } from '../model/calls/accounts';
 import type { Contract, OutputOf } from '../model/calls/contract';
 import type { Feature } from '../model/plans';
+import type { Dashboard } from '../model/records';
 import type { User } from '../model/user';
 import type { ServerParts } from './parts';
 
@@ -42,6 +43,16 @@ export type Handlers<Calls extends Record<string, Contract>> = {
 /** One part of the product on the server. Its jobs may be cut off, so each must bear running twice. */
 export interface Area<Calls extends Record<string, Contract> = {}> {
   calls: Handlers<Calls>;
+  /** Runs once a dashboard has been deleted, and so made private. */
+  dashboardDeleted?(server: Server, id: string): Promise<unknown>;
+  /** Runs before a dashboard is removed for good, by the purge or with its account. */
+  dashboardPurged?(server: Server, id: string): Promise<unknown>;
+  /** Runs some time after a change of content, and not always in order. */
+  dashboardEdited?(
+    server: Server,
+    id: string,
+    change: { before: Dashboard; after: Dashboard },
+  ): Promise<unknown>;
   nightly?(server: Server): Promise<unknown>;
   /** Removes every record and file that the area keeps for a user. */
   eraseUser?(server: Server, user: User): Promise<unknown>;

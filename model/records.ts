@@ -1,6 +1,10 @@
 import * as z from 'zod/mini';
+import { LIMITS } from './limits';
 import { lineageSchema } from './lineage';
 import { snapshotSchema, type Edit } from './snapshot';
+
+/** How long a deleted dashboard can be restored. */
+export const DELETED_MS = LIMITS.deletedDays * 86_400_000;
 
 export const idSchema = z.string().check(z.regex(/^[\w-]{1,128}$/));
 

@@ -4,7 +4,7 @@ import { allows, type Plan } from './plans';
 export interface Allowance {
   plan: Plan;
   /** The one dashboard of the Free plan. */
-  slot: string | null;
+  freeSlot: string | null;
 }
 
 export const NO_ROOM =
@@ -14,8 +14,8 @@ export const READ_ONLY =
   'Read-only: the Free plan edits one dashboard. Upgrade, or delete your older ones, to edit this one.';
 
 /** Whether the plan lets this dashboard be edited or, without an id, one more be made. */
-export const hasRoom = ({ plan, slot }: Allowance, id?: string) =>
-  allows(plan, 'dashboards') || slot === null || slot === id;
+export const hasRoom = ({ plan, freeSlot }: Allowance, id?: string) =>
+  allows(plan, 'dashboards') || freeSlot === null || freeSlot === id;
 
 interface Candidate {
   id: string;

@@ -16,10 +16,10 @@ export interface Outcome {
   versions?: Version[];
 }
 
-export const amended = (
-  outcome: Outcome,
+export const amended = <Given extends Outcome>(
+  outcome: Given,
   fields: Partial<Dashboard>,
-): Outcome => ({
+): Given => ({
   ...outcome,
   dashboard: { ...outcome.dashboard, ...fields },
 });
@@ -29,7 +29,7 @@ export function withVersion(
   kind: Version['kind'],
   snapshot: Snapshot,
   now: number,
-): Outcome {
+): Required<Outcome> {
   const number = (dashboard.versionCount ?? 0) + 1;
   return {
     dashboard: { ...dashboard, versionCount: number },

@@ -12,6 +12,7 @@ export function createTabs(): Tabs {
     },
     announce() {},
     listen: () => () => {},
+    onFocus: () => () => {},
     pocket: {
       put: (key, text) => texts.set(key, text),
       remove: key => texts.delete(key),

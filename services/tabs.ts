@@ -18,5 +18,7 @@ export interface Tabs {
   /** Tells the other tabs. */
   announce(written: Written): void;
   listen(listener: (written: Written) => void): () => void;
+  /** When the user comes back from another window that left this one in view. */
+  onFocus(listener: () => void): () => void;
   pocket: Pocket;
 }

@@ -10,6 +10,10 @@ export function createTabs(): Tabs {
       channel.addEventListener('message', hear);
       return () => channel.removeEventListener('message', hear);
     },
+    onFocus(listener) {
+      window.addEventListener('focus', listener);
+      return () => window.removeEventListener('focus', listener);
+    },
     pocket: {
       put(key, text) {
         try {

@@ -1,19 +1,35 @@
 import { withEdit } from '../../model/held';
 import { fromJson } from '../../model/json';
 import { editIdOf } from '../../model/lineage';
+import { messageOf } from '../../model/Refusal';
 import { editSchema, type Edit } from '../../model/snapshot';
-import type { Pocket } from '../tabs';
+import type { Desk } from './desk';
 import { prefixOf } from './ledger';
-import type { Store } from './store';
 
 /** Saves an Editor's work by way of the pocket, where it waits until the store has it. */
-export function createDrafts(pocket: Pocket, store: Store, owner: string) {
+export function createDrafts({ tabs, store, owner, notices, onQueued }: Desk) {
+  const { pocket } = tabs;
   const prefix = prefixOf(owner);
   const keyOf = (id: string, edit: Edit) => `${prefix}${id}/${editIdOf(edit)}`;
 
   async function putAway(id: string, edit: Edit) {
     await store.change([id], held => withEdit(held, edit));
     pocket.remove(keyOf(id, edit));
+    onQueued();
+  }
+
+  /** Stores whatever a closed page or a failed save left in the pocket. */
+  async function recover() {
+    const action = { label: 'Try again', run: recover };
+    for (const [key, text] of pocket.entries()) {
+      const edit = key.startsWith(prefix) && fromJson(editSchema, text);
+      if (edit) {
+        const [id] = key.slice(prefix.length).split('/');
+        await putAway(id, edit).catch(error =>
+          notices.post({ text: messageOf(error), problem: true, action }),
+        );
+      }
+    }
   }
 
   return {
@@ -23,15 +39,7 @@ export function createDrafts(pocket: Pocket, store: Store, owner: string) {
       pocket.remove(keyOf(id, before));
     },
     putAway,
-    /** Stores whatever a closed page or a failed save left in the pocket. */
-    async recover() {
-      for (const [key, text] of pocket.entries()) {
-        const edit = key.startsWith(prefix) && fromJson(editSchema, text);
-        if (edit) {
-          await putAway(key.slice(prefix.length).split('/')[0], edit);
-        }
-      }
-    },
+    recover,
   };
 }
 

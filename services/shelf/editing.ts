@@ -9,8 +9,8 @@ import {
   type Edit,
 } from '../../model/snapshot';
 import { watchable } from '../watchable';
+import type { Desk } from './desk';
 import type { Drafts } from './drafts';
-import type { Store } from './store';
 import type { Editing, SaveState } from './types';
 
 const AUTOSAVE_MS = 1000;
@@ -19,14 +19,9 @@ const SAVING: SaveState = { status: 'saving' };
 
 export const newWriter = () => uuid().slice(-12);
 
-interface Desk {
-  store: Store;
-  drafts: Drafts;
-  now: () => number;
-}
-
 export function createEditing(
-  { store, drafts, now }: Desk,
+  { store, now }: Desk,
+  drafts: Drafts,
   id: string,
   opened: Edit,
 ): Editing {

@@ -26,8 +26,15 @@ export function createShelves(
   function open() {
     const owner = ownerNow();
     const plan = watchable<Plan>(planNow());
-    const now = () => Date.now();
-    const shelf = createShelf({ ...parts, owner, plan, notices, now });
+    const shelf = createShelf({
+      ...parts,
+      owner,
+      plan,
+      notices,
+      now: () => Date.now(),
+      reach: () => session.backendOf(owner),
+      doubtPlan: session.refresh,
+    });
     return { owner, plan, shelf };
   }
 

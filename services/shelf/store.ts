@@ -55,11 +55,13 @@ export function createStore(device: Device, owner: string) {
   const change = (ids: string[], how: Change) =>
     inTurn(device, async () => write(ids, await ledger.plan(ids, how)));
 
+  const reindex = (id: string) => change([id], same => same);
+
   async function read(id: string) {
     const entry = entries.get().find(one => one.id === id);
     const held = await inTurn(device, () => ledger.read(id, entry));
     if (held ? held.damaged && !entry?.damaged : entry) {
-      await change([id], same => same);
+      await reindex(id);
     }
     return held;
   }
@@ -87,6 +89,7 @@ export function createStore(device: Device, owner: string) {
     /** A record that turns out to be damaged or missing is marked so in the index. */
     read,
     change,
+    reindex,
     takeFromGuest: () => inTurn(device, takeFromGuest),
     close: device.tabs.listen(({ owner: whose, ids }) => {
       if (whose === owner) {

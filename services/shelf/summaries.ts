@@ -6,7 +6,7 @@ import type { Summary } from './types';
 /** The slot as the server has it, or will have once it has seen the queue. */
 export const allowanceOf = (plan: Plan, entries: Entry[]): Allowance => ({
   plan,
-  slot:
+  freeSlot:
     oldestOf(entries.filter(({ uploaded }) => uploaded)) ??
     oldestOf(entries.filter(({ damaged }) => !damaged)),
 });
