@@ -1,4 +1,5 @@
 import { Interval, Note } from 'tonal';
+import { cached } from './cached';
 import type { Accidentals, Role, Tone } from './types';
 
 const NAMES: Record<Accidentals, string[]> = {
@@ -25,7 +26,7 @@ export const MIDDLE_C = 60;
 export const mod12 = (semitones: number) => ((semitones % 12) + 12) % 12;
 
 /** `pitchClass('Cb')` is 11. */
-export const pitchClass = (note: string) => Note.get(note).chroma;
+export const pitchClass = cached((note: string) => Note.get(note).chroma);
 
 /** `midiOf('Cb', 4)` is 59: the octave belongs to the letter. */
 export const midiOf = (note: string, octave: number) =>
@@ -43,7 +44,7 @@ export const plainName = (pitch: number, accidentals: Accidentals) =>
   NAMES[accidentals][mod12(pitch)];
 
 /** `toneOf('C', '3m')` is Eb, the `b3`. Intervals go by tonal's names. */
-export function toneOf(root: string, interval: string): Tone {
+export const toneOf = cached((root: string, interval: string): Tone => {
   const { num, alt, semitones } = Interval.get(interval);
   const note = Note.transpose(root, interval);
   return {
@@ -53,7 +54,7 @@ export function toneOf(root: string, interval: string): Tone {
     semitones,
     role: ROLES[num] ?? 'other',
   };
-}
+});
 
 /** Real signs for a note, degree, numeral or chord symbol, not for prose: `Bb7#9` is `B♭7♯9`. */
 export const withSigns = (symbol: string) =>

@@ -20,17 +20,19 @@ const Opener = styled(Touch)`
   padding: 12px 4px 12px 16px;
 `;
 
-export interface DashboardRowProps {
+export interface Row {
+  id: string;
   title: string;
   cover?: Cover;
-  detail: string;
+  /** Worked out only for the rows on screen. */
+  detail: () => string;
   warning?: string;
   onOpen: () => void;
   onMenu?: () => void;
 }
 
 /** A dashboard in any list: thumbnail, title and a line of detail. */
-export function DashboardRow(props: DashboardRowProps) {
+export function DashboardRow(props: Row) {
   const { title, cover, detail, warning, onOpen, onMenu } = props;
   return (
     <Frame>
@@ -38,7 +40,7 @@ export function DashboardRow(props: DashboardRowProps) {
         <Thumbnail cover={cover} width={96} height={72} />
         <Fill>
           <Heading numberOfLines={2}>{title}</Heading>
-          <Detail>{detail}</Detail>
+          <Detail>{detail()}</Detail>
           {warning ? <Detail $tone="caution">{warning}</Detail> : null}
         </Fill>
       </Opener>

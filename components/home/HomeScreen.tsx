@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import styled from 'styled-components/native';
 import { useSummaries } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
@@ -9,16 +9,16 @@ import { SearchField } from '../../controls/SearchField';
 import { Empty, Loading } from '../../controls/States';
 import { TileList } from '../../controls/TileList';
 import { useWide } from '../../controls/useWide';
-import { counted, whenText } from '../../controls/words';
 import { Line } from '../../Elements';
 import { BLANK } from '../../model/content';
-import type { Summary } from '../../services/shelf/types';
 import { useWelcome } from '../account/useWelcome';
+import { useSharedRows } from '../community/useSharedRows';
 import { CloudButton } from '../sync/CloudButton';
-import { arrange, ORDERS, type Order } from './arrange';
+import { matching, ORDERS, type Order } from './arrange';
 import { DashboardMenu } from './DashboardMenu';
 import { DashboardRow } from './DashboardRow';
 import { useCreate } from './useCreate';
+import { useOwnRows, useStarterRows } from './useRows';
 
 const ORDER_OPTIONS = (Object.keys(ORDERS) as Order[]).map(value => ({
   value,
@@ -28,11 +28,6 @@ const ORDER_OPTIONS = (Object.keys(ORDERS) as Order[]).map(value => ({
 const Footer = styled(Line)`
   padding: 8px 16px 16px;
 `;
-
-const detailOf = ({ widgetCount, updatedAt, visibility }: Summary) =>
-  [counted(widgetCount, 'widget'), whenText(updatedAt)]
-    .concat(visibility === 'private' ? [] : visibility)
-    .join(' · ');
 
 export function HomeScreen() {
   useWelcome();
@@ -46,12 +41,13 @@ export function HomeScreen() {
   const [menuId, setMenuId] = useState<string>();
 
   const wanted = useDeferredValue(search);
-  const own = useMemo(
-    () =>
-      arrange(summaries?.filter(one => !one.deletedAt) ?? [], wanted, order),
-    [summaries, wanted, order],
-  );
-  const inMenu = own.find(({ id }) => id === menuId);
+  const own = useOwnRows(order, setMenuId);
+  const sections = [
+    { items: own ?? [] },
+    { title: 'Shared with me', items: useSharedRows() },
+    { title: 'Starter lessons', items: useStarterRows() },
+  ].map(section => ({ ...section, items: matching(section.items, wanted) }));
+  const inMenu = summaries?.find(({ id }) => id === menuId);
 
   const makers = (
     <Button
@@ -91,13 +87,14 @@ export function HomeScreen() {
       )}
     </>
   );
-  const nothing = wanted.trim() ? (
+  const noMatch = (
     <Empty
       icon="magnify"
       title="No dashboard matches"
       text="Try fewer words, or clear the search."
     />
-  ) : (
+  );
+  const noneYet = (
     <Empty
       icon="view-dashboard"
       title="No dashboards yet"
@@ -113,28 +110,31 @@ export function HomeScreen() {
       </Line>
     </Empty>
   );
+  const toDeleted = (
+    <Footer>
+      <Button
+        look="bare"
+        icon="delete-restore"
+        label="Recently deleted"
+        onPress={() => navigation.navigate('Deleted')}
+      />
+    </Footer>
+  );
 
   return (
     <Screen tab title="Dashboards" actions={<CloudButton />} filters={filters}>
       <TileList
-        sections={[{ items: own }]}
+        sections={own ? sections : []}
         tileWidth={380}
         keyOf={({ id }) => id}
-        ListEmptyComponent={summaries ? nothing : <Loading />}
-        renderTile={summary => (
-          <DashboardRow
-            title={summary.title}
-            cover={summary.cover}
-            detail={detailOf(summary)}
-            warning={
-              summary.damaged
-                ? "Damaged: it can't be opened"
-                : summary.locked && 'Read-only'
-            }
-            onOpen={() => navigation.navigate('Editor', { id: summary.id })}
-            onMenu={() => setMenuId(summary.id)}
-          />
-        )}
+        renderTile={row => <DashboardRow {...row} />}
+        ListHeaderComponent={
+          own?.length === 0 && !wanted.trim() ? noneYet : null
+        }
+        ListEmptyComponent={own ? noMatch : <Loading />}
+        ListFooterComponent={
+          summaries?.some(one => one.deletedAt) ? toDeleted : null
+        }
       />
       {!wide && <Footer>{makers}</Footer>}
       {inMenu && (

@@ -15,17 +15,23 @@ export type Order = keyof typeof ORDERS;
 
 const typed = (text: string) => text.replace(/♯/g, '#').replace(/♭/g, 'b');
 
-/** In the chosen order, or the best match first while there is a search. */
-export function arrange(summaries: Summary[], search: string, order: Order) {
-  const sorted = [...summaries].sort(ORDERS[order]);
-  const wanted = typed(search).trim();
-  if (!wanted) {
-    return sorted;
-  }
-  return new Fuse(
-    sorted.map(({ title }) => typed(title)),
-    { threshold: 0.3, ignoreLocation: true, ignoreDiacritics: true },
-  )
-    .search(wanted)
-    .map(({ refIndex }) => sorted[refIndex]);
-}
+/** Those whose titles have every word of the search, or nearly, in the order given. */
+export const matching = <T extends { title: string }>(
+  all: T[],
+  search: string,
+) =>
+  (typed(search).match(/\S+/g) ?? []).reduce(
+    (left, word) =>
+      new Fuse(
+        left.map(({ title }) => typed(title)),
+        {
+          threshold: 0.25,
+          ignoreLocation: true,
+          ignoreDiacritics: true,
+          shouldSort: false,
+        },
+      )
+        .search(word)
+        .map(({ refIndex }) => left[refIndex]),
+    all,
+  );

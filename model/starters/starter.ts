@@ -1,0 +1,52 @@
+import type { Instrument, Key } from '../../theory/types';
+import { chordSeed } from '../../widgets/chordSeed';
+import type { Seed } from '../../widgets/kind';
+
+/** A lesson that comes with the app. Its text names degrees where it can, so that it stays true in another key. */
+export interface Starter {
+  title: string;
+  summary: string;
+  key: Key;
+  /** Its first widget, which is also its thumbnail. */
+  lead: Seed;
+  rest: (key: Key) => Seed[];
+}
+
+export const notes = (
+  caption: string,
+  w: number,
+  h: number,
+  lines: string[],
+): Seed => ({
+  type: 'text',
+  caption,
+  w,
+  h,
+  config: { text: lines.join('\n') },
+});
+
+export const riff = (
+  caption: string,
+  w: number,
+  tempo: number,
+  lines: string[],
+): Seed => ({
+  type: 'tab',
+  caption,
+  w,
+  h: 7,
+  config: { text: lines.join('\n'), tempo },
+});
+
+export const diagrams = (
+  instrument: Instrument,
+  symbols: string,
+  key: Key,
+  w: number,
+) =>
+  symbols
+    .split(' ')
+    .map(symbol => ({ ...chordSeed(instrument, symbol, key), w }));
+
+export const C_MAJOR = { root: 'C', scale: 'major' };
+export const G_MAJOR = { root: 'G', scale: 'major' };
