@@ -44,8 +44,10 @@ export const spanOf = (values: number[]): Span => [
 ];
 
 /** These frets on all six strings, string by string. */
-export const positionsIn = (frets: Span): Position[] =>
-  STRINGS.flatMap(string => everyIn(frets).map(fret => ({ string, fret })));
+export function positionsIn(span: Span): Position[] {
+  const frets = everyIn(span);
+  return STRINGS.flatMap(string => frets.map(fret => ({ string, fret })));
+}
 
 /** For searching: `positions.some(isAt(position))`. */
 export const isAt = (a: Position) => (b: Position) =>

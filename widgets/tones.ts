@@ -19,8 +19,11 @@ export const toneAt = (tones: Tone[], midi: number) =>
 export const labelOf = (tone: Tone, labels: keyof typeof TONE_LABELS) =>
   labels === 'none' ? '' : withSigns(tone[labels]);
 
+/** A key change asks for the same few names on every fret. */
+export const aloud = cached(spoken);
+
 /** What a screen reader says of a marker, or of its absence. */
 export const markingOf = (tone?: Tone) =>
   tone
-    ? `marked as ${tone.role === 'root' ? 'root' : `degree ${spoken(tone.degree)}`}`
+    ? `marked as ${tone.role === 'root' ? 'root' : `degree ${aloud(tone.degree)}`}`
     : 'not marked';

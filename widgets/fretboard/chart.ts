@@ -27,7 +27,9 @@ export interface Mark extends Position {
   midi: number;
   tone: Tone;
   /** Drawn quietly, as the ground for a chord. */
-  faint: boolean;
+  faint?: boolean;
+  /** Placed by hand. */
+  own?: boolean;
 }
 
 const BLUES = ['blues', 'minor blues', 'major blues'];
@@ -110,7 +112,7 @@ export function chartOf(config: Config, scene: Scene) {
     .filter(({ hidden }) => !hidden)
     .map(({ string, fret }): Mark => {
       const midi = midiAt({ string, fret }, TUNINGS[config.tuning].notes);
-      return { string, fret, midi, tone: spell(midi), faint: false };
+      return { string, fret, midi, tone: spell(midi), own: true };
     });
   return {
     marks: [

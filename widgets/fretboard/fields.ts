@@ -65,7 +65,7 @@ function dotFields(config: Config, scene: Scene): Field<Config>[] {
   const editor: Field<Config> = {
     kind: 'drawing',
     label: 'Your own dots',
-    hint: 'Tap a fret to place a dot, or a dot to hide it. They move with the key.',
+    hint: 'Tap a fret to place a dot, or a dot to hide it. Scroll sideways for more frets. Your dots move with the key.',
     height: 240,
     draw: frame => drawDotEditor(config, scene, frame),
   };

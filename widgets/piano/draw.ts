@@ -4,7 +4,7 @@ import type { Drawing, Label, Point } from '../../drawing/types';
 import { nameInKey } from '../../theory/keys';
 import { within, type Span } from '../../theory/neck';
 import { MIDDLE_C, mod12, octaveOf, spoken } from '../../theory/notes';
-import { strike } from '../../theory/phrase';
+import { strike, upAndDown } from '../../theory/phrase';
 import type { Action, Frame, Scene } from '../kind';
 import { labelOf, markingOf } from '../tones';
 import { chartOf, type KeyMark } from './chart';
@@ -124,6 +124,9 @@ export function draw(
         .filter(({ midi }) => heard.notes.includes(midi))
         .flatMap(markerOf),
     ],
+    cueBox: cue =>
+      piano.keys.find(({ midi }) => midi === upAndDown(notes)[Number(cue)])
+        ?.area,
     // All that is marked if it fits, and otherwise its beginning.
     focusX: Math.min(
       (first + last) / 2,
