@@ -21,7 +21,13 @@ interface Props {
 export function ActionBar({ voicing, onPlay }: Props) {
   return (
     <Bar $bottom={useSafeAreaInsets().bottom}>
-      <Button label="Play" icon="play" disabled={!voicing} onPress={onPlay} />
+      <Button
+        label="Play"
+        icon="play"
+        iconOnly
+        disabled={!voicing}
+        onPress={onPlay}
+      />
       <AddToDashboard voicing={voicing} />
     </Bar>
   );

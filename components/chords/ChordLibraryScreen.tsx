@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { Screen } from '../../controls/Screen';
@@ -13,9 +14,12 @@ import { FilterSheet } from './FilterSheet';
 import { INSTRUMENTS } from './instruments';
 import { Results } from './Results';
 
+const FULL_TITLE_WIDTH = 340;
+
 export default function ChordLibraryScreen() {
   const navigation = useNavigation();
   const wide = useWide();
+  const { width, fontScale } = useWindowDimensions();
   const [instrument, setInstrument] = useState<Instrument>('guitar');
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -72,7 +76,12 @@ export default function ChordLibraryScreen() {
     </>
   );
   return (
-    <Screen tab title="Chord Library" actions={actions} filters={panel}>
+    <Screen
+      tab
+      title={width / fontScale < FULL_TITLE_WIDTH ? 'Chords' : 'Chord Library'}
+      actions={actions}
+      filters={panel}
+    >
       <Results {...filtering} search={search} onSearch={setSearch} />
       {refining && (
         <FilterSheet {...filtering} onClose={() => setRefining(false)} />

@@ -17,7 +17,7 @@ export const TILE_MARGIN = 6;
 /** The least width of a tile, and the height of its figure. */
 export const TILE_SIZES = {
   guitar: { width: 150, height: 176 },
-  piano: { width: 184, height: 150 },
+  piano: { width: 184, height: 184 },
 };
 
 const Frame = styled(Touch)<{ $chosen?: boolean }>`

@@ -91,7 +91,7 @@ export function drawDiagram(
   // A stray swipe must not replace the user's own shape.
   if (use === 'still' || index < 0 || offered.length < 2) {
     const shapes = [...figure.shapes, caption(wordings, x, y, size, width - 8)];
-    return { ...figure, shapes, spots: use === 'still' ? [] : [play] };
+    return { ...figure, height, shapes, spots: use === 'still' ? [] : [play] };
   }
 
   const place = `${index + 1} of ${offered.length}`;
@@ -110,6 +110,7 @@ export function drawDiagram(
   }));
   return {
     ...figure,
+    height,
     shapes: [
       ...figure.shapes,
       caption(
