@@ -9,10 +9,17 @@ const DASH_WIDTHS = [
   [2, 3],
 ];
 
-function raggedness(bodies: string[]) {
+/** Past this many columns, a string's notes cannot be trusted to line up with the others'. */
+const SMALL_SLIP = 3;
+
+/** How far each line's length is from the usual one. */
+function slipsOf(bodies: string[]) {
   const usual = commonest(bodies.map(body => body.length));
-  return bodies.reduce((sum, body) => sum + Math.abs(body.length - usual), 0);
+  return bodies.map(body => Math.abs(body.length - usual));
 }
+
+const raggedness = (bodies: string[]) =>
+  slipsOf(bodies).reduce((sum, slip) => sum + slip);
 
 /** Pads each bar to its longest string, so that a slip in one bar does not shift the next. */
 function evenBars(bodies: string[]) {
@@ -43,5 +50,15 @@ export function align(rows: Row[]) {
     ),
   );
   const costs = readings.map(raggedness);
-  return evenBars(readings[costs.indexOf(Math.min(...costs))]);
+  const best = readings[costs.indexOf(Math.min(...costs))];
+  const slips = slipsOf(best);
+  const shared = best.filter(body => /\d/.test(body)).length > 1;
+  return evenBars(best).map((text, index) => ({
+    text,
+    adrift:
+      shared &&
+      slips[index] > SMALL_SLIP &&
+      best[index].endsWith('|') &&
+      /\d/.test(text),
+  }));
 }

@@ -36,9 +36,9 @@ function readStave(written: Row[], setup: Setup): Block[] {
     return unplaced(written);
   }
   const { rows, first, names, tuning } = stringing;
-  const courses = align(rows).map((text, index) => ({
+  const courses = align(rows).map((course, index) => ({
+    ...course,
     string: first + index,
-    text,
   }));
   const stave: Stave = {
     kind: 'stave',
@@ -49,10 +49,19 @@ function readStave(written: Row[], setup: Setup): Block[] {
     below: [],
     remark: [...new Set(rows.flatMap(row => row.remark || []))].join(' '),
   };
-  const problems = written.flatMap(row => {
+  const problems = rows.flatMap((row, index) => {
     const sign = strangeSignIn(row.body);
-    return sign
-      ? problem([row], `“${sign}” is not a tab sign, so it is not played.`)
+    if (sign) {
+      return problem(
+        [row],
+        `“${sign}” is not a tab sign, so it is not played.`,
+      );
+    }
+    return courses[index].adrift
+      ? problem(
+          [row],
+          'its length differs from the other strings, so its notes may be out of step.',
+        )
       : [];
   });
   return [stave, ...problems];

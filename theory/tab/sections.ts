@@ -27,6 +27,23 @@ function withoutStrays(run: Row[]): Rows {
   return run.map(row => (row.name || fits(row) ? row : undefined));
 }
 
+/** A paste may put blank lines inside a stave, or none between two. */
+function stavesIn(run: Row[]): Row[][] {
+  const names = run.map(row => row.name ?? '').join('');
+  const indices = run.map((_, index) => index);
+  const afterBlanks = indices.filter(
+    index => run[index].number - 1 !== run[index - 1]?.number,
+  );
+  const whole =
+    run.length % STRINGS.length === 0 &&
+    ([1, STRINGS.length].includes(afterBlanks.length) ||
+      /^(?:EBGDA[ED])?$/.test(names));
+  const starts = whole
+    ? indices.filter(index => index % STRINGS.length === 0)
+    : afterBlanks;
+  return starts.map((start, index) => run.slice(start, starts[index + 1]));
+}
+
 export function sectionsOf(lines: Line[]): Section[] {
   const rows = lines.map(readRow);
   const rowsIn = (match: RegExpExecArray) =>
@@ -40,17 +57,9 @@ export function sectionsOf(lines: Line[]): Section[] {
       });
     }
   }
-  // A paste may put a blank line after every string, or none between two staves.
   return [
-    ...outlineOf(lines, rows).matchAll(/r(?:_r){5}(?!r)|r+|t|_+/g),
-  ].flatMap<Section>(match => {
-    const run = rowsIn(match);
-    if (run.length === 0) {
-      return lines[match.index];
-    }
-    const size = run.length % STRINGS.length ? run.length : STRINGS.length;
-    return Array.from({ length: run.length / size }, (_, index) =>
-      run.slice(index * size, (index + 1) * size),
-    );
-  });
+    ...outlineOf(lines, rows).matchAll(/r(?:_?r){5}(?!r)|r+|t|_+/g),
+  ].flatMap<Section>(match =>
+    rows[match.index] ? stavesIn(rowsIn(match)) : lines[match.index],
+  );
 }

@@ -68,6 +68,7 @@ describe('however it is written, a riff is the same', () => {
       'CRLF and a byte order mark': text =>
         `\uFEFF${text.replace(/\n/g, '\r\n')}`,
       'a blank line after each string': text => text.replace(/\n/g, '\n\n'),
+      'a page break inside it': text => text.replace('\nG', '\n \nG'),
       'en dashes': text => text.replace(/-/g, '–'),
       'em dashes': text => text.replace(/-/g, '—'),
       'a phone’s dash for two hyphens': text => text.replace(/--/g, '—'),
@@ -196,6 +197,17 @@ test('what cannot be read is kept as text, with its line and the cause', () => {
   expect(midis(garbled)).toEqual(RIFF_NOTES);
   expect(problems(garbled)).toMatchObject([
     { message: 'Line 3: “??” is not a tab sign, so it is not played.' },
+  ]);
+});
+
+test('two licks on the same three strings are no stave of six', () => {
+  const lick = 'e|--5--|\nB|-----|\nG|-----|';
+  expect(midis(`${lick}\n\n${lick}`)).toEqual([[69], [69]]);
+});
+
+test('a string that has lost its dashes is pointed out', () => {
+  expect(problems(stave(RIFF.with(1, '-1-3-|')))).toMatchObject([
+    { message: expect.stringMatching(/^Line 2: .* out of step/) },
   ]);
 });
 
