@@ -1,34 +1,43 @@
 import { useDeferredValue } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import styled from 'styled-components/native';
+import { Fill } from '../../Elements';
 import { Prompt } from './Prompt';
 import type { BodyProps } from './props';
 import { RichText } from './RichText';
 
-const { padded } = StyleSheet.create({ padded: { flexGrow: 1, padding: 16 } });
+const Margins = styled.View`
+  padding: 16px;
+`;
 
 export function TextBody({
   config,
   width,
   height,
+  onHeight,
 }: BodyProps<{ text: string }>) {
   const markdown = useDeferredValue(config.text);
   return (
     <View style={{ width, height }}>
-      <ScrollView
-        nestedScrollEnabled
-        tabIndex={0}
-        contentContainerStyle={padded}
-      >
-        {markdown.trim() ? (
-          <RichText markdown={markdown} />
-        ) : (
+      {markdown.trim() ? (
+        <ScrollView nestedScrollEnabled tabIndex={0}>
+          <Margins
+            onLayout={({ nativeEvent }) =>
+              onHeight?.(nativeEvent.layout.height)
+            }
+          >
+            <RichText markdown={markdown} />
+          </Margins>
+        </ScrollView>
+      ) : (
+        <Fill onLayout={() => onHeight?.(0)}>
           <Prompt
             icon="text-box-outline"
             title="Nothing written yet"
             text="Open this card’s settings to write your notes."
           />
-        )}
-      </ScrollView>
+        </Fill>
+      )}
     </View>
   );
 }

@@ -6,6 +6,8 @@ export interface BodyProps<Config = object> extends Size {
   config: Config;
   scene: Scene;
   onAction: (action: Action) => void;
+  /** Told the height at which all of it would show without scrolling. */
+  onHeight?: (height: number) => void;
 }
 
 export interface InputProps {
