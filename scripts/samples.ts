@@ -42,7 +42,7 @@ function score(program: number, notes: number[]) {
   return Buffer.concat([head, track]);
 }
 
-/** One dry, mono wave for each note. */
+/** One dry wave for each note, from its fuller channel. Mixing the two would cancel the piano's fundamentals. */
 function render(soundfont: string, program: number, notes: number[]) {
   const folder = mkdtempSync(join(tmpdir(), 'samples-'));
   const [midi, raw] = [join(folder, 'in.mid'), join(folder, 'out.raw')];
@@ -51,11 +51,14 @@ function render(soundfont: string, program: number, notes: number[]) {
   execFileSync('fluidsynth', [...options, raw, soundfont, midi]);
   const stereo = floats(readFileSync(raw));
   rmSync(folder, { recursive: true });
-  return notes.map((_note, index) => {
+  return notes.map((note, index) => {
     const part = stereo.subarray(2 * index * (RING + 1) * RATE);
-    return new Float32Array(RING * RATE).map(
-      (_, at) => part[2 * at] + part[2 * at + 1],
+    const [left, right] = [0, 1].map(side =>
+      new Float32Array(RING * RATE).map((_, at) => part[2 * at + side]),
     );
+    return measure(left, note).power > measure(right, note).power
+      ? left
+      : right;
   });
 }
 
@@ -72,12 +75,12 @@ function powerAt(wave: Float32Array, hertz: number) {
   return last ** 2 + before ** 2 - factor * last * before;
 }
 
-/** How sharp the first second is. A bass note's fundamental is faint, so its partials under 130 Hz count too. */
-function centsOff(wave: Float32Array, note: number) {
+/** How sharp and strong the fundamental is in the first second. In the bass it is faint, so partials under 400 Hz count too. */
+function measure(wave: Float32Array, note: number) {
   const windowed = wave
     .slice(0, RATE)
     .map((value, at) => value * Math.sin((Math.PI * at) / RATE) ** 2);
-  const partials = range(1, Math.max(1, Math.floor(130 / frequency(note))));
+  const partials = range(1, Math.max(1, Math.floor(400 / frequency(note))));
   const trials = range(-240, 240).map(quarters => {
     const hertz = frequency(note + quarters / 400);
     const power = partials.reduce(
@@ -86,7 +89,7 @@ function centsOff(wave: Float32Array, note: number) {
     );
     return { cents: quarters / 4, power };
   });
-  return trials.sort((a, b) => b.power - a.power)[0].cents;
+  return trials.sort((a, b) => b.power - a.power)[0];
 }
 
 /** Starts at the attack, has the common level, and fades to nothing over its last second. */
@@ -111,14 +114,14 @@ function record(soundfont: string, instrument: Instrument) {
   return notes.map((note, index) => {
     const name = `${instrument}-${note}`;
     const file = `${FOLDER}/${name}.mp3`;
-    const before = centsOff(waves[index], note);
+    const before = measure(waves[index], note).cents;
     // Reading a wave at another rate retunes it.
     const rate = Math.round(RATE / 2 ** (before / 1200));
     ffmpeg(
       `-f f32le -ar ${rate} -i - -ar ${RATE} -q:a 5 -id3v2_version 0 ${file}`,
       waves[index],
     );
-    const after = centsOff(floats(ffmpeg(`-i ${file} -f f32le -`)), note);
+    const after = measure(floats(ffmpeg(`-i ${file} -f f32le -`)), note).cents;
     console.log(`${name}: ${before} cents rendered, ${after} encoded`);
     return { name, error: Math.abs(after) };
   });
