@@ -14,7 +14,7 @@ import type { Summary } from '../../services/shelf/types';
 import { withSigns } from '../../theory/notes';
 import type { Voicing } from '../../theory/voicings';
 import { chordSeed } from '../../widgets/chordSeed';
-import { arrange } from '../home/arrange';
+import { ORDERS } from '../home/arrange';
 import { useCreate } from '../home/useCreate';
 
 function Destinations({
@@ -67,7 +67,7 @@ function Destinations({
             create(withChord(BLANK));
           }}
         />
-        {arrange(own, '', 'Last edited').map(summary => (
+        {own.sort(ORDERS['Last edited']).map(summary => (
           <MenuRow
             key={summary.id}
             icon="view-dashboard"
