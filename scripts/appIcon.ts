@@ -50,6 +50,7 @@ const ROUNDED = { share: 0.74, corner: 18 };
 // A mask may leave only a circle: 61% of the width on Android, and 80% on the web.
 const files = {
   'assets/logo.svg': svg({ share: 1 }),
+  'assets/logo.png': png(192, { share: 1 }),
   [`${ANDROID}/ic_launcher.png`]: png(192, ROUNDED),
   [`${ANDROID}/ic_launcher_foreground.png`]: png(432, { share: 0.42 }),
   [`${ANDROID}/ic_launcher_monochrome.png`]: png(432, {
