@@ -75,7 +75,7 @@ export function createSound(
       if (request !== wanted) {
         return;
       }
-      if (!able || phrase.steps.length === 0) {
+      if (!able) {
         endSequence();
       } else if (sequence) {
         sequence.revise(phrase, output.now());

@@ -44,7 +44,7 @@ export function createStock(output: Output, playing: () => Sample[]) {
         restock();
       };
     },
-    /** Calls back, at once if it can, with whether the first of these samples are able to start. */
+    /** Calls back, at once if it can, with whether there are samples and the first are able to start. */
     fetch(samples: Sample[], then: (able: boolean) => void) {
       const first = fit(samples, output.capacity - VOICES);
       function settle(able: boolean) {
@@ -54,8 +54,8 @@ export function createStock(output: Output, playing: () => Sample[]) {
       awaited.add(first);
       recent = fit([...samples, ...recent]);
       refresh();
-      const ready = output.ready(first);
-      if (ready === true) {
+      const ready = first.length > 0 && output.ready(first);
+      if (typeof ready === 'boolean') {
         settle(ready);
       } else {
         ready.then(settle);

@@ -98,7 +98,6 @@ export function createSpeaker() {
     wake: async () =>
       running() ||
       new Promise<boolean>(resolve => {
-        wanted = true;
         waiting.push(resolve);
         rouse();
       }),
