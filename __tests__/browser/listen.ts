@@ -35,17 +35,20 @@ function wiretap() {
     source.note.until = when;
   });
   after(AudioNode, 'connect', (node, [target]) => {
-    if (target instanceof AudioDestinationNode && node !== ear.recorder) {
+    if (target instanceof AudioDestinationNode) {
       ear.context = node.context;
-      ear.recorder = node.context.createScriptProcessor(16384, 1, 1);
-      ear.recorder.onaudioprocess = ({ inputBuffer }) => {
-        const wave = [...inputBuffer.getChannelData(0)];
-        ear.level = Math.hypot(...wave) / Math.sqrt(wave.length);
+      const analyser = new AnalyserNode(node.context, { fftSize: 32768 });
+      node.connect(analyser);
+      setInterval(() => {
+        const wave = new Float32Array(analyser.fftSize);
+        analyser.getFloatTimeDomainData(wave);
+        const power = wave.reduce((sum, value) => sum + value ** 2, 0);
+        const running = node.context.state === 'running';
+        ear.level = running ? Math.sqrt(power / wave.length) : 0;
         if (ear.level > (ear.loudest ?? 0.002)) {
           Object.assign(ear, { wave, loudest: ear.level });
         }
-      };
-      node.connect(ear.recorder).connect(target);
+      }, 100);
     }
   });
 }
@@ -81,7 +84,7 @@ export async function listen(page) {
         .filter(({ at, until }) => until > at)
         .sort((a, b) => a.at - b.at),
     );
-  /** The RMS of the last third of a second. */
+  /** The RMS of the last 0.7 s. */
   const level = () => page.evaluate(() => window.ear.level ?? 0);
   return {
     notes,
@@ -92,7 +95,7 @@ export async function listen(page) {
     async pitch() {
       await page.waitForFunction(() => window.ear.level < window.ear.loudest);
       const [wave, rate] = await page.evaluate(() => [
-        window.ear.wave,
+        [...window.ear.wave],
         window.ear.context.sampleRate,
       ]);
       return pitchOf(wave, rate);
