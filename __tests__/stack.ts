@@ -35,6 +35,10 @@ export const serverWith = ({ parts = {}, ...rest } = {}) => ({
   ...rest,
 });
 
+/** The server with its clock moved on. */
+export const later = minutes =>
+  serverWith({ now: () => Date.now() + minutes * 60_000 });
+
 /** Calls handlers in this process, as a user or as a guest (null): `callAs(user)('status')`. */
 export const callAs =
   (user, server = serverWith()) =>

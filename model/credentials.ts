@@ -31,8 +31,11 @@ export const newPasswordSchema = z
 
 export const displayNameSchema = z.string().check(
   z.overwrite(name => name.replace(/\s+/g, ' ').trim()),
-  z.minLength(NAME_LENGTH.min, BAD_NAME),
-  z.maxLength(NAME_LENGTH.max, BAD_NAME),
+  // The rules count UTF-16 units, as `length` does. Zod's own checks count code points.
+  z.refine(
+    ({ length }) => length >= NAME_LENGTH.min && length <= NAME_LENGTH.max,
+    BAD_NAME,
+  ),
 );
 
 /** Takes a code as it is pasted: "1234 5678" and "1234-5678" are "12345678". */
