@@ -1,8 +1,10 @@
 // `npm run dev`
 import { resolve } from 'node:path';
+import { adminOf } from './admin';
 import { DEV_PORTS as ports } from './ports';
 import { urlOf } from './project';
 import { emailOf, LOGINS, PASSWORD } from './seed';
+import { seedCommunity } from './seedCommunity';
 import { runStack } from './stack';
 import { webConfig } from './stack/web';
 
@@ -10,6 +12,7 @@ async function serveWeb(backEnd: Promise<void>) {
   const { createServer } = await import('vite');
   const server = await createServer(webConfig(ports));
   await backEnd;
+  await seedCommunity(adminOf(ports));
   await server.listen();
 }
 

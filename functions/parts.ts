@@ -1,4 +1,6 @@
 import type { PaidPlan } from '../model/plans';
+import type { AiParts } from './ai/parts';
+import type { ExportParts } from './exports/parts';
 
 export interface Mailer {
   sendMail(mail: {
@@ -19,7 +21,7 @@ export interface Subscription {
 export type ReceiptChecker = (receipt: string) => Promise<Subscription | null>;
 
 /** What an entry point hands to the server. */
-export interface ServerParts {
+export interface ServerParts extends AiParts, ExportParts {
   mailer: Mailer;
   /** Where the web app is served. Links begin with it. */
   webOrigin: string;

@@ -1,6 +1,8 @@
 import type { CallInput, CallName, CallOutput } from '../model/calls';
 import type { Prefs } from '../model/prefs';
 import type { User } from '../model/user';
+import type { createCommunity } from './firebase/community';
+import type { createAiJobs } from './firebase/aiJobs';
 import type { createRecords } from './firebase/records';
 
 export interface Login {
@@ -33,5 +35,7 @@ export interface Backend {
   auth: Login;
   call: Call;
   profile: Profile;
+  community: ReturnType<typeof createCommunity>;
+  aiJobs: ReturnType<typeof createAiJobs>;
   records: ReturnType<typeof createRecords>;
 }

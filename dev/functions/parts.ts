@@ -3,6 +3,8 @@ import type { ServerParts } from '../../functions/parts';
 import type { Ports } from '../ports';
 import { postJson } from '../postJson';
 import { HOST, urlOf } from '../project';
+import { aiParts } from './ai';
+import { exportParts } from './exports';
 
 /** Each request may run in a process of its own, so the stand-ins keep their state behind HTTP. */
 export const serverParts = (ports: Ports): ServerParts => ({
@@ -12,4 +14,6 @@ export const serverParts = (ports: Ports): ServerParts => ({
   webOrigin: urlOf(ports.web),
   checkReceipt: receipt =>
     postJson(`${urlOf(ports.standIns)}/store/check`, { receipt }),
+  ...aiParts(ports),
+  ...exportParts(ports),
 });

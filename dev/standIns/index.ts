@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import type { Ports } from '../ports';
 import { HOST } from '../project';
 import { createMailbox } from './mailbox';
+import { mediaRoutes } from './media';
+import { modelRoutes } from './model';
 import { storeRoutes } from './store';
 
 /** Serves whatever stands in for an outside service. */
@@ -15,6 +17,8 @@ export async function startStandIns(ports: Ports) {
       next();
     })
     .use(mailRoutes)
+    .use('/media', mediaRoutes())
+    .use('/model', modelRoutes())
     .use('/store', storeRoutes())
     .listen(ports.standIns, HOST);
   const servers = [http, smtp.listen(ports.smtp, HOST)];

@@ -2,6 +2,8 @@ import type { Auth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import type { Backend } from '../backend';
 import { createCall } from './call';
+import { createCommunity } from './community';
+import { createAiJobs } from './aiJobs';
 import { createLogin } from './login';
 import { createProfile } from './profile';
 import { createRecords } from './records';
@@ -15,6 +17,8 @@ export function createBackend(auth: Auth): Backend {
     auth: createLogin(auth),
     call: createCall(auth),
     profile: createProfile(db),
+    community: createCommunity(db),
+    aiJobs: createAiJobs(db),
     records: createRecords(db),
   };
 }

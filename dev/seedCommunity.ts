@@ -1,0 +1,3 @@
+import type { Admin } from './admin';
+
+export async function seedCommunity(_admin: Admin) {}

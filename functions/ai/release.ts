@@ -1,0 +1,5 @@
+import type { AiParts } from './parts';
+
+export const aiSecrets = [];
+
+export const aiParts = (): AiParts => ({});

@@ -1,0 +1,3 @@
+import type { ExportParts } from './parts';
+
+export const exportParts = (): ExportParts => ({});
