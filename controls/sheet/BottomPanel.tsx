@@ -56,6 +56,9 @@ export default function BottomPanel(props: PanelProps) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          // Or its clipped container would scroll to whatever takes the focus during the slide.
+          detached
+          enableOverDrag={false}
           enablePanDownToClose
           enableContentPanningGesture={false}
           animationConfigs={SLIDE}
