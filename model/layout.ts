@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 import { Refusal } from './Refusal';
 
 const FORMAT = 1;
-const COLUMNS = 12;
+export const COLUMNS = 12;
 const TALLEST = 100;
 const LOWEST = TALLEST * LIMITS.widgets;
 

@@ -8,6 +8,7 @@ import {
   snapshotOf,
   type Edit,
 } from '../../model/snapshot';
+import type { Notice } from '../notices';
 import { watchable } from '../watchable';
 import type { Desk } from './desk';
 import type { Drafts } from './drafts';
@@ -20,7 +21,7 @@ const SAVING: SaveState = { status: 'saving' };
 export const newWriter = () => uuid().slice(-12);
 
 export function createEditing(
-  { store, now }: Desk,
+  { store, notices, now }: Desk,
   drafts: Drafts,
   id: string,
   opened: Edit,
@@ -31,11 +32,17 @@ export function createEditing(
   let latest = opened;
   let stored = opened;
   let draft: { content: Content; editedAt: number } | undefined;
+  let failure: Notice | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const isClean = () => !draft && latest === stored;
-  const fail = (error: unknown) =>
-    saving.set({ status: 'failed', reason: messageOf(error) });
+
+  function fail(error: unknown) {
+    const action = { label: 'Try again', run: flush };
+    failure = { text: messageOf(error), problem: true, action };
+    notices.post(failure);
+    saving.set({ status: 'failed', reason: failure.text });
+  }
 
   /** Makes the draft the latest edit. A title that cannot be used holds nothing else back. */
   function seal() {
@@ -82,6 +89,10 @@ export function createEditing(
         stored = edit;
       }
       saving.set(isClean() ? SAVED : SAVING);
+      if (failure) {
+        notices.dismiss(failure);
+        failure = undefined;
+      }
       await follow();
     } catch (error) {
       fail(error);

@@ -3,10 +3,11 @@ import { Refusal } from '../../model/Refusal';
 import { contentOf } from '../../model/snapshot';
 import { createSync } from '../sync';
 import { createLink } from '../sync/link';
+import { hasPulled } from '../sync/pull';
 import { createResultLog } from '../sync/results';
 import { watchable } from '../watchable';
 import { createActions, found } from './actions';
-import { announceAlerts } from './alerts';
+import { announceProblems } from './alerts';
 import type { Desk, ShelfParts } from './desk';
 import { createDrafts } from './drafts';
 import { createEditing } from './editing';
@@ -43,7 +44,7 @@ export function createShelf(parts: ShelfParts): Shelf & { close(): void } {
 
   async function open() {
     await store.load();
-    announceAlerts(desk);
+    announceProblems(desk);
     await drafts.recover();
     if (owner !== GUEST) {
       await store.takeFromGuest();
@@ -52,12 +53,25 @@ export function createShelf(parts: ShelfParts): Shelf & { close(): void } {
     await purgeUnsent(desk);
   }
 
-  function keepListed() {
+  async function keepListed() {
     const list = () =>
       summaries.set(summariesOf(plan.get(), store.entries.get()));
     store.entries.subscribe(list);
     plan.subscribe(list);
-    list();
+    // An account that is new to this device is not called empty before the server has been asked.
+    if (
+      owner === GUEST ||
+      store.entries.get().length > 0 ||
+      (await hasPulled(desk))
+    ) {
+      list();
+    } else {
+      sync.state.subscribe(() => {
+        if (!summaries.get() && sync.state.get().status !== 'syncing') {
+          list();
+        }
+      });
+    }
   }
 
   const opened = open().catch(notices.report).then(keepListed);

@@ -13,6 +13,14 @@ import type { Found } from './records';
 /** More than the clocks of the functions and of the database differ by. */
 const SLACK_MS = 60_000;
 
+export const hasPulled = (desk: Desk) =>
+  cursorOf(desk, 'dashboards')
+    .load()
+    .then(
+      cursor => cursor !== START,
+      () => false,
+    );
+
 /** Takes in what changed on the server. `mended` names a damaged dashboard to replace. */
 export async function pull(desk: Desk, mended?: string) {
   const { store, owner, ask } = desk;

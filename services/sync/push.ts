@@ -20,8 +20,6 @@ import { isOffline } from './link';
 /** The rules take an edit's time on trust, so only a fresh one is written directly. */
 const FRESH_MS = 10_000;
 
-const titleOf = ({ copies }: Held) => `“${copies[0].snapshot.title}”`;
-
 const withAnswer = (held: Held | undefined, answer: Dashboard, edit?: Edit) =>
   withServers(held, currentEdit(answer), standingSchema.parse(answer), edit);
 
@@ -53,7 +51,7 @@ function writeDirectly(
 
 /** Sends the oldest copy. Gives false if the plan has no room for the dashboard. */
 async function sendEdit(desk: Desk, id: string, sent: Held) {
-  const { store, notices, now } = desk;
+  const { store, now } = desk;
   const edit = sent.copies[sent.copies.length - 1];
   const isFresh = Math.abs(now() - edit.editedAt) < FRESH_MS;
   const standing = isFresh && (await writeDirectly(desk, id, sent, edit));
@@ -71,16 +69,10 @@ async function sendEdit(desk: Desk, id: string, sent: Held) {
   if (!answer || answer.setAside[0]?.reason === 'plan') {
     desk.doubtPlan();
   }
-  if (!answer && !sent.parked && !sent.move?.deleted) {
-    notices.post({
-      text: `${titleOf(sent)} stays on this device, read-only. ${NO_ROOM}`,
-      problem: true,
-    });
-  }
   return Boolean(answer);
 }
 
-async function sendMove(desk: Desk, id: string, sent: Held, move: Move) {
+async function sendMove(desk: Desk, id: string, move: Move) {
   const answer = await settle(desk, id, move);
   await desk.store.change([id], held => {
     const next = answer ? withAnswer(held, answer) : afterPurge(held);
@@ -90,8 +82,8 @@ async function sendMove(desk: Desk, id: string, sent: Held, move: Move) {
   });
   if (answer && move.deleted === (answer.deletedAt === null)) {
     const text = move.deleted
-      ? `${titleOf(sent)} is back: it was changed on another device after you deleted it.`
-      : `${titleOf(sent)} wasn't restored. ${NO_ROOM}`;
+      ? `“${answer.title}” is back: it was changed on another device after you deleted it.`
+      : `“${answer.title}” wasn't restored. ${NO_ROOM}`;
     desk.notices.post({ text, problem: true });
   }
 }
@@ -104,7 +96,7 @@ async function send(desk: Desk, id: string): Promise<void> {
       await send(desk, id);
     }
   } else if (held?.move) {
-    await sendMove(desk, id, held, held.move);
+    await sendMove(desk, id, held.move);
   } else {
     // Another tab has sent it.
     await desk.store.reindex(id);
