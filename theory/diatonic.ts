@@ -1,8 +1,7 @@
-import { Note } from 'tonal';
 import { cached } from './cached';
 import { parseChord } from './chords';
 import { qualityOf } from './chords/formula';
-import { parentKey } from './keys';
+import { parentKey, writable } from './keys';
 import { mod12 } from './notes';
 import { writeNumeral } from './roman';
 import { scaleTones } from './scales';
@@ -27,10 +26,7 @@ function symbolOf(stack: Tone[]) {
     .map(tone => DEGREES[mod12(tone.pitchClass - stack[0].pitchClass)])
     .join(' ')
     .replace('b3 b5 6', 'b3 b5 bb7');
-  return (
-    stack[0].note.replace(/.[#b]{3,}/, Note.simplify) +
-    qualityOf(degrees.split(' '))
-  );
+  return writable(stack[0].note) + qualityOf(degrees.split(' '));
 }
 
 /** Thirds stacked on each of the seven degrees of `chordKey`. */

@@ -1,7 +1,7 @@
 import { parseChord, QUALITIES } from './chords';
 import { chordKey, diatonicChords } from './diatonic';
 import { pitchClass } from './notes';
-import { analyse, numeralOf } from './numerals';
+import { numeralOf, originIn } from './numerals';
 import { readNumeral } from './roman';
 import { allScales, COMMON_SCALES } from './scales';
 import { followKey, transposeChord } from './transpose';
@@ -47,6 +47,7 @@ test.each([
   ['C major', 'C#dim7', 'vii°7/ii secondary'],
   ['C major', 'C7 F', 'V7/IV secondary'],
   ['C major', 'C7 F7', 'I7 chromatic'],
+  ['C major', 'Cm6', 'i6 borrowed'],
   ['C major', 'Fm', 'iv borrowed'],
   ['C major', 'A#', 'bVII borrowed'],
   ['C major', 'Db7', 'bII7 chromatic'],
@@ -60,8 +61,8 @@ test.each([
   ['A blues', 'A7 D7', 'I7 diatonic'],
 ])('in %s, %s begins with %s', (name, symbols, expected) => {
   const [chord, next] = symbols.split(' ').map(parseChord);
-  const { numeral, origin } = analyse(chord, keyOf(name), next);
-  expect(`${numeral} ${origin}`).toBe(expected);
+  const args = [chord, keyOf(name), next];
+  expect(`${numeralOf(...args)} ${originIn(...args)}`).toBe(expected);
 });
 
 test('a numeral reads back as its chord', () => {

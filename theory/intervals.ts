@@ -15,6 +15,6 @@ export function intervalName(root: string, note: string) {
   return num === 1 ? NUMBERS[0] : `${QUALITIES[q]} ${NUMBERS[num - 1]}`;
 }
 
-/** In whole and half steps: 1 semitone is `H`, 2 are `W` and 3 are `W+H`. */
+/** A scale's step of one to four semitones, in whole and half steps. */
 export const stepName = (semitones: number) =>
-  [...('W'.repeat(semitones / 2) + 'H'.repeat(semitones % 2))].join('+');
+  ['H', 'W', 'W+H', '2W'][semitones - 1];

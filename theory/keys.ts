@@ -1,4 +1,5 @@
 import { Note } from 'tonal';
+import { cached } from './cached';
 import { mod12, plainName, withSigns } from './notes';
 import { MODES, scaleAliases, scaleTones } from './scales';
 import type { Accidentals, Key } from './types';
@@ -12,8 +13,13 @@ export function fifthsOf(note: string) {
 }
 
 /** `noteAtFifths(-2)` is Bb. */
-export const noteAtFifths = (fifths: number) =>
-  Note.transposeFifths('C', fifths);
+export const noteAtFifths = cached((fifths: number) =>
+  Note.transposeFifths('C', fifths),
+);
+
+/** A chord symbol has room for a double sign at most: `F###` is `G#`. */
+export const writable = (note: string) =>
+  note.length > 3 ? Note.simplify(note) : note;
 
 /** For display: `scaleName('dorian b2')` is `dorian ♭2`. */
 export const scaleName = (scale: string) =>
@@ -33,8 +39,9 @@ export function isMinor(scale: string) {
 }
 
 /** A scale's place in `MODES`, or -1 if it is none of the seven. */
-export const modeIndex = (scale: string) =>
-  MODES.findIndex(mode => scaleAliases(scale).includes(mode));
+export const modeIndex = cached((scale: string) =>
+  MODES.findIndex(mode => scaleAliases(scale).includes(mode)),
+);
 
 /** The major or minor key whose signature it is written in: C major for D dorian, A minor for A blues. */
 export function parentKey({ root, scale }: Key): Key {
@@ -66,9 +73,7 @@ export function keySignature(root: string, scale: string) {
 /** `signatureName(-2)` is `2 flats`. */
 export function signatureName(fifths: number) {
   const count = Math.abs(fifths);
-  return count === 0
-    ? 'no sharps or flats'
-    : `${count} ${fifths > 0 ? 'sharp' : 'flat'}${count > 1 ? 's' : ''}`;
+  return `${count} ${fifths > 0 ? 'sharp' : 'flat'}${count > 1 ? 's' : ''}`;
 }
 
 /** The twelve roots from C, each with the shorter signature: Eb major but C# minor. The setting breaks ties. */

@@ -8,11 +8,6 @@ import type { Chord, Key } from './types';
 /** Where a chord comes from: the key, the dominant of one of its chords, the parallel key, or none of them. */
 export type Origin = 'diatonic' | 'secondary' | 'borrowed' | 'chromatic';
 
-export interface Analysis {
-  numeral: string;
-  origin: Origin;
-}
-
 /** The usual spelling of each semitone above a tonic, for a root that rises and for any other. */
 const RISING = '1P 1A 2M 2A 3M 4P 4A 5P 5A 6M 6A 7M'.split(' ');
 const USUAL = '1P 2m 2M 3m 3M 4P 5d 5P 6m 6M 7m 7M'.split(' ');
@@ -27,7 +22,7 @@ const noteIn = (key: Key, pitch: number) =>
   scaleTones(key).find(tone => tone.pitchClass === pitch)?.note;
 
 /** Whether a scale holds a chord. Ninths and above are colour, and do not count. */
-export const fits = (chord: Chord, key: Key) =>
+const fits = (chord: Chord, key: Key) =>
   chord.tones.every(it => it.semitones > 12 || noteIn(key, it.pitchClass));
 
 /** A chord's root as the key spells it: the A# of a guitar chart is Bb in F major and in C. */
@@ -58,8 +53,8 @@ function isAtHome(chord: Chord, key: Key) {
   );
 }
 
-/** `V7/ii` or `vii°7/V`, if the chord leads to one of the key's major or minor chords. */
-function secondaryNumeral(chord: Chord, key: Key, next?: Chord) {
+/** The major or minor chord of the key, other than its tonic, of which this is the V or vii°. */
+function targetOf(chord: Chord, key: Key, next?: Chord) {
   const leading = has(chord, 'b3', 'b5');
   if (!leading && (!has(chord, '3') || has(chord, '7'))) {
     return undefined;
@@ -74,34 +69,28 @@ function secondaryNumeral(chord: Chord, key: Key, next?: Chord) {
     semitonesUp(key.root, chord.root),
   );
   const resolves = next && leadsTo(next) && !has(next, '3', 'b7');
-  if (!target || (doubtful && !resolves)) {
-    return undefined;
-  }
-  const { note } = toneOf(target.root, leading ? '7M' : '5P');
-  const there = { root: target.root, scale: 'major' };
-  return `${writeNumeral(note, chord.quality, there)}/${target.numeral}`;
+  return doubtful && !resolves ? undefined : target;
 }
 
-/** What a chord is to a key. The chord after it settles the doubtful ones. */
-export function analyse(chord: Chord, key: Key, next?: Chord): Analysis {
-  const numeral = writeNumeral(
-    rootInKey(chord, key),
-    chord.quality,
-    chordKey(key),
-  );
+/** The chord that comes next settles the doubtful ones. */
+export function originIn(chord: Chord, key: Key, next?: Chord): Origin {
   if (isAtHome(chord, key)) {
-    return { numeral, origin: 'diatonic' };
+    return 'diatonic';
   }
-  const secondary = secondaryNumeral(chord, key, next);
-  if (secondary) {
-    return { numeral: secondary, origin: 'secondary' };
+  if (targetOf(chord, key, next)) {
+    return 'secondary';
   }
-  const borrowed = ['major', 'minor'].some(scale =>
-    fits(chord, { root: key.root, scale }),
-  );
-  return { numeral, origin: borrowed ? 'borrowed' : 'chromatic' };
+  return ['major', 'minor'].some(scale => isAtHome(chord, { ...key, scale }))
+    ? 'borrowed'
+    : 'chromatic';
 }
 
 /** In C major, Dm7 is `ii7`, D7 is `V7/V` and Bb is `bVII`. */
-export const numeralOf = (chord: Chord, key: Key) =>
-  analyse(chord, key).numeral;
+export function numeralOf(chord: Chord, key: Key, next?: Chord) {
+  const target = !isAtHome(chord, key) && targetOf(chord, key, next);
+  if (!target) {
+    return writeNumeral(rootInKey(chord, key), chord.quality, chordKey(key));
+  }
+  const there = { root: target.root, scale: 'major' };
+  return `${writeNumeral(rootInKey(chord, there), chord.quality, there)}/${target.numeral}`;
+}

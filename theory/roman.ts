@@ -1,5 +1,5 @@
 import { parseChord } from './chords';
-import { fifthsOf, noteAtFifths } from './keys';
+import { fifthsOf, noteAtFifths, writable } from './keys';
 import { scaleNotes } from './scales';
 import type { Key } from './types';
 
@@ -64,7 +64,7 @@ function readSimple(text: string, key: Key) {
   const step = ROMAN.indexOf(roman.toUpperCase());
   const root = noteOn(key, step, sign?.toLowerCase(), shape.quality);
   const bass = bassDegree ? noteOn(key, +bassDegree - 1, bassSign) : root;
-  return parseChord(`${root}${shape.quality}/${bass}`);
+  return parseChord(`${writable(root)}${shape.quality}/${writable(bass)}`);
 }
 
 /** In C major, `ii7` is Dm7, `V7/V` is D7 and `I/3` is C/E. Null if the text is no numeral. */

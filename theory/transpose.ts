@@ -1,7 +1,7 @@
 import { Note } from 'tonal';
 import { parseChord } from './chords';
 import { chordKey, diatonicChords, stackedChords } from './diatonic';
-import { fifthsOf, noteAtFifths } from './keys';
+import { fifthsOf, noteAtFifths, writable } from './keys';
 import { pitchClass } from './notes';
 import { rootInKey } from './numerals';
 import { scaleNotes } from './scales';
@@ -31,8 +31,7 @@ function move(note: string, from: string, to: Key) {
 /** A bass that is one of the chord's notes stays that note of the new chord. */
 function withBass(moved: Chord, chord: Chord, otherwise: string) {
   const bass = moved.tones[indexOf(chord.bass, chord.notes)]?.note ?? otherwise;
-  const plain = bass.length > 3 ? Note.simplify(bass) : bass;
-  return symbolOf(moved.root, moved.quality, plain);
+  return symbolOf(moved.root, moved.quality, writable(bass));
 }
 
 function byInterval(chord: Chord, from: Key, to: Key) {

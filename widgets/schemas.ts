@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { isScale } from '../theory/scales';
+import { wholeNumber } from './fields';
 
 export const noteSchema = z.string().check(z.regex(/^[A-G][#b]?$/));
 
@@ -12,6 +13,4 @@ export const instrumentSchema = z.enum(['guitar', 'piano']);
 /** In beats a minute. */
 export const TEMPO_RANGE = { min: 30, max: 240 };
 
-export const tempoSchema = z
-  .int()
-  .check(z.gte(TEMPO_RANGE.min), z.lte(TEMPO_RANGE.max));
+export const tempoSchema = wholeNumber(TEMPO_RANGE);

@@ -1,6 +1,6 @@
 import { rootsFor } from '../keys';
 import { mod12, pitchClass } from '../notes';
-import { analyse, type Origin } from '../numerals';
+import { originIn, type Origin } from '../numerals';
 import type { Accidentals, Chord, Key } from '../types';
 
 const FIT: Record<Origin, number> = {
@@ -15,7 +15,7 @@ const TONIC = { anywhere: 0.12, first: 0.15, last: 0.1, afterDominant: 0.12 };
 
 function weigh(chords: Chord[], key: Key) {
   const origins = new Map(
-    [...new Set(chords)].map(chord => [chord, analyse(chord, key).origin]),
+    [...new Set(chords)].map(chord => [chord, originIn(chord, key)]),
   );
   const fits = chords.map(chord => FIT[origins.get(chord)!]);
   const degrees = chords.map(({ root }) =>

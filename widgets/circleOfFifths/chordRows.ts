@@ -1,4 +1,4 @@
-import { analyse } from '../../theory/numerals';
+import { numeralOf, originIn } from '../../theory/numerals';
 import { MOST_CHORDS } from '../../theory/progression/read';
 import { withBar, withoutChord } from '../../theory/progression/write';
 import type { Scene } from '../kind';
@@ -56,10 +56,10 @@ function barsOf(config: Config, scene: Scene): Tile[][] {
     bar.map(({ chord }) => {
       const index = count++;
       const next = chords.slice(index).find(it => it.symbol !== chord.symbol);
-      const { numeral, origin } = analyse(chord, scene.key, next);
+      const origin = originIn(chord, scene.key, next);
       return {
         chord,
-        numeral,
+        numeral: numeralOf(chord, scene.key, next),
         remark: origin === 'diatonic' ? undefined : origin,
         prefix: `${config.editing ? 'Remove from bar' : 'Bar'} ${number + 1}`,
         cue: String(index),

@@ -71,10 +71,15 @@ export function drawCircle(
       : panelRows(config, scene, { use, width: slot.width });
   const parts = [{ ...rings, bottom: MARGIN + diameter }, ...stack(rows, slot)];
   const breaks = parts.map(it => it.bottom).filter(y => y >= parts[0].bottom);
+  const height = Math.max(...breaks) + MARGIN;
   const spots = parts.flatMap(part => part.spots ?? []);
   return {
     width,
-    height: Math.max(...breaks) + MARGIN,
+    // A smaller drawing is centred, and would shift with each new row of bars.
+    height:
+      config.editing && use === 'screen'
+        ? Math.max(height, frame.height)
+        : height,
     shapes: parts.flatMap(part => part.shapes),
     breaks: breaks.slice(PARTS_KEPT_TOGETHER, -1),
     spots,

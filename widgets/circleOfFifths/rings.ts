@@ -1,13 +1,14 @@
 import { fitted } from '../../drawing/button';
 import { glow, INK_ON } from '../../drawing/markers';
 import { around, onClock, polygon } from '../../drawing/paths';
-import type { Point, Shape, Spot } from '../../drawing/types';
+import type { Label, Point, Shape, Spot } from '../../drawing/types';
+import { chordKey, isBlues, type DiatonicChord } from '../../theory/diatonic';
 import {
-  chordKey,
-  diatonicChords,
-  type DiatonicChord,
-} from '../../theory/diatonic';
-import { choosable, keySignature, signatureName } from '../../theory/keys';
+  choosable,
+  keySignature,
+  parentKey,
+  signatureName,
+} from '../../theory/keys';
 import { spoken, withSigns } from '../../theory/notes';
 import { homeRoot, scaleTones } from '../../theory/scales';
 import type { Instrument, Key, Role } from '../../theory/types';
@@ -19,21 +20,36 @@ import { heardWedges, wedgesOf, type Wedge } from './wedges';
 /** Points along a wedge's edge, in hours from its middle. */
 const ARC = [-3, -2, -1, 0, 1, 2, 3].map(sixth => sixth / 6);
 
-function hub(key: Key, centre: Point, radius: number, blank: boolean): Shape[] {
+/** A wedge has no room for a rare scale's `Csus2b5`, which is spelled out under the circle. */
+const namesOf = (chord: DiatonicChord) =>
+  chord.quality.length > 3
+    ? [`${chord.root}…`, chord.numeral.replace(/([IV]+).*/i, '$1')]
+    : [shortSymbol(chord), chord.numeral];
+
+/** The key and the size of its signature, or a mode or blues by its name. */
+function hubText(key: Key, blank: boolean) {
+  const root = withSigns(key.root);
+  const parent = parentKey(key);
+  if (parent.root !== key.root || isBlues(key.scale)) {
+    return [root, key.scale];
+  }
   const { fifths } = keySignature(key.root, key.scale);
-  const [{ quality }] = diatonicChords(key.root, key.scale, 3);
-  const name = withSigns(key.root) + (quality === 'm' ? 'm' : '');
   const signs = fifths ? signatureName(fifths) : 'no ♯ or ♭';
-  return [
-    { ...centre, y: centre.y - radius * 0.05, text: name, size: radius * 0.16 },
+  return [parent.scale === 'minor' ? `${root}m` : root, blank ? '' : signs];
+}
+
+function hub([name, detail]: string[], { x, y }: Point, radius: number) {
+  const labels: Label[] = [
+    { x, y: y - radius * 0.05, text: name, size: radius * 0.16 },
     {
-      ...centre,
-      y: centre.y + radius * 0.11,
-      text: blank ? '' : signs,
+      x,
+      y: y + radius * 0.11,
+      text: detail,
       size: Math.max(10, radius * 0.07),
-      fill: 'inkMuted' as const,
+      fill: 'inkMuted',
     },
-  ].map(label => fitted(label, radius * 0.44));
+  ];
+  return labels.map(label => fitted(label, radius * 0.44));
 }
 
 /** The circle itself. A blank one names only the key's own chord. */
@@ -75,26 +91,12 @@ export function drawRings(
       ];
     }
     const fill = role === 'other' ? 'ink' : INK_ON[role];
+    const [symbol, numeral] = namesOf(chord).map(withSigns);
     return [
       { d, fill: role === 'other' ? 'raised' : role, stroke: 'page', width: 2 },
+      fitted({ x, y: y - size * 0.48, text: symbol, size, fill }, room),
       fitted(
-        {
-          x,
-          y: y - size * 0.48,
-          text: withSigns(shortSymbol(chord)),
-          size,
-          fill,
-        },
-        room,
-      ),
-      fitted(
-        {
-          x,
-          y: y + size * 0.58,
-          text: withSigns(chord.numeral),
-          size: size * 0.84,
-          fill,
-        },
+        { x, y: y + size * 0.58, text: numeral, size: size * 0.84, fill },
         room,
       ),
     ];
@@ -128,7 +130,7 @@ export function drawRings(
     height: 2 * radius,
     shapes: [
       ...wedges.flatMap(shapesOf),
-      ...hub(scene.key, centre, radius, blank),
+      ...hub(hubText(scene.key, blank), centre, radius),
     ],
     spots: wedges
       .filter(it => it.ring.scale || it.chord?.quality === 'dim')

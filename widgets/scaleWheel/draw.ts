@@ -21,7 +21,11 @@ import { playNote, sounds } from '../scaleSound';
 const SEMITONES = Array.from({ length: 12 }, (_, semitones) => semitones);
 const SMALLEST = 200;
 
-function wheelIn({ width, height }: Frame) {
+/** From the centre to the middle of the edge that a step makes. */
+const edgeDistance = (radius: number, semitones: number) =>
+  radius * Math.cos((semitones * Math.PI) / 12);
+
+function wheelIn({ width, height }: Frame, stops: number[]) {
   const side = Math.min(width, Math.max(SMALLEST, height));
   const centre = { x: side / 2, y: side / 2 };
   const dot = Math.max(12, side * 0.058);
@@ -29,7 +33,9 @@ function wheelIn({ width, height }: Frame) {
   const radius = side / 2 - dot - size * 1.9;
   const at = (semitones: number, distance = radius) =>
     onClock(centre, distance, semitones / 12);
-  return { side, centre, dot, size, radius, at };
+  const longest = Math.max(...stops.slice(1).map((it, n) => it - stops[n]));
+  const hubWidth = 2 * edgeDistance(radius, Math.max(3, longest)) - size * 3.1;
+  return { side, centre, dot, size, radius, hubWidth, at };
 }
 
 type Wheel = ReturnType<typeof wheelIn>;
@@ -50,10 +56,7 @@ function step(
 ): Shape[] {
   const semitones = to - from;
   const inset = [dot * 0.7 + size * 0.4, size][semitones - 1] ?? 0;
-  const place = at(
-    (from + to) / 2,
-    radius * Math.cos((semitones * Math.PI) / 12) - inset,
-  );
+  const place = at((from + to) / 2, edgeDistance(radius, semitones) - inset);
   const label: Label = {
     ...place,
     text: stepName(semitones),
@@ -88,7 +91,7 @@ const degree = (
   },
 ];
 
-function hub({ centre, radius, size }: Wheel, note: string, words: string) {
+function hub({ centre, hubWidth, size }: Wheel, note: string, words: string) {
   const lines = words.match(/\S.{0,9}(?= |$)|\S+/g) ?? [];
   const top = centre.y - size * lines.length * 0.65;
   return [
@@ -99,7 +102,7 @@ function hub({ centre, radius, size }: Wheel, note: string, words: string) {
       text,
       size: size * 1.1,
     })),
-  ].map(label => fitted(label, radius * 1.7 - size * 3.6));
+  ].map(label => fitted(label, hubWidth));
 }
 
 /** Covers the finished scale with as much of it as has been played. */
@@ -123,10 +126,10 @@ export function drawWheel(
   { key, accidentals }: Scene,
   frame: Frame,
 ): Drawing<Action> {
-  const wheel = wheelIn(frame);
-  const { side, radius, dot, at } = wheel;
   const tones = scaleTones(key);
   const stops = [...tones.map(tone => tone.semitones), 12];
+  const wheel = wheelIn(frame, stops);
+  const { side, radius, dot, at } = wheel;
   const root = homeRoot(key.root, instrument);
   const asked = frame.use === 'question';
   return {

@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+import { keyName } from '../keys';
+import { allScales } from '../scales';
+import { followKey } from '../transpose';
+import { likeliestKey } from './likeliestKey';
+import { MOST_CHORDS, readProgression } from './read';
+import { voiceChords } from './voiceLeading';
+import { restate, transposeText, withBar, withoutChord } from './write';
+
+const C = { root: 'C', scale: 'major' };
+const D = { root: 'D', scale: 'major' };
+const Am = { root: 'A', scale: 'minor' };
+
+const chordsOf = (text, key = C) =>
+  readProgression(text, key)
+    .bars.flat()
+    .map(({ chord }) => chord);
+
+function barsOf(text, key = C) {
+  const { bars, unread } = readProgression(text, key);
+  const read = bars.map(bar => bar.map(({ chord }) => chord.symbol).join(' '));
+  return [...read, ...unread.map(word => `?${word}`)].join('|');
+}
+
+test.each([
+  ['Dm7b5 G7b9 Cm6', 'Dm7b5|G7b9|Cm6'],
+  ['ii7 V7 Imaj7', 'Dm7|G7|Cmaj7'],
+  ['C-Am-F-G', 'C|Am|F|G'],
+  ['c-am-f-g', 'C|Am|F|G'],
+  ['C – Am — F → G, Em; A7 -> D', 'C|Am|F|G|Em|A7|D'],
+  ['D-7 G7-C-7 C-add9 F- E-7b5', 'Dm7|G7|Cm7|Cmadd9|Fm|Em7b5'],
+  ['I–♭VII–iv-#iv°7', 'C|Bb|Fm|F#dim7'],
+  [
+    'IIm7 ii-7 iim7 viiø7 viio III+ vi5 Vsus4 I6/9',
+    'Dm7|Dm7|Dm7|Bm7b5|Bdim|Eaug|A5|Gsus4|C6/9',
+  ],
+  ['V7/V V/vi vii°7/ii I/3 G/B', 'D7|E|C#dim7|C/E|G/B'],
+  ['C Am | F G | % |', 'C Am|F G|F G'],
+  ['C % F\r\n| G / / G7 |', 'C|C|F|G G G G7'],
+  ['C |: F | G :| Am', 'C|F|G|F|G|Am'],
+  [
+    'Verse 1: [C] (G) A minor\n[Chorus]\nB-flat C7(b9, #11)',
+    'C|G|Am|Bb|C7b9#11',
+  ],
+  ['% C xyz G', 'C|G|?%|?xyz'],
+  ['', ''],
+])('%j is read as %s', (text, bars) => {
+  expect(barsOf(text)).toBe(bars);
+});
+
+test('numerals in minor take either usual spelling', () => {
+  expect(barsOf('i VII bVII VI bVI V7 vii°7 iiø7', Am)).toBe(
+    'Am|G|G|F|F|E7|G#dim7|Bm7b5',
+  );
+});
+
+test('repeats count towards the limit', () => {
+  expect(readProgression('C '.repeat(256), C).tooLong).toBe(false);
+  const over = readProgression(`C${' %'.repeat(256)}`, C);
+  expect([over.tooLong, over.bars.length]).toEqual([true, 256]);
+});
+
+test('another key keeps the layout, and numerals stay numerals', () => {
+  expect(transposeText('Verse: c-Am | IV  G/B | %', C, D)).toBe(
+    'Verse: D-Bm | IV  A/C# | %',
+  );
+  expect(transposeText('I vi B♭', C, Am)).toBe('i VI G');
+  expect(transposeText('b♭-7  a minor', C, C)).toBe('b♭-7  a minor');
+  expect(restate('vi Dm E7', C, Am)).toBe('i Dm E7');
+});
+
+test('adding and removing a chord leaves the other bars alone', () => {
+  expect(
+    ['', 'C', 'C G | F', '| C G |'].map(it => barsOf(withBar(it, 'Am'))),
+  ).toEqual(['Am', 'C|Am', 'C G|F|Am', 'C G|Am']);
+  const without = (text, index) =>
+    barsOf(withoutChord(readProgression(text, C).bars, index));
+  expect(without('C G | F', 2)).toBe('C G');
+  expect(without('C F % G', 1)).toBe('C|F|G');
+});
+
+test.each([
+  ['Dm7b5 G7b9 Cm6', 'C minor'],
+  ['G C D', 'G major'],
+  ['Bm G D A', 'B minor'],
+  ['Fm7 Bb7 Ebmaj7', 'E♭ major'],
+  ['Am G F E7', 'A minor'],
+  ['E7 A7 E7 B7', 'E blues'],
+  ['Am F C G', undefined],
+  ['C E7 A7 D7 G7 C', undefined],
+])('from C major, %s suggests %s', (text, name) => {
+  const key = likeliestKey(chordsOf(text), C, 'sharps');
+  expect(key && keyName(key)).toBe(name);
+});
+
+test('open shapes are the first that guitarists learn', () => {
+  const shapes = voiceChords(['C', 'Am'], 'guitar', false);
+  expect(shapes.map(({ frets }) => frets.join(' '))).toEqual([
+    '-1 3 2 0 1 0',
+    '-1 0 2 2 1 0',
+  ]);
+});
+
+test('smooth voices move by a step at most, over each chord’s own bass', () => {
+  const voiced = voiceChords(['C', 'F', 'C/E', 'G'], 'piano', true).map(
+    it => it.notes,
+  );
+  expect(voiced.map(([bass]) => bass % 12)).toEqual([0, 5, 4, 7]);
+  const moves = voiced
+    .slice(1)
+    .flatMap(([, ...upper], at) =>
+      upper.map((note, voice) => Math.abs(note - voiced[at][voice + 1])),
+    );
+  expect(Math.max(...moves)).toBe(2);
+});
+
+const PIECES = [
+  ...'ABCDEFGabdm#♭79/-–|:%()[]°ø+ \n,',
+  ...'I V ii vii maj sus Verse'.split(' '),
+  ' ',
+  ' ',
+];
+const keys = fc.record({
+  root: fc.constantFrom('C', 'F#', 'Bb', 'Cb', 'B#', 'Fb'),
+  scale: fc.constantFrom(...allScales()),
+});
+
+test('any text is read and moved without a throw, within the limit', () => {
+  const texts = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 4000, size: 'max' }),
+    fc.string({
+      unit: fc.constantFrom(...PIECES),
+      maxLength: 2000,
+      size: 'max',
+    }),
+    fc.constantFrom(...PIECES).map(piece => ''.padEnd(4000, piece)),
+  );
+  fc.assert(
+    fc.property(texts, keys, keys, (text, from, to) => {
+      const moved = chordsOf(transposeText(text, from, to), to);
+      expect(moved.length).toBeLessThanOrEqual(MOST_CHORDS);
+    }),
+    { seed: 7, numRuns: 80 },
+  );
+});
+
+test('the moved text holds exactly the moved chords', () => {
+  const word = fc.constantFrom(
+    ...'C am F#m7b5 Bb/D D-7 G7b9 ii7 V7/V bVII vii° I/3 Bdim %'.split(' '),
+  );
+  const texts = fc
+    .array(fc.tuple(word, fc.constantFrom(' ', '-', ' | ', '\n', ', ')))
+    .map(it => `${it.flat().join('')}C`);
+  fc.assert(
+    fc.property(texts, keys, keys, (text, from, to) => {
+      expect(
+        chordsOf(transposeText(text, from, to), to).map(it => it.symbol),
+      ).toEqual(chordsOf(text, from).map(it => followKey(it.symbol, from, to)));
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
