@@ -72,6 +72,9 @@ export const wholeNumber = ({ min, max }: Range) =>
 export const oneOf = <Name extends string>(labels: Record<Name, unknown>) =>
   z.enum(Object.keys(labels) as Name[]);
 
+export const capitalised = (text: string) =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
 export const INSTRUMENT_LABELS = { guitar: 'Guitar', piano: 'Piano' };
 
 export const STROKE_LABELS = { block: 'Block', strum: 'Strum', slow: 'Slowly' };

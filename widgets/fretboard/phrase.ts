@@ -1,9 +1,9 @@
+import { toneIn } from '../../theory/chords';
 import { STRINGS } from '../../theory/neck';
 import { mod12, pitchClass } from '../../theory/notes';
 import { melody, strike, upAndDown, type Phrase } from '../../theory/phrase';
 import type { Chord } from '../../theory/types';
 import type { Scene } from '../kind';
-import { toneAt } from '../tones';
 import { chartOf, subjectOf, type Mark } from './chart';
 import type { Config } from './config';
 
@@ -18,13 +18,10 @@ const pitchesOf = (marks: Mark[]) => rising(marks.map(({ midi }) => midi));
 function voice(pitches: number[], chord: Chord) {
   const bass =
     pitches.find(midi => mod12(midi) === pitchClass(chord.bass)) ?? 0;
+  const isExtension = (midi: number) =>
+    midi !== bass && toneIn(chord, midi).semitones > 12;
   const fitting = pitches.filter(
-    midi =>
-      midi >=
-      bass +
-        ((toneAt(chord.tones, midi)?.semitones ?? 0) > 12 && midi !== bass
-          ? 12
-          : 0),
+    midi => midi >= (isExtension(midi) ? bass + 12 : bass),
   );
   const eachOnce = [...fitting, ...[...pitches].reverse()].filter(
     (midi, index, all) =>

@@ -1,5 +1,5 @@
 import { chordFields } from '../chordChoice';
-import { fieldsOf, STROKE_LABELS } from '../fields';
+import { capitalised, fieldsOf, STROKE_LABELS } from '../fields';
 import type { Field, Scene } from '../kind';
 import { TONE_LABELS } from '../tones';
 import { canFinger, isFingered, voicingOf } from './chart';
@@ -12,8 +12,6 @@ import {
   type Config,
 } from './config';
 import { turnName } from './words';
-
-const capitalised = (text: string) => text[0].toUpperCase() + text.slice(1);
 
 function voicingFields(config: Config, { key }: Scene) {
   const { chord, all, alike, voicing } = voicingOf(config, key);

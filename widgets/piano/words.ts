@@ -3,17 +3,11 @@ import { keyName } from '../../theory/keys';
 import { withSigns } from '../../theory/notes';
 import type { Chord } from '../../theory/types';
 import type { PianoVoicing } from '../../theory/voicings';
+import { inversionName } from '../../theory/voicings/words';
 import type { Scene } from '../kind';
 import { isFingered, voicingOf } from './chart';
 import type { Config } from './config';
 
-const INVERSIONS = [
-  'root position',
-  '1st inversion',
-  '2nd inversion',
-  '3rd inversion',
-  '4th inversion',
-];
 const OCTAVES = ['one octave', 'two octaves', 'three octaves', 'four octaves'];
 
 /** What tells a voicing from the others of its form. */
@@ -22,7 +16,7 @@ export const turnName = (
   { form, inversion, notes }: PianoVoicing,
 ) =>
   form === 'close'
-    ? INVERSIONS[inversion]
+    ? inversionName(inversion)
     : notes.map(midi => withSigns(toneIn(chord, midi).degree)).join('–');
 
 export function heading(config: Config, { key }: Scene) {
