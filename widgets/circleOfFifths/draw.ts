@@ -7,47 +7,53 @@ import { drawRings } from './rings';
 
 const MARGIN = 8;
 const SMALLEST_CIRCLE = 270;
-const PANEL = { narrowest: 260, widest: 620 };
+const PANEL = { narrowest: 270, widest: 620 };
 
 /** A page never ends before the first row of bars. */
 const PARTS_KEPT_TOGETHER = 5;
 
-/**
- * The height kept for a panel with one row of bars. The circle's size depends
- * on the frame alone, so that adding chords never moves the ones being tapped.
- */
-const USUAL_PANEL = { screen: 220, still: 168, question: 168, thumbnail: 0 };
-
-/** The circle above the panel, or beside it if that makes it larger. */
-function arrange({ width: given, height, use }: Frame) {
-  const width = use === 'screen' ? Math.max(given, SMALLEST_CIRCLE) : given;
-  const room = width - 2 * MARGIN;
-  const within = (across: number, down: number) =>
-    Math.min(across, Math.max(SMALLEST_CIRCLE, down - 2 * MARGIN));
-  const above = within(room, height - USUAL_PANEL[use]);
-  const beside = within(
-    Math.min(room * 0.58, room - PANEL.narrowest - MARGIN),
-    height,
-  );
-  if (use === 'thumbnail' || above > beside) {
-    const panel = Math.min(room, PANEL.widest);
-    const slot = { x: (width - panel) / 2, y: MARGIN + above, width: panel };
-    return { width, diameter: above, middle: width / 2, slot };
-  }
-  const panel = Math.min(room - beside - MARGIN, PANEL.widest);
-  const left = (width - beside - MARGIN - panel) / 2;
-  const y = Math.max(0, (beside - USUAL_PANEL[use]) / 3);
-  const slot = { x: left + beside + MARGIN, y, width: panel };
-  return { width, diameter: beside, middle: left + beside / 2, slot };
-}
+/** While chords are tapped in, the panel counts as this high, so that new bars never move it. */
+const EDITING_PANEL = 220;
 
 function stack(rows: Row[], slot: Slot) {
   let { y } = slot;
   return rows.map(row => {
-    const part = row({ ...slot, y });
-    y += part.height;
+    const part = row.draw({ ...slot, y });
+    y += row.height;
     return { ...part, bottom: y };
   });
+}
+
+/** The circle above the panel, or beside it in a wide frame. */
+function arrange(
+  frame: Frame,
+  rowsFor: (width: number) => Row[],
+  editing: boolean,
+) {
+  const { height, use } = frame;
+  const width = Math.max(frame.width, use === 'screen' ? SMALLEST_CIRCLE : 0);
+  const room = width - 2 * MARGIN;
+  const within = (across: number, down: number) =>
+    Math.min(across, Math.max(SMALLEST_CIRCLE, down - 2 * MARGIN));
+  const beside = within(Math.min(room * 0.58, room - PANEL.narrowest), height);
+  const isWide =
+    use !== 'thumbnail' && beside >= within(room, height - EDITING_PANEL);
+  const panel = Math.min(isWide ? room - beside - MARGIN : room, PANEL.widest);
+  const rows = rowsFor(panel);
+  const depth = editing
+    ? EDITING_PANEL
+    : rows.reduce((sum, row) => sum + row.height, 0);
+  const diameter = isWide ? beside : within(room, height - depth);
+  const left = (width - diameter - (isWide ? MARGIN + panel : 0)) / 2;
+  const corner = isWide
+    ? { x: left + diameter + MARGIN, y: Math.max(0, (diameter - depth) / 2) }
+    : { x: (width - panel) / 2, y: MARGIN + diameter };
+  return {
+    width,
+    diameter,
+    left,
+    panel: stack(rows, { ...corner, width: panel }),
+  };
 }
 
 export function drawCircle(
@@ -56,30 +62,28 @@ export function drawCircle(
   frame: Frame,
 ): Drawing<Action> {
   const { use } = frame;
-  const { width, diameter, middle, slot } = arrange(frame);
-  const centre = { x: middle, y: MARGIN + diameter / 2 };
+  const editing = config.editing && use === 'screen';
+  const rowsFor = (width: number) =>
+    use === 'thumbnail'
+      ? []
+      : panelRows({ ...config, editing }, scene, { use, width });
+  const { width, diameter, left, panel } = arrange(frame, rowsFor, editing);
+  const radius = diameter / 2;
+  const centre = { x: left + radius, y: MARGIN + radius };
   const rings = drawRings(
     scene,
     config.instrument,
     centre,
-    diameter / 2,
+    radius,
     use === 'question',
   );
-  const rows =
-    use === 'thumbnail'
-      ? []
-      : panelRows(config, scene, { use, width: slot.width });
-  const parts = [{ ...rings, bottom: MARGIN + diameter }, ...stack(rows, slot)];
+  const parts = [{ ...rings, bottom: MARGIN + diameter }, ...panel];
   const breaks = parts.map(it => it.bottom).filter(y => y >= parts[0].bottom);
-  const height = Math.max(...breaks) + MARGIN;
   const spots = parts.flatMap(part => part.spots ?? []);
   return {
     width,
     // A smaller drawing is centred, and would shift with each new row of bars.
-    height:
-      config.editing && use === 'screen'
-        ? Math.max(height, frame.height)
-        : height,
+    height: Math.max(Math.max(...breaks) + MARGIN, editing ? frame.height : 0),
     shapes: parts.flatMap(part => part.shapes),
     breaks: breaks.slice(PARTS_KEPT_TOGETHER, -1),
     spots,

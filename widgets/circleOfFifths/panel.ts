@@ -20,21 +20,21 @@ type Control = Pick<Spot<Action>, 'name' | 'actions' | 'selected'> & {
   text?: string;
 };
 
-const caption =
-  (text: string, fill: Paint = 'inkMuted'): Row =>
-  ({ x, y, width }) => ({
-    height: 26,
+const caption = (text: string, fill: Paint = 'inkMuted'): Row => ({
+  height: 26,
+  draw: ({ x, y, width }) => ({
     shapes: [
       fitted(
         { x: x + 3, y: y + 15, text, size: 13, fill, anchor: 'start' },
         width - 6,
       ),
     ],
-  });
+  }),
+});
 
-const buttons =
-  (...controls: Control[]): Row =>
-  ({ x, y, width }) => {
+const buttons = (...controls: Control[]): Row => ({
+  height: FINGERTIP + 4,
+  draw({ x, y, width }) {
     const size = { width: width / controls.length, height: FINGERTIP };
     const spots = controls.map((control, index) => ({
       ...control,
@@ -43,11 +43,16 @@ const buttons =
       y: y + 4,
     }));
     return {
-      height: FINGERTIP + 4,
       shapes: spots.flatMap(spot => button(spot, spot.text ?? spot.name)),
       spots,
     };
-  };
+  },
+});
+
+const setTempo = (tempo: number) =>
+  configure({
+    tempo: Math.max(TEMPO_RANGE.min, Math.min(tempo, TEMPO_RANGE.max)),
+  });
 
 function controlRows(config: Config, scene: Scene): Row[] {
   const { editing, loop, tempo } = config;
@@ -71,22 +76,8 @@ function controlRows(config: Config, scene: Scene): Row[] {
             selected: loop,
             actions: [configure({ loop: !loop })],
           },
-          {
-            name: 'Slower',
-            actions: [
-              configure({
-                tempo: Math.max(TEMPO_RANGE.min, tempo - TEMPO_STEP),
-              }),
-            ],
-          },
-          {
-            name: 'Faster',
-            actions: [
-              configure({
-                tempo: Math.min(TEMPO_RANGE.max, tempo + TEMPO_STEP),
-              }),
-            ],
-          },
+          { name: 'Slower', actions: [setTempo(tempo - TEMPO_STEP)] },
+          { name: 'Faster', actions: [setTempo(tempo + TEMPO_STEP)] },
         ),
     likelier &&
       !editing &&
@@ -100,23 +91,21 @@ function controlRows(config: Config, scene: Scene): Row[] {
 }
 
 /** Holds the place of the first bars, so that nothing moves under the finger that adds them. */
-const emptyBars: Row = slot => {
-  const box = { ...slot, height: TILE_HEIGHT };
-  return {
-    height: box.height,
-    shapes: [
-      { d: buttonOutline(box), stroke: 'line', dashed: true },
-      fitted(
-        {
-          ...middleOf(box),
-          text: 'Tap the chords above, or type in Settings',
-          size: 14,
-          fill: 'inkMuted',
-        },
-        box.width - 16,
-      ),
-    ],
-  };
+const emptyBars: Row = {
+  height: TILE_HEIGHT,
+  draw(slot) {
+    const box = { ...slot, height: TILE_HEIGHT };
+    const text = 'Tap the chords above, or type in Settings';
+    return {
+      shapes: [
+        { d: buttonOutline(box), stroke: 'line', dashed: true },
+        fitted(
+          { ...middleOf(box), text, size: 14, fill: 'inkMuted' },
+          box.width - 24,
+        ),
+      ],
+    };
+  },
 };
 
 /** What stands under or beside the circle, from the top down. */
@@ -126,7 +115,7 @@ export function panelRows(
   { width, use }: Pick<Frame, 'width' | 'use'>,
 ): Row[] {
   const { key } = scene;
-  const editing = config.editing && use === 'screen';
+  const { editing } = config;
   const toRow = (groups: Group[]) => tileRow(groups, use === 'question');
   const source = isBlues(key.scale) ? key : chordKey(key);
   const bars = progressionRows(config, scene, width).map(toRow);

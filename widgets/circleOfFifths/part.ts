@@ -6,7 +6,6 @@ import { sounds } from '../scaleSound';
 
 /** One of the pieces that the widget is stacked from. */
 export interface Part {
-  height: number;
   shapes: Shape[];
   spots?: (Spot<Action> & { cue?: string })[];
   overlay?: (heard: Heard) => Shape[];
@@ -19,7 +18,10 @@ export interface Slot {
   width: number;
 }
 
-export type Row = (slot: Slot) => Part;
+export interface Row {
+  height: number;
+  draw(slot: Slot): Part;
+}
 
 /** As it is written beside numerals: `C#dim` is `C#°`. */
 export const shortSymbol = ({ symbol }: Chord) =>

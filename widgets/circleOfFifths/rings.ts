@@ -127,7 +127,6 @@ export function drawRings(
   }
 
   return {
-    height: 2 * radius,
     shapes: [
       ...wedges.flatMap(shapesOf),
       ...hub(hubText(scene.key, blank), centre, radius),

@@ -6,7 +6,7 @@ import type { Box, Label, Shape } from '../../drawing/types';
 import { spoken, withSigns } from '../../theory/notes';
 import type { Chord } from '../../theory/types';
 import type { Action } from '../kind';
-import { isHeard, shortSymbol, type Row } from './part';
+import { isHeard, shortSymbol, type Part, type Row, type Slot } from './part';
 
 export const TILE_HEIGHT = 58;
 const NARROWEST = 44;
@@ -68,46 +68,52 @@ function shapesOf(
   return [given, ...(blank ? [{ d: rule, stroke: 'line' } as const] : answer)];
 }
 
-export const tileRow =
-  (groups: Group[], blank: boolean): Row =>
-  ({ x, y, width }) => {
-    const boxOf = (from: number, share: number) => ({
-      x: x + from * width,
-      y,
-      width: share * width,
-      height: TILE_HEIGHT,
-    });
-    const placed = groups.flatMap(({ tiles, from, share }) =>
-      tiles.map((tile, index) => ({
-        ...tile,
-        box: boxOf(from + (index * share) / tiles.length, share / tiles.length),
+function drawGroups(
+  groups: Group[],
+  blank: boolean,
+  { x, y, width }: Slot,
+): Part {
+  const boxOf = (from: number, share: number) => ({
+    x: x + from * width,
+    y,
+    width: share * width,
+    height: TILE_HEIGHT,
+  });
+  const placed = groups.flatMap(({ tiles, from, share }) =>
+    tiles.map((tile, index) => ({
+      ...tile,
+      box: boxOf(from + (index * share) / tiles.length, share / tiles.length),
+    })),
+  );
+  return {
+    shapes: [
+      ...groups.map(({ from, share }): Shape => ({
+        d: buttonOutline(boxOf(from, share)),
+        stroke: 'accent',
+        width: 2,
       })),
-    );
-    return {
-      height: TILE_HEIGHT,
-      shapes: [
-        ...groups.map(({ from, share }): Shape => ({
-          d: buttonOutline(boxOf(from, share)),
-          stroke: 'accent',
-          width: 2,
-        })),
-        ...placed.flatMap(tile => shapesOf(tile, tile.box, blank)),
-      ],
-      spots: placed.map(
-        ({ box, actions, cue, prefix, numeral, chord, remark }) => ({
-          ...box,
-          name: [prefix, spoken(`${numeral} ${shortSymbol(chord)}`), remark]
-            .filter(Boolean)
-            .join(', '),
-          actions,
-          cue,
-        }),
-      ),
-      overlay: heard =>
-        placed
-          .filter(({ cue, chord }) =>
-            cue ? cue === heard.cue : isHeard(chord, heard),
-          )
-          .flatMap(({ box }) => glow(buttonOutline(box))),
-    };
+      ...placed.flatMap(tile => shapesOf(tile, tile.box, blank)),
+    ],
+    spots: placed.map(
+      ({ box, actions, cue, prefix, numeral, chord, remark }) => ({
+        ...box,
+        name: [prefix, spoken(`${numeral} ${shortSymbol(chord)}`), remark]
+          .filter(Boolean)
+          .join(', '),
+        actions,
+        cue,
+      }),
+    ),
+    overlay: heard =>
+      placed
+        .filter(({ cue, chord }) =>
+          cue ? cue === heard.cue : isHeard(chord, heard),
+        )
+        .flatMap(({ box }) => glow(buttonOutline(box))),
   };
+}
+
+export const tileRow = (groups: Group[], blank: boolean): Row => ({
+  height: TILE_HEIGHT,
+  draw: slot => drawGroups(groups, blank, slot),
+});

@@ -94,19 +94,17 @@ function drawStaves(
       ),
     ]),
     ...notes.flatMap(note => notehead(note.staff, note, note.x)),
-    ...notes
-      .slice(0, columns.length)
-      .map(({ note, x }) =>
-        fitted(
-          {
-            x,
-            y: bottom + 2.1 * space,
-            text: withSigns(note),
-            size: Math.max(12, space * 1.15),
-          },
-          ROOM.note * space + slack / columns.length - 1,
-        ),
+    ...notes.slice(0, columns.length).map(({ note, x }) =>
+      fitted(
+        {
+          x,
+          y: bottom + 2.1 * space,
+          text: withSigns(note),
+          size: Math.max(12, space * 1.15),
+        },
+        ROOM.note * space + slack / columns.length - 1,
       ),
+    ),
   ];
   return { shapes, notes, space, height: depth * space };
 }

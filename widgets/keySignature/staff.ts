@@ -22,7 +22,7 @@ const ANCHORS: Record<Glyph, Point> = {
 /** The font's sharp is drawn for text, and is wider than a staff has room for. */
 const SHARP_SCALE = { x: 0.62, y: 0.85 };
 
-export interface Staff {
+interface Staff {
   /** Of its bottom line. */
   y: number;
   /** Between two lines. */
