@@ -7,6 +7,7 @@ import { modeIndex } from '../../theory/keys';
 import type { Mode } from '../../theory/modes';
 import { spoken, withSigns } from '../../theory/notes';
 import { homeRoot, scaleTones } from '../../theory/scales';
+import { capitalised } from '../fields';
 import type { Action, Frame, Scene } from '../kind';
 import { playNote, sounds } from '../scaleSound';
 import { cueOf, playModes, rowsOf, type Config } from './config';
@@ -16,10 +17,9 @@ const NARROWEST = 280;
 const WITH_MOODS = 560;
 const SHORTEST_ROW = 27;
 
-const titleOf = ({ scale }: Mode) => scale[0].toUpperCase() + scale.slice(1);
-
 const nameOf = (mode: Mode, { sharing }: Config) =>
-  (sharing === 'notes' ? `${withSigns(mode.root)} ` : '') + titleOf(mode);
+  (sharing === 'notes' ? `${withSigns(mode.root)} ` : '') +
+  capitalised(mode.scale);
 
 /** The table's measures: a row of degree numbers, then a name, seven cells and, given room, a mood. */
 function gridIn(frame: Frame, names: string[]) {
@@ -131,12 +131,12 @@ export function drawTable(
         ...band,
         x: 0,
         width: left,
-        name: `Play ${spoken(mode.root)} ${titleOf(mode)}`,
+        name: `Play ${spoken(mode.root)} ${capitalised(mode.scale)}`,
         actions: [{ type: 'play', phrase: playModes(config, [mode]) }],
       })),
       ...cells.map(({ mode, tone, box }) => ({
         ...box,
-        name: `${titleOf(mode)}, ${spoken(tone.degree)}, ${spoken(tone.note)}${tone.degree === mode.colour ? ', colour note' : ''}`,
+        name: `${capitalised(mode.scale)}, ${spoken(tone.degree)}, ${spoken(tone.note)}${tone.degree === mode.colour ? ', colour note' : ''}`,
         actions: playNote(
           instrument,
           homeRoot(mode.root, instrument) + tone.semitones,
