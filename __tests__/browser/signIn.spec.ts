@@ -73,6 +73,21 @@ test('a code from a real mail makes an account and signs in', async ({
   await expect(button(page, 'Display name By code')).toBeVisible();
 });
 
+test("the mail's link signs in its own tab and the one that asked", async ({
+  page,
+  context,
+}) => {
+  const { email } = await makeAccount();
+  await askForCode(page, email);
+  const opened = await context.newPage();
+  await opened.goto((await lastMail(email)).link);
+  await button(opened, 'Continue').click();
+  for (const tab of [opened, page]) {
+    await openSettings(tab);
+    await expect(signedInAs(tab, email)).toBeVisible();
+  }
+});
+
 test("the mail's link resets a forgotten password", async ({ page }) => {
   const user = await makeAccount();
   await askForCode(page, user.email, 'Forgot password?');

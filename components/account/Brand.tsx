@@ -1,21 +1,19 @@
-import Svg, { Circle, Rect } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import type { ImageSourcePropType } from 'react-native';
+import styled from 'styled-components/native';
+import logo from '../../assets/logo.png';
 import { Body, Display, Fill, Line } from '../../Elements';
 
-export function Brand() {
-  const { root, third, fifth, seventh } = useTheme();
-  return (
-    <Line $gap={16}>
-      <Svg aria-hidden width={64} height={64}>
-        <Rect width={30} height={30} rx={4} fill={root} />
-        <Circle cx={49} cy={15} r={15} fill={third} />
-        <Circle cx={15} cy={49} r={15} fill={fifth} />
-        <Circle cx={49} cy={49} r={15} fill={seventh} />
-      </Svg>
-      <Fill>
-        <Display $bold>Tonequilt</Display>
-        <Body $tone="inkMuted">Music theory you can see and hear</Body>
-      </Fill>
-    </Line>
-  );
-}
+const Logo = styled.Image`
+  width: 64px;
+  height: 64px;
+`;
+
+export const Brand = () => (
+  <Line $gap={16}>
+    <Logo aria-hidden source={logo as ImageSourcePropType} />
+    <Fill>
+      <Display $bold>Tonequilt</Display>
+      <Body $tone="inkMuted">See and hear music theory</Body>
+    </Fill>
+  </Line>
+);

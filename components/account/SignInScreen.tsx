@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { emailSchema } from '../../model/credentials';
 import type { ScreenProps } from '../navigation/routes';
+import { Showcase } from './Showcase';
 import { Steps } from './Steps';
 
 /** The link in a mail brings the address and the code, and says if they are for a new password. */
@@ -13,14 +14,15 @@ export default function SignInScreen({ route }: ScreenProps<SignInParams>) {
   const { welcome } = useServices().session;
   useEffect(() => welcome.markShown(), [welcome]);
 
-  return code && emailSchema.safeParse(email).success ? (
+  const byLink = code && emailSchema.safeParse(email).success;
+  const codeStep = reset ? 'resetCode' : 'code';
+  return (
     <Steps
       key={code}
-      first={reset ? 'resetCode' : 'code'}
+      first={byLink ? codeStep : 'logIn'}
       email={email}
       code={code}
+      aside={<Showcase />}
     />
-  ) : (
-    <Steps first="logIn" email={email} />
   );
 }

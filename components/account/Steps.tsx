@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ComponentType } from 'react';
+import {
+  useCallback,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
 import { Column, Screen } from '../../controls/Screen';
 import { ChooseName } from './steps/ChooseName';
 import { EnterCode } from './steps/EnterCode';
@@ -22,14 +29,30 @@ const STEPS: Record<StepName, [title: string, ComponentType<StepProps>]> = {
   name: ['Welcome', ChooseName],
 };
 
+const FORM_WIDTH = 440;
+const BOTH_WIDTH = 984;
+
+const Pair = styled.View`
+  flex-direction: row;
+  gap: 64px;
+`;
+
+const Fields = styled.View`
+  flex: 1;
+  justify-content: center;
+  gap: 24px;
+`;
+
 interface Props {
   first: StepName;
   email?: string;
   code?: string;
+  /** Stands beside the form where there is room. */
+  aside?: ReactNode;
 }
 
 /** Signing in, and all that can follow from it. It ends on the screen that opened it. */
-export function Steps({ first, email = '', code = '' }: Props) {
+export function Steps({ first, email = '', code = '', aside }: Props) {
   const navigation = useNavigation();
   const [step, setStep] = useState(first);
   const form = useForm({
@@ -40,6 +63,7 @@ export function Steps({ first, email = '', code = '' }: Props) {
     displayName: '',
   });
   const [title, Step] = STEPS[step];
+  const roomy = useWindowDimensions().width >= BOTH_WIDTH && Boolean(aside);
 
   function goTo(next: StepName) {
     form.reset({ code: '' });
@@ -54,8 +78,13 @@ export function Steps({ first, email = '', code = '' }: Props) {
 
   return (
     <Screen title={title}>
-      <Column width={440}>
-        <Step step={step} form={form} goTo={goTo} leave={leave} />
+      <Column width={roomy ? BOTH_WIDTH : FORM_WIDTH}>
+        <Pair>
+          {roomy && aside}
+          <Fields>
+            <Step step={step} form={form} goTo={goTo} leave={leave} />
+          </Fields>
+        </Pair>
       </Column>
     </Screen>
   );

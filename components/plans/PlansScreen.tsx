@@ -82,11 +82,9 @@ export default function PlansScreen({
     }
   }, [satisfied, navigation]);
 
-  // In one column, the plan that was asked for comes first.
-  const plans =
-    useWide() || !wanted
-      ? PLANS
-      : [wanted, ...PLANS.filter(plan => plan !== wanted)];
+  // In one column, the plan that matters comes first.
+  const first = useWide() ? 0 : PLANS.indexOf(wanted ?? current);
+  const plans = [...PLANS.slice(first), ...PLANS.slice(0, first).reverse()];
 
   return (
     <Screen title="Plans">

@@ -24,7 +24,7 @@ export function Preferences() {
     <>
       <Labelled
         label="Note naming"
-        hint="Where a key or chord decides, it wins: F major always has B♭."
+        hint="For notes outside a key. F major always has B♭."
       >
         <Choice
           label="Note naming"

@@ -18,6 +18,11 @@ const accountSchema = z.pick(userSchema, {
 
 export type Account = z.infer<typeof accountSchema>;
 
+/** Someone who is known to have no record yet. */
+export interface Newcomer {
+  displayName?: string;
+}
+
 /** Who is using the app, as this device last heard. */
 export function createIdentity(saved: Saved) {
   const account = watchable<Account | null | undefined>(undefined);
@@ -47,15 +52,15 @@ export function createIdentity(saved: Saved) {
     },
 
     /** Takes the user's record from the server, which makes it or renews its plan if need be. */
-    async fetch({ profile, call }: Backend, id: string, displayName?: string) {
+    async fetch({ profile, call }: Backend, id: string, newcomer?: Newcomer) {
       const turn = ++asked;
       const takePrefs = prefs.expectRemote();
-      const read = await profile.read(id);
+      const read = newcomer ? undefined : await profile.read(id);
       const user =
         read && !hasLapsed(read, Date.now())
           ? read
           : await call('openAccount', {
-              displayName,
+              ...newcomer,
               prefs: prefs.shown.get(),
             });
       if (turn > answered) {

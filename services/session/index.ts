@@ -5,7 +5,7 @@ import type { Notices } from '../notices';
 import type { Parts } from '../parts';
 import type { Watchable } from '../watchable';
 import { createConnection } from './connection';
-import { createIdentity, type Account } from './identity';
+import { createIdentity, type Account, type Newcomer } from './identity';
 import { createPurchases, type Purchases } from './purchases';
 import { createSaved } from './saved';
 import { createWelcome, type Welcome } from './welcome';
@@ -25,10 +25,10 @@ export interface Session {
   backendOf(userId: string): Promise<Backend>;
   /** Reads the account from the server again. Out of reach, it stays as it was. */
   refresh(): Promise<void>;
-  /** Signs in by `method`, then loads the account. A new one takes `displayName`. */
+  /** Signs in by `method`, then loads the account. */
   signIn(
     method: (backend: Backend) => Promise<string>,
-    displayName?: string,
+    newcomer?: Newcomer,
   ): Promise<void>;
   signOut(): Promise<void>;
   rename(displayName: string): Promise<void>;
@@ -139,12 +139,12 @@ export function createSession(parts: Parts, notices: Notices): Session {
       await refresh();
     },
 
-    signIn: (method, displayName) =>
+    signIn: (method, newcomer) =>
       change(async () => {
         const backend = await reach();
         const id = await method(backend);
         try {
-          await identity.fetch(backend, id, displayName);
+          await identity.fetch(backend, id, newcomer);
         } catch (error) {
           // Or a sign-in that was reported as failed would take effect later.
           if (account.get()?.id !== id) {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useServices } from '../../../contexts/services';
 import { useAccount } from '../../../contexts/session';
 import { Button } from '../../../controls/Button';
@@ -21,7 +22,10 @@ export function EnterCode(props: StepProps) {
     async input => {
       const { call } = await session.backend();
       const { token, isNew, passwordRemoved } = await call('redeemCode', input);
-      await session.signIn(({ auth }) => auth.signInWithToken(token));
+      await session.signIn(
+        ({ auth }) => auth.signInWithToken(token),
+        isNew ? {} : undefined,
+      );
       if (step === 'resetCode') {
         goTo('newPassword');
       } else if (passwordRemoved) {
@@ -41,6 +45,14 @@ export function EnterCode(props: StepProps) {
       notices.post({ text: 'A new code is on its way' });
     },
   );
+
+  // The mail's link may have done the job in another tab.
+  const done =
+    step === 'code' &&
+    !redeem.busy &&
+    account?.emailProved &&
+    account.email === emailSchema.safeParse(form.values.email).data;
+  useEffect(() => (done ? leave() : undefined), [done, leave]);
 
   return (
     <>

@@ -58,8 +58,8 @@ export function LogIn(props: StepProps) {
       </Stack>
       <Stack>
         <Line $wrap>
-          <Button grow label="Create account" onPress={() => goTo('signUp')} />
           <Button grow label="Continue as guest" onPress={leave} />
+          <Button grow label="Create account" onPress={() => goTo('signUp')} />
         </Line>
         <Detail $centred>
           A guest's work stays on this device until you sign in.

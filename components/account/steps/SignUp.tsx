@@ -27,10 +27,9 @@ export function SignUp(props: StepProps) {
       password: newPasswordSchema,
     },
     orGuest(async ({ displayName, email, password }) => {
-      await session.signIn(
-        ({ auth }) => auth.signUp(email, password),
+      await session.signIn(({ auth }) => auth.signUp(email, password), {
         displayName,
-      );
+      });
       goTo('offerProof');
     }),
   );
