@@ -53,7 +53,13 @@ export const TAB_PATHS = Object.fromEntries(
 const Bar = createBottomTabNavigator();
 
 const styles = StyleSheet.create({
-  label: { fontFamily: typefaces.regular, fontWeight: 'normal', fontSize: 12 },
+  label: {
+    fontFamily: typefaces.regular,
+    fontWeight: 'normal',
+    fontSize: 11,
+    marginHorizontal: -5,
+    maxWidth: 96,
+  },
   rail: { minWidth: 96 },
 });
 

@@ -13,16 +13,15 @@ export interface Starter {
 }
 
 export const notes = (
-  caption: string,
+  heading: string,
   w: number,
   h: number,
   lines: string[],
 ): Seed => ({
   type: 'text',
-  caption,
   w,
   h,
-  config: { text: lines.join('\n') },
+  config: { text: [`## ${heading}`, '', ...lines].join('\n') },
 });
 
 export const riff = (
