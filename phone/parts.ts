@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
+import { files } from './files';
+import { sharing } from './sharing';
 import { soundParts } from './sound';
 import { createTabs } from './tabs';
 import { VideoFrame } from './VideoFrame';
@@ -28,6 +30,8 @@ export function phoneParts(): Parts {
     foreground,
     ...soundParts(foreground),
     VideoFrame,
+    sharing,
+    files,
     onReady: () => BootSplash.hide({ fade: true }),
   };
 }

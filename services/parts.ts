@@ -2,6 +2,8 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import type { Backend } from './backend';
 import type { Billing } from './billing';
+import type { Files } from './files';
+import type { Sharing } from './sharing';
 import type { Sound } from './sound/types';
 import type { Tabs } from './tabs';
 import type { VideoFrameProps } from './video';
@@ -20,6 +22,8 @@ export interface Parts {
   /** Views that the sound needs mounted. */
   SoundHost?: ComponentType;
   VideoFrame: ComponentType<VideoFrameProps>;
+  sharing: Sharing;
+  files: Files;
   /** Loads the back end. Without one the app serves guests only. */
   connect?: () => Promise<Backend>;
   /** Without it, purchases are unavailable. */

@@ -1,6 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
+import { files } from './files';
+import { sharing } from './sharing';
 import { onShortcut } from './shortcuts';
 import { soundParts } from './sound';
 import { createTabs } from './tabs';
@@ -24,6 +26,8 @@ export function webParts(): Parts {
     foreground,
     ...soundParts(foreground),
     VideoFrame,
+    sharing,
+    files,
     onShortcut,
     webOrigin: window.location.origin,
   };
