@@ -32,7 +32,7 @@ export function VoicingList({ instrument, chosen, onPress, ...list }: Props) {
     <Inset>
       <TileList
         tileWidth={TILE_SIZES[instrument].width * (useWide() ? 1.3 : 1)}
-        initialNumToRender={1}
+        initialNumToRender={3}
         maxToRenderPerBatch={2}
         keyOf={({ id }) => id}
         renderTile={(voicing, width) => (

@@ -65,7 +65,7 @@ const EFFECTS: Partial<Record<string, string>> = {
 const contradict = (words: string[]) =>
   new Set(words).size < words.length ||
   words.indexOf('5') > 0 ||
-  (words[0] === '5' && words.includes('m')) ||
+  words.indexOf('m') > 0 ||
   (words.includes('dim') && words.includes('aug'));
 
 /** Only a name's first number stacks thirds: the 9 of `69` or `79` is one more note. */

@@ -45,8 +45,9 @@ function strain(quality: string, bass: number, upper: number[]) {
     return Infinity;
   }
   const isInversion = toneIn(chord, bass).role !== 'other';
-  const underBass = bass === 0 ? 0 : isInversion ? 3 : 4.5;
-  return own.length + missing.length / 2 + underBass;
+  const slash = quality === '' || quality === 'm' ? 4.2 : 5.5;
+  const underBass = bass === 0 ? 0 : isInversion ? 3 : slash;
+  return own.length + (missing.length > 0 ? 2 : 0) + underBass;
 }
 
 /** The names of some MIDI notes, the plainest first: E G C is `C/E` before `Em#5`. */

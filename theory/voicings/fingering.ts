@@ -1,4 +1,4 @@
-import { MUTED } from './frets';
+import { heldRange, MUTED } from './frets';
 import type { Frets } from './types';
 
 export interface Fingering {
@@ -75,14 +75,23 @@ function stepEffort(
     : weakness + (isTied && finger < LITTLE ? 3 : 1.2) + across * 0.4;
 }
 
-/**
- * The easiest way to hold a shape, or nothing if no hand can. Fingers go down in
- * order, up the neck and then across it, so they never cross.
- */
+/** The fretted strings, up the neck and then across it. */
+function inFingerOrder(frets: Frets) {
+  const { low, high } = heldRange(frets);
+  const strings = [];
+  for (let fret = low || 1; fret <= high; fret++) {
+    for (let string = 0; string < frets.length; string++) {
+      if (frets[string] === fret) {
+        strings.push(string);
+      }
+    }
+  }
+  return strings;
+}
+
+/** The easiest way to hold a shape, or nothing if no hand can. Fingers go down in order, so they never cross. */
 export function fingeringOf(frets: Frets): Fingering | undefined {
-  const held = [0, 1, 2, 3, 4, 5]
-    .filter(string => frets[string] > 0)
-    .sort((a, b) => frets[a] - frets[b] || a - b);
+  const held = inFingerOrder(frets);
   const fingers = [0, 0, 0, 0, 0, 0];
   let best: Fingering | undefined;
 
@@ -92,13 +101,15 @@ export function fingeringOf(frets: Frets): Fingering | undefined {
       return;
     }
     const string = held[index];
-    const first = index === 0 ? 1 : fingers[held[index - 1]];
-    for (let finger = first; finger <= 4; finger++) {
+    if (index === 0) {
+      fingers[string] = 1;
+      place(1, 0);
+      return;
+    }
+    const last = held[index - 1];
+    for (let finger = fingers[last]; finger <= LITTLE; finger++) {
       fingers[string] = finger;
-      const total =
-        index === 0
-          ? finger - 1
-          : effort + stepEffort(frets, fingers, held[index - 1], string);
+      const total = effort + stepEffort(frets, fingers, last, string);
       if (total < (best?.effort ?? TOO_HARD)) {
         place(index + 1, total);
       }

@@ -8,8 +8,10 @@ export const WIDEST_STRETCH = 4;
 
 /** The lowest and highest frets that are held down, or 0 and 0. */
 export function heldRange(frets: Frets) {
-  let [low, high] = [0, 0];
-  for (const fret of frets) {
+  let low = 0;
+  let high = 0;
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
     if (fret > 0) {
       low = low === 0 || fret < low ? fret : low;
       high = Math.max(high, fret);
@@ -19,10 +21,15 @@ export function heldRange(frets: Frets) {
 }
 
 /** MIDI numbers in the order of a downstroke. */
-export const notesOf = (frets: Frets) =>
-  frets
-    .map((fret, string) => STANDARD_TUNING[string] + fret)
-    .filter((_, string) => frets[string] !== MUTED);
+export function notesOf(frets: Frets) {
+  const notes = [];
+  for (let string = 0; string < frets.length; string++) {
+    if (frets[string] !== MUTED) {
+      notes.push(STANDARD_TUNING[string] + frets[string]);
+    }
+  }
+  return notes;
+}
 
 /** `x32010`, or `8-10-10-9-8-8` where a fret has two digits. */
 export const writeFrets = (frets: Frets) =>
@@ -32,14 +39,16 @@ export const writeFrets = (frets: Frets) =>
 
 /** Frets as people type them: `x32010`, `X 3 2 O 1 O`, `8(10)(10)988`. Whatever else is there gives NaN. */
 export function readFrets(text: string): Frets {
-  const plain = text.toLowerCase().replace(/[×✕]/g, 'x').replace(/o/g, '0');
-  const apart: string[] = plain.match(/-1\b|\d+|[^\s,.;|/‐-―()[\]-]/g) ?? [];
-  const hasMinus = /(^|[\s,[(])-1\b/.test(plain);
-  const words =
-    apart.length === STANDARD_TUNING.length
-      ? apart.map(word => (hasMinus ? word : word.replace('-', '')))
-      : (plain.match(/\d\d(?=\))|[^\s,.;|/‐-―()[\]-]/g) ?? []);
-  return words.map(word => (word === 'x' ? MUTED : Number(word)));
+  const words: string[] =
+    text
+      .replace(/[×✕X]|\B-1\b/g, 'x')
+      .replace(/o/gi, '0')
+      .match(/[^\s,.;|/‐-―[\]-]+/g) ?? [];
+  const frets =
+    words.length === 1 ? words[0].match(/\d\d(?=\))|[^()]/g) : words;
+  return (frets ?? []).map(fret =>
+    fret === 'x' ? MUTED : /^\d+$/.test(fret) ? Number(fret) : NaN,
+  );
 }
 
 /** Why typed frets are no shape. */

@@ -1,6 +1,4 @@
-import { cached } from '../cached';
-import { everyIn, LAST_FRET } from '../neck';
-import { readFrets } from './frets';
+import { heldRange, MUTED } from './frets';
 import type { Frets } from './types';
 
 // Shapes that every method teaches, as frets:fingers. They only order and finger what
@@ -61,27 +59,30 @@ interface Grip {
   stage: number;
 }
 
-const codeOf = (frets: Frets) =>
-  frets.reduce((code, fret) => code * (LAST_FRET + 2) + fret + 1, 0);
-
-function placesOf(frets: Frets) {
-  const room = frets.includes(0) ? 0 : LAST_FRET - Math.max(...frets);
-  return everyIn([0, room]).map(shift =>
-    frets.map(fret => (fret > 0 ? fret + shift : fret)),
+/** One number for a shape, and for a movable one the same at every fret. */
+function codeOf(frets: Frets) {
+  const shift = frets.includes(0) ? 0 : heldRange(frets).low - 1;
+  return frets.reduce(
+    (code, fret) => code * 16 + (fret === MUTED ? 0 : fret - shift + 1),
+    0,
   );
 }
 
-const allGrips = cached(() => {
-  const grips = new Map<number, Grip>();
+function readGrips() {
+  const found = new Map<number, Grip>();
+  const digits = (text: string) =>
+    text.split('').map(sign => (sign === 'x' ? MUTED : Number(sign)));
   [FIRST_TAUGHT, TAUGHT_NEXT, TAUGHT_LATER].forEach((table, stage) => {
     for (const entry of table.trim().split(/\s+/)) {
-      const [frets, fingers] = entry.split(':');
-      const grip = { fingers: [...fingers].map(Number), stage };
-      placesOf(readFrets(frets)).forEach(at => grips.set(codeOf(at), grip));
+      const [frets, fingers] = entry.split(':').map(digits);
+      found.set(codeOf(frets), { fingers, stage });
     }
   });
-  return grips;
-});
+  return found;
+}
+
+let grips: Map<number, Grip> | undefined;
 
 /** The usual fingers of a familiar shape, and how early it is taught. */
-export const gripOf = (frets: Frets) => allGrips().get(codeOf(frets));
+export const gripOf = (frets: Frets) =>
+  (grips ??= readGrips()).get(codeOf(frets));

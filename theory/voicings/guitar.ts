@@ -12,7 +12,7 @@ import type { Frets, GuitarVoicing } from './types';
 
 const LAST_OPEN_FRET = 4;
 
-/** A shape with this many more flaws than the chord's best is one that nobody would choose. */
+/** Nobody would choose an inversion or a rich chord's shape that has this many more flaws than the best. */
 const TOLERANCE = 6.5;
 
 /** Four different notes that would lie within an octave if the bass went up one. */
@@ -96,14 +96,16 @@ export const guitarVoicings = cached((symbol: string): GuitarVoicing[] => {
   if (!chord) {
     return [];
   }
-  const shapes = shapesOf(chord).map(frets => ({
-    frets,
-    flaws: flawsOf(chord, frets, notesOf(frets)),
-  }));
+  const shapes = shapesOf(chord).map(frets => {
+    const notes = notesOf(frets);
+    const isPlain =
+      chord.tones.length < 5 && inversionOf(chord, notes[0]) === 0;
+    return { frets, isPlain, flaws: flawsOf(chord, frets, notes) };
+  });
   const tolerated = Math.min(...shapes.map(({ flaws }) => flaws)) + TOLERANCE;
   const ranked = [];
-  for (const { frets, flaws } of shapes) {
-    const found = flaws <= tolerated && fingeringOf(frets);
+  for (const { frets, flaws, isPlain } of shapes) {
+    const found = (isPlain || flaws <= tolerated) && fingeringOf(frets);
     if (found) {
       const grip = gripOf(frets);
       const voicing = guitarVoicing(chord, frets, (grip ?? found).fingers);

@@ -1,4 +1,3 @@
-import { STRINGS } from '../neck';
 import type { Chord } from '../types';
 import { heldRange, MUTED } from './frets';
 import type { Frets, GuitarVoicing } from './types';
@@ -88,21 +87,18 @@ export function costOf(
   return thin + trouble + low * 0.2 + odd + growl - known;
 }
 
-const isCutFrom = (part: Frets, whole: Frets) => {
-  const end = part.findLastIndex(fret => fret !== MUTED);
-  return STRINGS.every(
-    (_, index) => index > end || part[index] === whole[index],
-  );
-};
+/** An id ends in its frets, so a shape without its top strings has the start of the whole one's. */
+function firstHolding(id: string, voicings: GuitarVoicing[]) {
+  const stem = id.replace(/x[x-]*$/, '');
+  return voicings.findIndex(other => other.id.startsWith(stem));
+}
 
 /** Moves back those that only drop the top strings of a better one, so that the first few all differ. */
 export function varied(ranked: GuitarVoicing[]) {
   const first = ranked.slice(0, VARIED_COUNT);
   const repeats = first.filter(
-    ({ frets, form }, index) =>
-      form !== 'shell' &&
-      form !== 'power' &&
-      first.findIndex(other => isCutFrom(frets, other.frets)) < index,
+    ({ id, form }, index) =>
+      form !== 'shell' && form !== 'power' && firstHolding(id, first) < index,
   );
   return first
     .filter(voicing => !repeats.includes(voicing))

@@ -67,19 +67,18 @@ export function shapesOf(chord: Chord): Frets[] {
       string++
     ) {
       for (const fret of (sounding ? upperFrets : bassFrets)[string]) {
-        const note = STANDARD_TUNING[string] + fret;
         const from = fret > 0 && fret < low ? fret : low;
         const to = fret > high ? fret : high;
+        if (to - from > WIDEST_STRETCH) {
+          continue;
+        }
+        const note = STANDARD_TUNING[string] + fret;
         // A small chord has strings to spare, for a unison or an open top string that rings under the rest.
         const rings =
           note === top || (string === 5 && fret === 0 && sounding > 2);
         const rises = note > top || (rings && own.length < 5);
         frets[string] = fret;
-        if (
-          rises &&
-          to - from <= WIDEST_STRETCH &&
-          canSkip(frets, last, string, sounding)
-        ) {
+        if (rises && canSkip(frets, last, string, sounding)) {
           heard[note % 12]++;
           extend(string, sounding + 1, from, to);
           heard[note % 12]--;
