@@ -13,8 +13,8 @@ export const GRIP_WIDTH = 36;
 const BUTTON_WIDTH = 44;
 const TITLE_SIZE = 18;
 const EN_SPACE = '\u2002';
-/** Narrower cards leave these buttons to their sheet. */
-const ROOM_FOR = { help: 400, fullScreen: 520 };
+/** The width that a title is sure of, and those of cards that have room for further buttons. */
+const ROOM_FOR = { title: 100, help: 400, fullScreen: 520 };
 
 export const HeaderBar = styled.View<{ $gripped: boolean }>`
   flex-direction: row;
@@ -26,7 +26,7 @@ export const HeaderBar = styled.View<{ $gripped: boolean }>`
 
 export const CardTitle = styled(Body).attrs({ numberOfLines: 1 })`
   font-size: ${TITLE_SIZE / 16}rem;
-  line-height: 1.5rem;
+  line-height: 1.375rem;
 `;
 
 const Name = styled(Touch)`
@@ -81,10 +81,14 @@ export function CardHeader(props: Props) {
     openPanel(widget.id, fullScreen ? undefined : 'fullScreen'),
   );
   const sheetName = editable ? 'Settings' : 'Options';
-  // The title opens the sheet too, so that button gives way to it.
-  const titleWidth = textWidth(title, TITLE_SIZE * fontScale);
-  const cramped =
-    width - GRIP_WIDTH - 2 * BUTTON_WIDTH < Math.min(titleWidth, 120);
+  
+const withHelp = width >= ROOM_FOR.help || helping;
+const withFullScreen = width >= ROOM_FOR.fullScreen || fullScreen;
+const roomBeside = (...buttons: unknown[]) => (width - GRIP_WIDTH - buttons.filter(Boolean).length * BUTTON_WIDTH) / fontScale;
+const titleWidth = textWidth(title, TITLE_SIZE);
+// The title opens the sheet too, so that button gives way to it.
+const withSheet = !fullScreen && roomBeside(togglePlay, true) >= Math.min(titleWidth, ROOM_FOR.title);
+const stacked = fontScale <= 1.1 && roomBeside(togglePlay, withHelp, withFullScreen, withSheet) < titleWidth + textWidth(`  ${detail}`, 14);
 
   return (
     <HeaderBar $gripped={editable && !fullScreen}>
@@ -95,8 +99,9 @@ export function CardHeader(props: Props) {
       >
         <CardTitle>
           {title}
-          {detail ? <Detail>{EN_SPACE + detail}</Detail> : null}
-        </CardTitle>
+          {detail && !stacked ? <Detail>{EN_SPACE + detail}</Detail> : null}
+</CardTitle>
+{detail && stacked ? <Detail numberOfLines={1}>{detail}</Detail> : null}
       </Name>
       {togglePlay && (
         <HeaderButton
@@ -106,7 +111,7 @@ export function CardHeader(props: Props) {
           onPress={togglePlay}
         />
       )}
-      {(width >= ROOM_FOR.help || helping) && (
+      {withHelp && (
         <HeaderButton
           label="About this widget"
           icon={helping ? 'information-off-outline' : 'information-outline'}
@@ -114,14 +119,14 @@ export function CardHeader(props: Props) {
           onPress={props.onHelp}
         />
       )}
-      {(width >= ROOM_FOR.fullScreen || fullScreen) && (
+      {withFullScreen && (
         <HeaderButton
           label={fullScreen ? 'Leave full screen' : 'Full screen'}
           icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
           onPress={toggleFullScreen}
         />
       )}
-      {!fullScreen && !cramped && (
+      {withSheet && (
         <HeaderButton
           label={sheetName}
           icon={editable ? 'tune-variant' : 'dots-vertical'}

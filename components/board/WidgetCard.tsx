@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { Side } from '../../controls/sheet/SidePanel';
 import type { Size } from '../../drawing/types';
@@ -31,11 +31,12 @@ function ReadableCard(props: CardProps & { open: OpenWidget }) {
   const { widget, open, inKey, panel, sheetSide, ...face } = props;
   // A widget without a key is not drawn again for a new one.
   const live = useLiveWidget(widget, open, open.kind.keyed ? inKey : BLANK.key);
-  return (
-    <>
-      <CardFace live={live} {...face} />
-      {panel === 'sheet' && <CardSheet live={live} side={sheetSide} />}
-      {panel === 'fullScreen' && <FullScreen live={live} />}
+  // iOS presents one modal at a time, so one panel goes before the other comes.
+const fullScreen = useDeferredValue(panel) === 'fullScreen';
+return ( <>
+<CardFace live={live} {...face} />
+      {panel === 'sheet' && !fullScreen && <CardSheet live={live} side={sheetSide} />}
+      {panel === 'fullScreen' && fullScreen && <FullScreen live={live} />}
     </>
   );
 }

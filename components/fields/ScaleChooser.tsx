@@ -1,8 +1,9 @@
 import Fuse from 'fuse.js';
 import { memo, useState } from 'react';
-import { Choice } from '../../controls/Choice';
+import styled from 'styled-components/native';
 import { Labelled } from '../../controls/Labelled';
 import { SearchField } from '../../controls/SearchField';
+import { Toggle } from '../../controls/Toggle';
 import { Detail, Line } from '../../Elements';
 import { scaleName } from '../../theory/keys';
 import { allScales, COMMON_SCALES, scaleAliases } from '../../theory/scales';
@@ -19,10 +20,12 @@ function findScales(query: string) {
     .map(({ item }) => item.scale);
 }
 
-const optionOf = (value: string) => ({
-  value,
-  label: scaleName(value).replace(/^./, first => first.toUpperCase()),
-});
+const labelOf = (scale: string) => scaleName(scale).replace(/^./, first => first.toUpperCase());
+
+const Half = styled.View`
+  flex-grow: 1;
+  flex-basis: 40%;
+`;
 
 interface Props {
   value: string;
@@ -45,12 +48,7 @@ export const ScaleChooser = memo(({ value, onChange }: Props) => {
         />
       </Line>
       {scales.length > 0 ? (
-        <Choice
-          label="Scale"
-          options={scales.map(optionOf)}
-          value={value}
-          onChange={onChange}
-        />
+        <Line role="radiogroup" aria-label="Scale" $wrap>{scales.map(scale => <Half key={scale}><Toggle role="radio" label={labelOf(scale)} on={scale === value} onChange={() => onChange(scale)} /></Half>)}</Line>
       ) : (
         <Detail role="status">No scale has that name. Try a part of it.</Detail>
       )}
