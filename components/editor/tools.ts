@@ -4,6 +4,7 @@ import type { Content } from '../../model/content';
 import type { Feature } from '../../model/plans';
 import type { Shortcut } from '../../services/parts';
 import { useOpenHistory } from '../history/useOpenHistory';
+import { useSaveVersion } from '../history/useSaveVersion';
 
 export interface ToolSheetProps {
   id: string;
@@ -30,4 +31,12 @@ export interface Tool {
 /** In the order of the toolbar and of the More menu. */
 export const useToolList = (id: string): Tool[] => [
   { label: 'History', icon: 'history', bar: 'icon', run: useOpenHistory(id) },
+  {
+    label: 'Save version',
+    icon: 'content-save',
+    bar: 'icon',
+    feature: 'history',
+    shortcut: 'save',
+    run: useSaveVersion(id),
+  },
 ];
