@@ -14,9 +14,13 @@ import type { Seed } from '../widgets/kind';
 import { useServices } from './services';
 
 const DraftContext = createContext(startDraft(BLANK));
+const KeyContext = createContext(BLANK.key);
 const DispatchContext = createContext<Dispatch<DraftAction>>(() => {});
 
 export const useDraft = () => use(DraftContext);
+
+/** The dashboard's key, without a render for any other edit. */
+export const useGlobalKey = () => use(KeyContext);
 
 /** Never causes a render, so cards use it and not the draft itself. */
 export const useDispatch = () => use(DispatchContext);
@@ -55,7 +59,9 @@ export function DraftProvider({ base, children }: Props) {
   );
   return (
     <DispatchContext value={dispatch}>
-      <DraftContext value={draft}>{children}</DraftContext>
+      <DraftContext value={draft}>
+        <KeyContext value={draft.content.key}>{children}</KeyContext>
+      </DraftContext>
     </DispatchContext>
   );
 }

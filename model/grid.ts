@@ -2,8 +2,8 @@ import { collides } from 'react-grid-layout/core';
 import { isWidgetType, kindOf } from '../widgets';
 import type { Seed } from '../widgets/kind';
 import { inReadingOrder, type Cell, type Widget } from './content';
+import { COLUMNS } from './layout';
 
-export const COLUMNS = 12;
 export const MAX_ROWS = 40;
 const UNKNOWN_SIZE = { w: 4, h: 6, minW: 2, minH: 4 };
 

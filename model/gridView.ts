@@ -2,7 +2,6 @@ import { bottom, verticalCompactor } from 'react-grid-layout/core';
 import type { Box, Point } from '../drawing/types';
 import { inReadingOrder, type Cell, type Widget } from './content';
 import {
-  COLUMNS,
   landing,
   MAX_ROWS,
   onGrid,
@@ -11,6 +10,7 @@ import {
   sameCell,
   sizeOf,
 } from './grid';
+import { COLUMNS } from './layout';
 
 /** From the top of one row to the top of the next. */
 export const ROW = 40;

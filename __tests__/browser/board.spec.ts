@@ -1,9 +1,25 @@
-import { card, closeSheet, heading, openSettings, openWith, storedLayout } from './editor';
+import {
+  card,
+  closeSheet,
+  heading,
+  openSettings,
+  openWith,
+  storedLayout,
+} from './editor';
 import { button, expect, test } from './fixtures';
 
-const THREE = [{ type: 'fretboard', w: 8, h: 8 }, { type: 'piano', w: 8, h: 8 }, { type: 'modeTable', w: 4, h: 9 }];
+const THREE = [
+  { type: 'fretboard', w: 8, h: 8 },
+  { type: 'piano', w: 8, h: 8 },
+  { type: 'modeTable', w: 4, h: 9 },
+];
 const many = count =>
-  Array.from({ length: count }, (_, index) => ({ type: 'fretboard', w: 6, h: 8, caption: `Card ${index + 1}.` }));
+  Array.from({ length: count }, (_, index) => ({
+    type: 'fretboard',
+    w: 6,
+    h: 8,
+    caption: `Card ${index + 1}.`,
+  }));
 
 const board = page => page.getByTestId('board');
 const scrollTop = page => board(page).evaluate(view => view.scrollTop);
@@ -11,7 +27,9 @@ const stored = async page => JSON.parse(await storedLayout(page)).widgets;
 
 /** Expects something of the saved cell of the widget that was seeded at this index. */
 const expectCell = (page, index) =>
-  expect.poll(async () => (await stored(page)).find(({ id }) => id === `w${index}`));
+  expect.poll(async () =>
+    (await stored(page)).find(({ id }) => id === `w${index}`),
+  );
 
 async function middleOf(target) {
   const { x, y, width, height } = await target.boundingBox();
@@ -34,7 +52,8 @@ async function swipe(target, dx, dy, beforeLifting?) {
   await target.tap({ trial: true });
   const { x, y } = await middleOf(target);
   const device = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => device.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = (type, ...touchPoints) =>
+    device.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', { x, y });
   for (const part of [0.03, 0.1, 0.3, 0.6, 1]) {
     await touch('touchMove', { x: x + dx * part, y: y + dy * part });
@@ -49,14 +68,21 @@ async function watchDrawings(page) {
     window.redraws = 0;
     const observer = new MutationObserver(() => window.redraws++);
     for (const drawing of document.querySelectorAll('article svg')) {
-      observer.observe(drawing, { subtree: true, childList: true, attributes: true, characterData: true });
+      observer.observe(drawing, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
       observer.observe(drawing.parentNode, { childList: true });
     }
   });
   return () => page.evaluate(() => window.redraws);
 }
 
-test('the mouse moves and resizes a card, and no widget is redrawn on the way', async ({ page }) => {
+test('the mouse moves and resizes a card, and no widget is redrawn on the way', async ({
+  page,
+}) => {
   await openWith(page, THREE);
   const [neck, keys] = [card(page, 'Fretboard'), card(page, 'Piano keyboard')];
   const top = (await neck.boundingBox()).y;
@@ -64,12 +90,16 @@ test('the mouse moves and resizes a card, and no widget is redrawn on the way', 
 
   await hold(button(neck, 'Move Fretboard'), 0, 260);
   await expect.poll(() => keys.boundingBox()).toMatchObject({ y: top });
-  await expect.poll(async () => (await neck.boundingBox()).y).toBeGreaterThan(top + 250);
+  await expect
+    .poll(async () => (await neck.boundingBox()).y)
+    .toBeGreaterThan(top + 250);
   await page.mouse.up();
   await expectCell(page, 0).toMatchObject({ x: 0, y: 8 });
 
   await hold(button(neck, 'Resize Fretboard'), -224, 80);
-  await expect.poll(async () => (await neck.boundingBox()).width).toBeLessThan(670);
+  await expect
+    .poll(async () => (await neck.boundingBox()).width)
+    .toBeLessThan(670);
   expect(await redraws()).toBe(0);
   await page.mouse.up();
   await expectCell(page, 0).toMatchObject({ w: 6, h: 10 });
@@ -77,15 +107,21 @@ test('the mouse moves and resizes a card, and no widget is redrawn on the way', 
 
   await button(page, 'Undo').click({ clickCount: 2 });
   await expectCell(page, 0).toMatchObject({ y: 0, w: 8, h: 8 });
-  await expect.poll(() => neck.boundingBox()).toMatchObject({ y: top, width: 880 });
+  await expect
+    .poll(() => neck.boundingBox())
+    .toMatchObject({ y: top, width: 880 });
 });
 
-test('arrow keys move and resize a card, and keep their place', async ({ page }) => {
+test('arrow keys move and resize a card, and keep their place', async ({
+  page,
+}) => {
   await openWith(page, THREE);
   const grip = button(page, 'Move Fretboard');
   await grip.press('ArrowDown');
   await expect(grip).toBeFocused();
-  await expect(page.getByText('Column 1, row 9, 8 wide, 8 high')).toBeAttached();
+  await expect(
+    page.getByText('Column 1, row 9, 8 wide, 8 high'),
+  ).toBeAttached();
   await button(page, 'Resize Fretboard').press('ArrowLeft');
   await page.keyboard.press('ArrowDown');
   await grip.press('ArrowRight');
@@ -103,7 +139,9 @@ test('a drag at either edge scrolls the page', async ({ page }) => {
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('a finger drags by the grip and the corner, and scrolls from anywhere else @phone', async ({ page }) => {
+test('a finger drags by the grip and the corner, and scrolls from anywhere else @phone', async ({
+  page,
+}) => {
   await openWith(page, [...THREE, { type: 'scaleWheel' }]);
   await swipe(button(page, 'Resize Fretboard'), 0, 90);
   await expectCell(page, 0).toMatchObject({ x: 0, y: 0, w: 8, h: 10 });
@@ -119,18 +157,28 @@ test('a finger drags by the grip and the corner, and scrolls from anywhere else 
   expect(await storedLayout(page)).toBe(before);
 });
 
-test('a neck swipes sideways, and a finger at the edge carries a card down @phone', async ({ page }) => {
+test('a neck swipes sideways, and a finger at the edge carries a card down @phone', async ({
+  page,
+}) => {
   await openWith(page, [...THREE, { type: 'scaleWheel' }]);
   await expect(heading(card(page, 'Fretboard'))).toContainText('swipe');
-  await swipe(page.getByRole('button', { name: /^String 3, fret 6,/ }), -300, 0);
-  await expect(page.getByRole('button', { name: /^String 3, fret 10,/ })).toBeInViewport();
+  await swipe(
+    page.getByRole('button', { name: /^String 3, fret 6,/ }),
+    -300,
+    0,
+  );
+  await expect(
+    page.getByRole('button', { name: /^String 3, fret 10,/ }),
+  ).toBeInViewport();
   await swipe(button(page, 'Move Fretboard'), 0, 680, () =>
     expect(card(page, 'Scale wheel')).toBeInViewport({ ratio: 1 }),
   );
   await expect(card(page).last()).toHaveAccessibleName('Fretboard');
 });
 
-test('editing on a phone keeps the widget in view and the wide layout as it was @phone', async ({ page }) => {
+test('editing on a phone keeps the widget in view and the wide layout as it was @phone', async ({
+  page,
+}) => {
   await openWith(page, THREE);
   const before = await stored(page);
   const last = card(page, 'Mode table');
@@ -142,7 +190,9 @@ test('editing on a phone keeps the widget in view and the wide layout as it was 
   await expect.poll(() => stored(page)).toEqual(before);
 });
 
-test('of a hundred cards only the near ones are mounted, and the keyboard goes on to the rest', async ({ page }) => {
+test('of a hundred cards only the near ones are mounted, and the keyboard goes on to the rest', async ({
+  page,
+}) => {
   await openWith(page, many(100));
   const numbered = number => card(page).filter({ hasText: `Card ${number}.` });
   await expect(numbered(20)).toHaveCount(0);
@@ -157,5 +207,7 @@ test('of a hundred cards only the near ones are mounted, and the keyboard goes o
   expect(await card(page).count()).toBeLessThan(20);
 
   await button(await openSettings(numbered(100)), 'Duplicate').click();
-  await expect(page.getByText('A dashboard can hold 100 widgets.')).toBeVisible();
+  await expect(
+    page.getByText('A dashboard can hold 100 widgets.'),
+  ).toBeVisible();
 });

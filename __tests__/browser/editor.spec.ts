@@ -1,9 +1,25 @@
 import AxeBuilder from '@axe-core/playwright';
-import { addWidget, card, choose, closeSheet, heading, keyButton, newDashboard, openSettings, openWith, setKey, sheet, storedLayout, titleField } from './editor';
+import {
+  addWidget,
+  card,
+  choose,
+  closeSheet,
+  heading,
+  keyButton,
+  newDashboard,
+  openSettings,
+  openWith,
+  setKey,
+  sheet,
+  storedLayout,
+  titleField,
+} from './editor';
 import { button, expect, test } from './fixtures';
 import { listen } from './listen';
 
-test('a dashboard is found as it was after a reload, Back and Forward', async ({ page }) => {
+test('a dashboard is found as it was after a reload, Back and Forward', async ({
+  page,
+}) => {
   await newDashboard(page, 'Blues in A');
   await expect(page).toHaveURL(/\/dashboards\/[\w-]+$/);
   const neck = await addWidget(page, 'Fretboard');
@@ -24,12 +40,16 @@ test('a dashboard is found as it was after a reload, Back and Forward', async ({
   await expect(button(page, 'New dashboard')).toBeVisible();
 });
 
-test('an empty or over-long title is explained, and the one before is kept', async ({ page }) => {
+test('an empty or over-long title is explained, and the one before is kept', async ({
+  page,
+}) => {
   await newDashboard(page, 'Jig');
   const title = titleField(page);
   await title.blur();
   await title.fill('x'.repeat(81));
-  await expect(page.getByRole('alert')).toHaveText('A title can have 80 characters. This one has 81.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'A title can have 80 characters. This one has 81.',
+  );
   await expect(title).toHaveValue('x'.repeat(81));
   await title.fill('');
   await title.pressSequentially('A b');
@@ -37,12 +57,16 @@ test('an empty or over-long title is explained, and the one before is kept', asy
   for (const _letter of 'A b') {
     await title.press('Backspace');
   }
-  await expect(page.getByRole('alert')).toHaveText('A dashboard needs a title.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'A dashboard needs a title.',
+  );
   await page.reload();
   await expect(title).toHaveValue('Jig');
 });
 
-test('a widget is captioned, duplicated, given its own key and removed, and each is undone', async ({ page }) => {
+test('a widget is captioned, duplicated, given its own key and removed, and each is undone', async ({
+  page,
+}) => {
   await openWith(page, [{ type: 'fretboard' }]);
   const necks = card(page, 'Fretboard');
   const settings = await openSettings(necks);
@@ -51,7 +75,9 @@ test('a widget is captioned, duplicated, given its own key and removed, and each
   await expect(necks).toContainText(['Slowly', 'Slowly']);
 
   await openSettings(necks.last());
-  await settings.getByRole('switch', { name: "Follow the dashboard's key" }).click();
+  await settings
+    .getByRole('switch', { name: "Follow the dashboard's key" })
+    .click();
   await settings.getByRole('searchbox').fill('hirajosi');
   await choose(settings, 'Scale', 'Hirajoshi');
   await closeSheet(page);
@@ -70,7 +96,9 @@ test('a widget is captioned, duplicated, given its own key and removed, and each
   await expect(necks).toContainText('Slowly');
 });
 
-test('refused text stays in its field, even after the sheet was closed @phone', async ({ page }) => {
+test('refused text stays in its field, even after the sheet was closed @phone', async ({
+  page,
+}) => {
   await openWith(page, [{ type: 'scaleWheel', caption: 'Short' }]);
   const caption = (await openSettings(card(page))).getByLabel('Caption');
   await caption.fill('x'.repeat(125));
@@ -82,22 +110,34 @@ test('refused text stays in its field, even after the sheet was closed @phone', 
   await expect(caption).toHaveValue('x'.repeat(125));
 });
 
-test('the key chooser spells each key with its shorter signature, and offers the other', async ({ page }) => {
+test('the key chooser spells each key with its shorter signature, and offers the other', async ({
+  page,
+}) => {
   await newDashboard(page);
   await setKey(page, 'D flat');
   await keyButton(page).click();
   await choose(sheet(page), 'Scale', 'Minor');
-  await expect(sheet(page).getByRole('radio', { name: 'C sharp' })).toBeChecked();
+  await expect(
+    sheet(page).getByRole('radio', { name: 'C sharp' }),
+  ).toBeChecked();
   await choose(sheet(page), 'Scale', 'Major');
   await button(sheet(page), 'Write it as C♯ major').click();
   await closeSheet(page);
   await expect(keyButton(page)).toHaveAccessibleName('Key: C♯ major');
 });
 
-test('a loop follows a change of key, goes on in full screen, and stops with its card', async ({ page }) => {
+test('a loop follows a change of key, goes on in full screen, and stops with its card', async ({
+  page,
+}) => {
   const ear = await listen(page);
-  await openWith(page, [{ type: 'circleOfFifths', config: { progression: 'I', loop: true, tempo: 200 } }]);
-  const lastChord = async () => new Set((await ear.midis()).slice(-3).map(midi => midi % 12));
+  await openWith(page, [
+    {
+      type: 'circleOfFifths',
+      config: { progression: 'I', loop: true, tempo: 200 },
+    },
+  ]);
+  const lastChord = async () =>
+    new Set((await ear.midis()).slice(-3).map(midi => midi % 12));
   await button(card(page), 'Play').click();
   await expect.poll(lastChord).toContain(4);
   await setKey(page, 'D');
@@ -114,7 +154,9 @@ test('a loop follows a change of key, goes on in full screen, and stops with its
   await ear.silence();
 });
 
-test('a widget that cannot be read takes down only its card, and is saved back untouched', async ({ page }) => {
+test('a widget that cannot be read takes down only its card, and is saved back untouched', async ({
+  page,
+}) => {
   await openWith(page, [
     { type: 'theremin', config: { aerial: [1, 2] } },
     { type: 'piano', config: 'not a config' },
@@ -125,12 +167,18 @@ test('a widget that cannot be read takes down only its card, and is saved back u
   await expect(heading(card(page, 'Fretboard'))).toContainText('C major');
   await addWidget(page, 'Scale wheel');
   await expect.poll(() => storedLayout(page)).toContain('scaleWheel');
-  expect(JSON.parse(await storedLayout(page)).widgets.slice(0, 3)).toEqual(before);
+  expect(JSON.parse(await storedLayout(page)).widgets.slice(0, 3)).toEqual(
+    before,
+  );
 });
 
-test('the Editor and its sheets pass an accessibility audit', async ({ page }) => {
+test('the Editor and its sheets pass an accessibility audit', async ({
+  page,
+}) => {
   const faults = async () =>
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(({ id, nodes }) => [id, nodes[0].html]);
+    (
+      await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()
+    ).violations.map(({ id, nodes }) => [id, nodes[0].html]);
   await openWith(page, [{ type: 'piano', w: 4 }, { type: 'guitarChord' }]);
   expect(await faults()).toEqual([]);
   await openSettings(card(page).first());

@@ -1,6 +1,17 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+// Compiled now, and not while a test waits for it.
+import '../../components/editor/EditorScreen';
 import { BLANK } from '../../model/content';
 import { placeSeeds } from '../../model/grid';
 import { kindOf } from '../../widgets';
@@ -16,11 +27,16 @@ function spyOn(object, method) {
 }
 afterEach(() => spies.splice(0).forEach(spy => spy.mockRestore()));
 
-const press = async label => fireEvent.press(await screen.findByLabelText(label));
+async function press(label) {
+  const target = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(target));
+}
 
 async function chooseKey(root) {
   await press(/^Key: /);
-  fireEvent.press(within(await screen.findByLabelText('Key note')).getByLabelText(root));
+  fireEvent.press(
+    within(await screen.findByLabelText('Key note')).getByLabelText(root),
+  );
   await press('Close');
 }
 
@@ -49,7 +65,9 @@ test('a guest builds a dashboard, changes its key, and finds it as it was', asyn
   await press('Add widget');
   await press('Fretboard');
   await chooseKey('G');
-  expect(await screen.findByLabelText(/^String 6, fret 3, G.*root/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^String 6, fret 3, G.*root/),
+  ).toBeOnTheScreen();
   await press('Settings');
   fireEvent.changeText(await screen.findByLabelText('Caption'), 'Every G');
   await press('Close');
@@ -59,22 +77,36 @@ test('a guest builds a dashboard, changes its key, and finds it as it was', asyn
   screen.unmount();
   await mountPhone();
   fireEvent.press(await screen.findByText('First songs'));
-  expect(await screen.findByLabelText(/^G major.*: settings/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^G major.*: settings/),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Every G')).toBeOnTheScreen();
 });
 
 test('typing a title, dragging and a screen reader’s move draw no widget', async () => {
   const { leave } = await openWith('fretboard', 'piano');
   const draws = ['fretboard', 'piano'].map(type => spyOn(kindOf(type), 'draw'));
-  const counts = () => draws.map(draw => draw.mock.calls.length);
+  const counts = () =>
+    draws.map(
+      draw =>
+        draw.mock.calls.filter(([, , { use }]) => use === 'screen').length,
+    );
   const first = () => screen.getAllByLabelText(/^Move /)[0];
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Scales');
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('Move Fretboard'), [{ translationY: 0 }, { translationY: 5 }, { translationY: 280 }]),
+    fireGestureHandler(getByGestureTestId('Move Fretboard'), [
+      { translationY: 0 },
+      { translationY: 5 },
+      { translationY: 280 },
+    ]),
   );
-  await waitFor(() => expect(first()).toHaveAccessibleName('Move Piano keyboard'));
-  fireEvent(first(), 'accessibilityAction', { nativeEvent: { actionName: 'ArrowDown' } });
+  await waitFor(() =>
+    expect(first()).toHaveAccessibleName('Move Piano keyboard'),
+  );
+  fireEvent(first(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'ArrowDown' },
+  });
   expect(first()).toHaveAccessibleName('Move Fretboard');
   expect(counts()).toEqual([0, 0]);
 
@@ -83,7 +115,12 @@ test('typing a title, dragging and a screen reader’s move draw no widget', asy
   expect(await leave()).toMatchObject({ title: 'Scales', key: { root: 'D' } });
 });
 
-test.each([{part:'heading'},{part:'draw'},{part:'fields',trigger:'Settings'},{part:'phrase',trigger:'Play'}])(
+test.each([
+  { part: 'heading' },
+  { part: 'draw' },
+  { part: 'fields', trigger: 'Settings' },
+  { part: 'phrase', trigger: 'Play' },
+])(
   'a widget that throws in $part takes down only its card',
   async ({ part, trigger }) => {
     spyOn(console, 'error').mockImplementation(() => {});

@@ -5,23 +5,17 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useDraft } from '../../contexts/draft';
-import { usePicked, useServices } from '../../contexts/services';
 import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
-import {
-  inReadingOrder,
-  keyOf,
-  type Cell,
-  type Widget,
-} from '../../model/content';
-import { COLUMNS } from '../../model/grid';
+import { inReadingOrder, type Cell, type Widget } from '../../model/content';
 import { boxOf, heightOf, pulled, ROW, show } from '../../model/gridView';
-import type { Key } from '../../theory/types';
+import { COLUMNS } from '../../model/layout';
 import { BoardContext } from './context';
 import { Landing } from './Landing';
 import { Slot } from './Slot';
 import { useBoardState } from './useBoardState';
 import { useDrag } from './useDrag';
+import { usePlayer } from './usePlayer';
 import { useViewport } from './useViewport';
 
 const GROW = { flexGrow: 1 };
@@ -50,9 +44,9 @@ interface Props {
   empty: ReactNode;
 }
 
-const Grid = memo((props: Props & { widgets: Widget[]; globalKey: Key }) => {
-  const { widgets, globalKey, editable = false } = props;
-  const { sound } = useServices();
+const Grid = memo((props: Props & { widgets: Widget[] }) => {
+  const { widgets, editable = false } = props;
+  const player = usePlayer(widgets);
   const viewport = useViewport();
   const { view, opened, sought, controls } = useBoardState(
     widgets,
@@ -79,14 +73,7 @@ const Grid = memo((props: Props & { widgets: Widget[]; globalKey: Key }) => {
   );
   useEffect(reveal, [reveal, sought]);
 
-  const player = usePicked(sound.sounding, ({ owner }) => owner);
-  const stopIfRemoved = useStable((before: Widget[]) => {
-    if (!cells.has(player) && before.some(({ id }) => id === player)) {
-      sound.stop();
-    }
-  });
-  useEffect(() => () => stopIfRemoved(widgets), [stopIfRemoved, widgets]);
-
+  // The held card keeps its first place, from which it follows the pointer.
   const boxes = atRest.map(cell =>
     boxOf((cell.id !== pull?.id && cells.get(cell.id)) || cell, view),
   );
@@ -127,7 +114,6 @@ const Grid = memo((props: Props & { widgets: Widget[]; globalKey: Key }) => {
                     key={widget.id}
                     {...boxes[index]}
                     widget={widget}
-                    inKey={keyOf(widget, globalKey)}
                     grown={Math.max(0, atRest[index].h - widget.h) * ROW}
                     onScreen={viewport.shows(boxes[index])}
                     panel={panel}
@@ -150,6 +136,5 @@ const Grid = memo((props: Props & { widgets: Widget[]; globalKey: Key }) => {
 
 /** The open dashboard's cards. It fills its screen down to the bottom of the window. */
 export function Board(props: Props) {
-  const { widgets, key } = useDraft().content;
-  return <Grid {...props} widgets={widgets} globalKey={key} />;
+  return <Grid {...props} widgets={useDraft().content.widgets} />;
 }

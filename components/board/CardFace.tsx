@@ -14,7 +14,7 @@ import type { WidgetType } from '../../widgets';
 import { nativeBodies } from '../lessons/nativeBodies';
 import { CardHeader, HEADER_HEIGHT } from './CardHeader';
 import { useBoard, type LiveWidget } from './context';
-import { DrawingWindow, overflows } from './DrawingWindow';
+import { BORDER, DrawingWindow, overflows } from './DrawingWindow';
 import { useReadyNotes } from './useReadyNotes';
 
 const ONE_LINE_CAPTION = 27;
@@ -34,7 +34,7 @@ const Help = styled.ScrollView`
 
 const HELP_MARGIN = { paddingHorizontal: 8, paddingBottom: 8 };
 
-export const Caption = styled(Detail).attrs({ $centred: true })`
+const Caption = styled(Detail).attrs({ $centred: true })`
   padding: 0 12px 8px;
 `;
 
@@ -73,8 +73,9 @@ export function CardFace(props: Props) {
   );
   useReadyNotes(onScreen ? drawing : undefined);
 
-  const needed =
-    drawing && overflows(drawing.height, given) ? drawing.height + chrome : 0;
+  const [textHeight, setTextHeight] = useState(0);
+  const whole = drawing?.height ?? textHeight;
+  const needed = overflows(whole, given) ? whole + chrome + 2 * BORDER : 0;
   useLayoutEffect(() => {
     if (!fullScreen) {
       need(id, needed);
@@ -96,7 +97,12 @@ export function CardFace(props: Props) {
         )}
         {NativeBody && (
           <Suspense fallback={<Loading />}>
-            <NativeBody {...body} config={config} scene={scene} />
+            <NativeBody
+              {...body}
+              config={config}
+              scene={scene}
+              onHeight={setTextHeight}
+            />
           </Suspense>
         )}
         {helping && (

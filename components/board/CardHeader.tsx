@@ -81,14 +81,21 @@ export function CardHeader(props: Props) {
     openPanel(widget.id, fullScreen ? undefined : 'fullScreen'),
   );
   const sheetName = editable ? 'Settings' : 'Options';
-  
-const withHelp = width >= ROOM_FOR.help || helping;
-const withFullScreen = width >= ROOM_FOR.fullScreen || fullScreen;
-const roomBeside = (...buttons: unknown[]) => (width - GRIP_WIDTH - buttons.filter(Boolean).length * BUTTON_WIDTH) / fontScale;
-const titleWidth = textWidth(title, TITLE_SIZE);
-// The title opens the sheet too, so that button gives way to it.
-const withSheet = !fullScreen && roomBeside(togglePlay, true) >= Math.min(titleWidth, ROOM_FOR.title);
-const stacked = fontScale <= 1.1 && roomBeside(togglePlay, withHelp, withFullScreen, withSheet) < titleWidth + textWidth(`  ${detail}`, 14);
+
+  const withHelp = width >= ROOM_FOR.help || helping;
+  const withFullScreen = width >= ROOM_FOR.fullScreen || fullScreen;
+  const roomBeside = (...buttons: unknown[]) =>
+    (width - GRIP_WIDTH - buttons.filter(Boolean).length * BUTTON_WIDTH) /
+    fontScale;
+  const titleWidth = textWidth(title, TITLE_SIZE);
+  // The title opens the sheet too, so that button gives way to it.
+  const withSheet =
+    !fullScreen &&
+    roomBeside(togglePlay, true) >= Math.min(titleWidth, ROOM_FOR.title);
+  const stacked =
+    fontScale <= 1.1 &&
+    roomBeside(togglePlay, withHelp, withFullScreen, withSheet) <
+      titleWidth + textWidth(`  ${detail}`, 14);
 
   return (
     <HeaderBar $gripped={editable && !fullScreen}>
@@ -100,8 +107,8 @@ const stacked = fontScale <= 1.1 && roomBeside(togglePlay, withHelp, withFullScr
         <CardTitle>
           {title}
           {detail && !stacked ? <Detail>{EN_SPACE + detail}</Detail> : null}
-</CardTitle>
-{detail && stacked ? <Detail numberOfLines={1}>{detail}</Detail> : null}
+        </CardTitle>
+        {detail && stacked ? <Detail numberOfLines={1}>{detail}</Detail> : null}
       </Name>
       {togglePlay && (
         <HeaderButton

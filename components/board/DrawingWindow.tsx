@@ -8,8 +8,12 @@ import type { Drawing, Size } from '../../drawing/types';
 import type { Action } from '../../widgets/kind';
 import { Playable } from '../painter/Playable';
 
+/** Of a card, on each side. */
+export const BORDER = 1;
+
 /** A drawing that is over by no more than its card's border is not worth scrolling. */
-export const overflows = (length: number, room: number) => length > room + 2;
+export const overflows = (length: number, room: number) =>
+  length > room + 2 * BORDER;
 
 const CENTRED = { alignItems: 'center' } as const;
 

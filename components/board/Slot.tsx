@@ -12,6 +12,7 @@ import type { Box, Point } from '../../drawing/types';
 import { Card } from '../../Elements';
 import type { Pull } from '../../model/gridView';
 import { nameOf } from './BrokenCard';
+import { BORDER } from './DrawingWindow';
 import { Handle } from './Handle';
 import type { Drag } from './useDrag';
 import { WidgetCard, type CardProps } from './WidgetCard';
@@ -21,7 +22,12 @@ const LEAST_SIDE = 96;
 
 const { placed, lifted } = StyleSheet.create({
   placed: { position: 'absolute' },
-  lifted: { zIndex: 1, opacity: 0.92 },
+  // Without a back face, a browser moves the card as a layer and paints nothing.
+  lifted: {
+    zIndex: 1,
+    backfaceVisibility: 'hidden',
+    boxShadow: '0 6px 24px #00000080',
+  },
 });
 
 const Border = styled(Card)<{ $marked: boolean }>`
@@ -91,7 +97,11 @@ export const Slot = memo(({ x, y, drag, heldBy, ...card }: Props) => {
       style={[placed, heldBy && lifted, place]}
     >
       <Border $marked={Boolean(heldBy ?? card.panel)}>
-        <WidgetCard {...card} width={width - 2} height={height - 2} />
+        <WidgetCard
+          {...card}
+          width={width - 2 * BORDER}
+          height={height - 2 * BORDER}
+        />
       </Border>
       {handle('move')}
       {handle('resize')}

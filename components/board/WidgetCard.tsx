@@ -1,9 +1,11 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useGlobalKey } from '../../contexts/draft';
 import type { Side } from '../../controls/sheet/SidePanel';
 import type { Size } from '../../drawing/types';
 import {
   BLANK,
+  keyOf,
   openWidget,
   type OpenWidget,
   type Widget,
@@ -18,8 +20,6 @@ import { useLiveWidget } from './useLiveWidget';
 
 export interface CardProps extends Size {
   widget: Widget;
-  /** The dashboard's key, or its own. */
-  inKey: Key;
   grown: number;
   onScreen: boolean;
   panel?: Panel;
@@ -27,15 +27,18 @@ export interface CardProps extends Size {
   sheetSide?: Side;
 }
 
-function ReadableCard(props: CardProps & { open: OpenWidget }) {
+function ReadableCard(props: CardProps & { open: OpenWidget; inKey: Key }) {
   const { widget, open, inKey, panel, sheetSide, ...face } = props;
   // A widget without a key is not drawn again for a new one.
   const live = useLiveWidget(widget, open, open.kind.keyed ? inKey : BLANK.key);
   // iOS presents one modal at a time, so one panel goes before the other comes.
-const fullScreen = useDeferredValue(panel) === 'fullScreen';
-return ( <>
-<CardFace live={live} {...face} />
-      {panel === 'sheet' && !fullScreen && <CardSheet live={live} side={sheetSide} />}
+  const fullScreen = useDeferredValue(panel) === 'fullScreen';
+  return (
+    <>
+      <CardFace live={live} {...face} />
+      {panel === 'sheet' && !fullScreen && (
+        <CardSheet live={live} side={sheetSide} />
+      )}
       {panel === 'fullScreen' && fullScreen && <FullScreen live={live} />}
     </>
   );
@@ -43,13 +46,14 @@ return ( <>
 
 /** All that is inside a card's border. A widget that fails takes down only this. */
 export const WidgetCard = memo((props: CardProps) => {
-  const { widget, inKey, width, height } = props;
+  const { widget, width, height } = props;
+  const inKey = keyOf(widget, useGlobalKey());
   const { type, config } = widget;
   const open = useMemo(() => openWidget({ type, config }), [type, config]);
   const broken = <BrokenCard widget={widget} />;
   return open ? (
     <ErrorBoundary fallback={broken} resetKeys={[open, inKey, width, height]}>
-      <ReadableCard {...props} open={open} />
+      <ReadableCard {...props} open={open} inKey={inKey} />
     </ErrorBoundary>
   ) : (
     broken

@@ -2,9 +2,12 @@ import { startTransition, useDeferredValue, useState } from 'react';
 import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 import Animated, {
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStable } from '../../controls/useStable';
 import type { Box } from '../../drawing/types';
 
 /** React hears of scrolling in steps of this size. */
@@ -18,7 +21,7 @@ export function useViewport() {
   const [height, setHeight] = useState(window.height);
   const [top, setTop] = useState(0);
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const offset = useScrollOffset(scroller);
+  const offset = useSharedValue(0);
   const animated = !useReducedMotion();
   // The first screen is shown before the cards around it are drawn.
   const reach = useDeferredValue(height, 0);
@@ -26,12 +29,20 @@ export function useViewport() {
   const within = (box: Box, beyond: number) =>
     box.y < top + BAND + height + beyond && box.y + box.height > top - beyond;
 
+  const enter = useStable((band: number) =>
+    startTransition(() => setTop(band * BAND)),
+  );
+  const onScroll = useAnimatedScrollHandler(({ contentOffset: { y } }) => {
+    const band = Math.floor(y / BAND);
+    if (band !== Math.floor(offset.get() / BAND)) {
+      scheduleOnRN(enter, band);
+    }
+    offset.set(y);
+  });
+
   const listeners: ScrollViewProps = {
     scrollEventThrottle: 16,
-    onScroll({ nativeEvent }) {
-      const band = Math.floor(nativeEvent.contentOffset.y / BAND);
-      startTransition(() => setTop(band * BAND));
-    },
+    onScroll,
     // A hidden screen measures nothing, and keeps the size that it had.
     onLayout: ({ nativeEvent }) =>
       setHeight(nativeEvent.layout.height || height),

@@ -12,7 +12,7 @@ import { useEditing } from './useEditing';
 
 const lockOn = (summary?: Summary) =>
   summary?.deletedAt
-    ? 'This dashboard was deleted. Restore it from Home to edit it.'
+    ? 'This dashboard was deleted. To edit it, restore it from Recently deleted, in Settings.'
     : summary?.locked;
 
 export default function EditorScreen({ route }: ScreenProps<{ id: string }>) {

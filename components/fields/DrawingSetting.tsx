@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../Elements';
 import type { Action, Field } from '../../widgets/kind';
-import { DrawingWindow } from '../board/DrawingWindow';
+import { BORDER, DrawingWindow } from '../board/DrawingWindow';
 
 interface Props {
   field: Extract<Field<object>, { kind: 'drawing' }>;
@@ -14,8 +14,10 @@ export function DrawingSetting({ field, onAction }: Props) {
     width > 0 && field.draw({ width, height: field.height, use: 'screen' });
   return (
     <Card
-      style={{ minHeight: field.height + 2 }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2)}
+      style={{ minHeight: field.height + 2 * BORDER }}
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width - 2 * BORDER)
+      }
     >
       {drawing && (
         <DrawingWindow

@@ -15,8 +15,8 @@ export function KeyButton({ grow }: { grow?: boolean }) {
   const { key } = useDraft().content;
   const dispatch = useDispatch();
   const name = keyName(key);
-const room = useWindowDimensions().width - BESIDE_NAME;
-const [choosing, setChoosing] = useState(false);
+  const room = useWindowDimensions().width - BESIDE_NAME;
+  const [choosing, setChoosing] = useState(false);
   return (
     <>
       <Button

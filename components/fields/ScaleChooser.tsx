@@ -20,7 +20,8 @@ function findScales(query: string) {
     .map(({ item }) => item.scale);
 }
 
-const labelOf = (scale: string) => scaleName(scale).replace(/^./, first => first.toUpperCase());
+const labelOf = (scale: string) =>
+  scaleName(scale).replace(/^./, first => first.toUpperCase());
 
 const Half = styled.View`
   flex-grow: 1;
@@ -48,7 +49,18 @@ export const ScaleChooser = memo(({ value, onChange }: Props) => {
         />
       </Line>
       {scales.length > 0 ? (
-        <Line role="radiogroup" aria-label="Scale" $wrap>{scales.map(scale => <Half key={scale}><Toggle role="radio" label={labelOf(scale)} on={scale === value} onChange={() => onChange(scale)} /></Half>)}</Line>
+        <Line role="radiogroup" aria-label="Scale" $wrap>
+          {scales.map(scale => (
+            <Half key={scale}>
+              <Toggle
+                role="radio"
+                label={labelOf(scale)}
+                on={scale === value}
+                onChange={() => onChange(scale)}
+              />
+            </Half>
+          ))}
+        </Line>
       ) : (
         <Detail role="status">No scale has that name. Try a part of it.</Detail>
       )}
