@@ -54,7 +54,7 @@ test('an empty or over-long title is explained, and the one before is kept', asy
   await title.fill('');
   await title.pressSequentially('A b');
   await expect(title).toHaveValue('A b');
-  for (const _letter of 'A b') {
+  while (await title.inputValue()) {
     await title.press('Backspace');
   }
   await expect(page.getByRole('alert')).toHaveText(

@@ -1,13 +1,11 @@
-import { usePicked, useWatch } from '../../contexts/services';
+import { usePicked } from '../../contexts/services';
 import { useShelf } from '../../contexts/shelf';
-import { Callout } from '../../controls/Callout';
 import { Screen } from '../../controls/Screen';
 import { Empty, Loading } from '../../controls/States';
-import type { Editing, Summary } from '../../services/shelf/types';
+import type { Summary } from '../../services/shelf/types';
 import type { ScreenProps } from '../navigation/routes';
-import { CloudButton } from '../sync/CloudButton';
-import { Viewer } from '../viewer/Viewer';
 import { Editor } from './Editor';
+import { ReadOnly } from './ReadOnly';
 import { useEditing } from './useEditing';
 
 const lockOn = (summary?: Summary) =>
@@ -22,17 +20,6 @@ export default function EditorScreen({ route }: ScreenProps<{ id: string }>) {
   );
   // Locking or unlocking opens it afresh, from what was last saved.
   return <Opened key={id + locked} id={id} locked={locked} />;
-}
-
-function ReadOnly({ editing, reason }: { editing: Editing; reason: string }) {
-  return (
-    <Viewer
-      content={useWatch(editing.base)}
-      byline="Read-only"
-      actions={<CloudButton editing={editing} />}
-      notice={<Callout tone="caution" text={reason} />}
-    />
-  );
 }
 
 function Opened({ id, locked }: { id: string; locked?: string }) {

@@ -6,11 +6,11 @@ import { Button } from '../../controls/Button';
 import { MenuRow } from '../../controls/MenuRow';
 import { Sheet } from '../../controls/Sheet';
 import { allows } from '../../model/plans';
-import type { Tool } from './tools';
+import type { Tool } from './tool';
 
 interface Props {
   tools: Tool[];
-  withRedo: boolean;
+  withRedo?: boolean;
   onStart: (tool: Tool) => void;
 }
 

@@ -8,7 +8,8 @@ import { OFFLINE } from '../../model/Refusal';
 import type { Shortcut } from '../../services/parts';
 import type { Editing } from '../../services/shelf/types';
 import { useGate } from '../plans/useGate';
-import { useToolList, type Tool, type ToolSheetProps } from './tools';
+import type { Tool, ToolSheetProps } from './tool';
+import { useToolList } from './tools';
 
 interface SheetProps extends Omit<ToolSheetProps, 'content'> {
   Sheet: ComponentType<ToolSheetProps>;

@@ -18,7 +18,7 @@ const MOST_IN_VIEW = 7;
 
 interface Props {
   field: Field<object>;
-  unapplied: Map<string, string>;
+  unapplied?: Map<string, string>;
   /** Actions with the same `run` undo as one. */
   onAction: (action: Action, run?: string) => void;
 }

@@ -16,7 +16,7 @@ interface Props extends Rules {
   /** A line of prose is corrected by the keyboard. Chords and links are not. */
   prose?: boolean;
   /** Where refused text waits for the field to be shown again. */
-  unapplied: Map<string, string>;
+  unapplied?: Map<string, string>;
   onChange: (text: string) => void;
 }
 
@@ -31,12 +31,12 @@ export function TextSetting(props: Props) {
         ? `The limit is ${figure(limit)} characters. Remove ${figure(typed.length - limit)} to keep this text.`
         : props.refusal?.(typed),
     props.onChange,
-    unapplied.get(label + value),
+    unapplied?.get(label + value),
   );
 
   const leave = useStable(() => {
-    unapplied.delete(label + value);
-    if (refusal && text !== value) {
+    unapplied?.delete(label + value);
+    if (unapplied && refusal && text !== value) {
       unapplied.set(label + value, text);
       notices.post({
         text: `${label} was not changed. What you typed is still in the widget's settings.`,
