@@ -12,8 +12,8 @@ import {
 } from '../../widgets/chordDiagram/config';
 import { displayFields } from '../../widgets/chordDiagram/fields';
 import { DrawingSetting } from '../fields/DrawingSetting';
-import { Setting } from '../fields/Setting';
 import { ActionBar } from './ActionBar';
+import { Fields } from './Fields';
 import { ChordFacts } from './ChordFacts';
 import { useDiagram } from './useDiagram';
 import { VoicingList } from './VoicingList';
@@ -72,9 +72,7 @@ export function ChordDetail({ first }: { first: Voicing }) {
         onAction={onAction}
       />
       <ChordFacts chord={chord} />
-      {displayFields(config).map(field => (
-        <Setting key={field.label} field={field} onAction={onAction} />
-      ))}
+      <Fields fields={displayFields(config)} onAction={onAction} />
     </>
   );
   const voicings = (

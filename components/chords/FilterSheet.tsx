@@ -10,7 +10,7 @@ import { everyIn } from '../../theory/neck';
 import { pitchClass, plainName, withSigns } from '../../theory/notes';
 import type { Instrument } from '../../theory/types';
 import { FORMS, type Filters } from '../../theory/voicings/library';
-import { capitalised } from './filterNames';
+import { capitalised } from '../../widgets/fields';
 
 const ANY = 'any';
 

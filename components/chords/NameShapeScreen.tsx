@@ -9,10 +9,10 @@ import type { Instrument } from '../../theory/types';
 import { soundingSymbol } from '../../theory/voicings';
 import { readFrets } from '../../theory/voicings/frets';
 import { ownShapeFields } from '../../widgets/chordDiagram/fields';
-import { Setting } from '../fields/Setting';
 import type { ScreenProps } from '../navigation/routes';
 import { SoundBanner } from '../sound/SoundBanner';
 import { ActionBar } from './ActionBar';
+import { Fields } from './Fields';
 import { instrumentFrom, INSTRUMENTS, PARTS } from './instruments';
 import type { ChordRoutes } from './routes';
 import { useDiagram } from './useDiagram';
@@ -64,12 +64,12 @@ export default function NameShapeScreen({
             navigation.navigate('NameShape', { instrument: other })
           }
         />
-        {voicing &&
-          ownShapeFields(PARTS[instrument], chord, voicing, scene).map(
-            field => (
-              <Setting key={field.label} field={field} onAction={onAction} />
-            ),
-          )}
+        {voicing && (
+          <Fields
+            fields={ownShapeFields(PARTS[instrument], chord, voicing, scene)}
+            onAction={onAction}
+          />
+        )}
       </Column>
       <ActionBar voicing={count > 0 ? voicing : undefined} onPlay={play} />
     </Screen>

@@ -2,9 +2,7 @@ import { QUALITIES } from '../../theory/chords';
 import { plainName, withSigns } from '../../theory/notes';
 import type { Accidentals } from '../../theory/types';
 import type { Filters } from '../../theory/voicings/library';
-
-export const capitalised = (text: string) =>
-  text.charAt(0).toUpperCase() + text.slice(1);
+import { capitalised } from '../../widgets/fields';
 
 /** What each filter is called while it is on. */
 export function filterNames(
