@@ -39,7 +39,7 @@ function Opened({ id, locked }: { id: string; locked?: string }) {
     return <Loading />;
   }
   return locked ? (
-    <ReadOnly editing={editing} reason={locked} />
+    <ReadOnly id={id} editing={editing} reason={locked} />
   ) : (
     <Editor id={id} editing={editing} />
   );
