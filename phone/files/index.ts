@@ -1,3 +1,7 @@
+import { lazy } from 'react';
 import type { Files } from '../../services/files';
 
-export const files: Files = {};
+export const files: Files = {
+  download: async (...args) => (await import('./download')).download(...args),
+  PdfView: lazy(() => import('./PdfView')),
+};

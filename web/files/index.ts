@@ -1,3 +1,13 @@
+import { lazy } from 'react';
 import type { Files } from '../../services/files';
 
-export const files: Files = {};
+/** Android's browsers have no viewer, and those of iOS show only the first page in a frame. */
+const framesPdfs = () =>
+  navigator.pdfViewerEnabled && !matchMedia('(pointer: coarse)').matches;
+
+export const files: Files = {
+  download: async (...args) => (await import('./download')).download(...args),
+  PdfView: lazy(() =>
+    framesPdfs() ? import('./PdfFrame') : import('./PdfPages'),
+  ),
+};

@@ -1,0 +1,60 @@
+import { Entry } from '../../controls/TextField';
+import { Heading, Stack } from '../../Elements';
+import type { Content } from '../../model/content';
+import { taskOf, treatmentOf, type Treatment } from '../../model/exports';
+import { LIMITS } from '../../model/limits';
+import { OneOf } from './OneOf';
+import { useNamedWidgets } from './useNamedWidgets';
+
+interface Props {
+  content: Content;
+  asking: boolean;
+  treatments: Treatment[];
+  onChange: (treatments: Treatment[]) => void;
+}
+
+/** For each widget: whether it is asked, and in what words, shown or left out. */
+export function Treatments({ content, asking, treatments, onChange }: Props) {
+  const rows = useNamedWidgets(content).map(({ id, name, tasks }) => {
+    const treatment = treatmentOf(id, treatments);
+    const task = asking ? taskOf(treatment, tasks) : undefined;
+    const change = (patch: Partial<Treatment>) =>
+      onChange([
+        ...treatments.filter(other => other.id !== id),
+        { ...treatment, ...patch },
+      ]);
+    return (
+      <Stack key={id}>
+        <OneOf<Treatment['as']>
+          label={name}
+          labels={{
+            ...(asking && tasks.question && { question: 'Ask' }),
+            ...(asking && tasks.reversed && { reversed: 'Reverse' }),
+            shown: 'Show',
+            omitted: 'Omit',
+          }}
+          value={task || treatment.as === 'omitted' ? treatment.as : 'shown'}
+          onChange={as => change({ as })}
+        />
+        {task && (
+          <Entry
+            aria-label={`Task for ${name}`}
+            multiline
+            maxLength={LIMITS.caption}
+            placeholder={task}
+            value={treatment.task ?? task}
+            onChangeText={typed => change({ task: typed })}
+          />
+        )}
+      </Stack>
+    );
+  });
+  return (
+    <>
+      <Heading role="heading" aria-level={2}>
+        Widgets
+      </Heading>
+      {rows}
+    </>
+  );
+}

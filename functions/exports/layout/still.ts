@@ -1,0 +1,20 @@
+import { gap, stack, textStrips } from '../../../drawing/flow';
+import type { Picture } from '../../../drawing/types';
+import { keyOf, openWidget, type Viewpoint, type Widget } from '../../../model/content';
+import type { Key } from '../../../theory/types';
+import type { Frame } from '../../../widgets/kind';
+import { drawStill } from '../../../widgets/stills';
+
+/** A widget's drawing, or a notice if it cannot be read. */
+export function stillOf(widget: Widget, globalKey: Key, viewpoint: Viewpoint, frame: Frame): Picture {
+  const opened = openWidget(widget);
+  if (opened) {
+    const scene = { ...viewpoint, key: keyOf(widget, globalKey) };
+    return drawStill(opened.kind, opened.config, scene, frame);
+  }
+  const notice = textStrips(
+    [{ text: "This widget can't be shown", fill: 'caution' }],
+    { x: 16, width: frame.width - 32, size: 16 },
+  );
+  return stack([gap(16), ...notice, gap(16)], frame.width);
+}
