@@ -18,7 +18,12 @@ export class FakeMediaStore implements MediaStore {
   constructor(private readonly address: string) {}
 
   async put(key: string, bytes: Uint8Array, now = Date.now()) {
-    const file = { key, bytes, token: randomUUID(), expiresAt: now + FILE_LIFE };
+    const file = {
+      key,
+      bytes,
+      token: randomUUID(),
+      expiresAt: now + FILE_LIFE,
+    };
     this.reach(key).set(key, file);
   }
 

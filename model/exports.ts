@@ -18,7 +18,10 @@ export const MEDIA_TYPES = { pdf: 'application/pdf', png: 'image/png' };
 /** The screens that an image can be laid out for. */
 export const SCREEN_WIDTHS = { min: 320, usual: 1360, max: 1920 };
 
-const viewpointSchema = z.pick(prefsSchema, { accidentals: true, leftHanded: true });
+const viewpointSchema = z.pick(prefsSchema, {
+  accidentals: true,
+  leftHanded: true,
+});
 
 /** What a worksheet makes of one widget. A handout shows whatever is not left out. */
 const treatmentSchema = z.object({

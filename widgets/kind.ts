@@ -22,6 +22,8 @@ export interface Frame extends Size {
    * still with the answer left out. `thumbnail` is the main figure alone.
    */
   use: 'screen' | 'still' | 'question' | 'thumbnail';
+  /** Turns a `question` round: marked but unlabelled where it was blank, or the other way. */
+  reversed?: boolean;
 }
 
 /** A widget that has no place on a dashboard yet. What is left out takes its default. */
@@ -120,6 +122,8 @@ export interface WidgetKind<Config> {
   phrase?(config: Config, scene: Scene): Phrase;
   /** The worksheet's instruction above a `question` drawing. It never holds the answer. */
   task?(config: Config, scene: Scene): string;
+  /** The instruction for a `reversed` question, if it can be asked that way. */
+  reverseTask?(config: Config, scene: Scene): string | undefined;
   /** Further entries of the card's menu. */
   commands?(config: Config, scene: Scene): Option<Action[]>[];
   /** The tag that it suggests when its dashboard is published. */

@@ -44,7 +44,12 @@ function FileView({ file, kind }: { file: LocalFile; kind: Kind }) {
     return <Empty icon="eye-off" title={file.name} text={text} />;
   }
   return kind === 'png' ? (
-    <Shot alt={file.name} aria-label={file.name} source={{ uri: file.uri }} onError={fail} />
+    <Shot
+      alt={file.name}
+      aria-label={file.name}
+      source={{ uri: file.uri }}
+      onError={fail}
+    />
   ) : (
     <Suspense fallback={<Loading />}>
       <PdfView file={file} onError={fail} />
@@ -74,7 +79,11 @@ export function Proof({ query, kind }: Props) {
             title={offline ? OFFLINE : "Couldn't export this"}
             text={offline ? 'Exporting needs a connection.' : reason}
           >
-            <Button label="Try again" icon="refresh" onPress={() => refetch()} />
+            <Button
+              label="Try again"
+              icon="refresh"
+              onPress={() => refetch()}
+            />
           </Empty>
         </Fill>
       )}

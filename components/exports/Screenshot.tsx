@@ -38,7 +38,12 @@ export default function Screenshot({ id, content, onClose }: ToolSheetProps) {
           onChange={setWidgetId}
         />
       </Labelled>
-      <OneOf label="Theme" labels={{ dark: 'Dark', light: 'Light' }} value={theme} onChange={setTheme} />
+      <OneOf
+        label="Theme"
+        labels={{ dark: 'Dark', light: 'Light' }}
+        value={theme}
+        onChange={setTheme}
+      />
       {screen < usual && (
         <SwitchRow
           label="Wide layout"

@@ -4,7 +4,12 @@ import { useSummaries } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
 import { Labelled } from '../../controls/Labelled';
 import { SwitchRow } from '../../controls/SwitchRow';
-import { FORMS, paperFor, PAPERS, type WorksheetOptions } from '../../model/exports';
+import {
+  FORMS,
+  paperFor,
+  PAPERS,
+  type WorksheetOptions,
+} from '../../model/exports';
 import { keyName } from '../../theory/keys';
 import type { ToolSheetProps } from '../editor/tool';
 import { KeyChooser } from '../fields/KeyChooser';
@@ -12,7 +17,11 @@ import { OneOf } from './OneOf';
 import { Studio } from './Studio';
 import { Treatments } from './Treatments';
 
-export default function Worksheet({ id, content: open, onClose }: ToolSheetProps) {
+export default function Worksheet({
+  id,
+  content: open,
+  onClose,
+}: ToolSheetProps) {
   const [options, setOptions] = useState<WorksheetOptions>({
     ...useViewpoint(),
     kind: 'pdf',
@@ -30,10 +39,27 @@ export default function Worksheet({ id, content: open, onClose }: ToolSheetProps
   const change = (patch: Partial<WorksheetOptions>) =>
     setOptions({ ...options, ...patch });
   return (
-    <Studio title="Worksheet" order={{ id, content, options }} onClose={onClose}>
-      <OneOf label="Print as" labels={FORMS} value={options.form} onChange={form => change({ form })} />
-      <OneOf label="Paper" labels={PAPERS} value={options.paper} onChange={paper => change({ paper })} />
-      <Labelled label="Key" hint="For this print only. Tab, text and widgets with their own key stay as they are.">
+    <Studio
+      title="Worksheet"
+      order={{ id, content, options }}
+      onClose={onClose}
+    >
+      <OneOf
+        label="Print as"
+        labels={FORMS}
+        value={options.form}
+        onChange={form => change({ form })}
+      />
+      <OneOf
+        label="Paper"
+        labels={PAPERS}
+        value={options.paper}
+        onChange={paper => change({ paper })}
+      />
+      <Labelled
+        label="Key"
+        hint="For this print only. Tab, text and widgets with their own key stay as they are."
+      >
         <Button
           label={keyName(key)}
           aria-label={`Print in ${keyName(key)}`}

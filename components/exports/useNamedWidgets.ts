@@ -11,7 +11,11 @@ export function useNamedWidgets({ widgets, key }: Content) {
     () =>
       inReadingOrder(widgets).map(widget => {
         const { title, detail, tasks } = wordsFor(widget, key, viewpoint);
-        const words = new Set([nameOf(widget), title, widget.caption ?? detail]);
+        const words = new Set([
+          nameOf(widget),
+          title,
+          widget.caption ?? detail,
+        ]);
         const name = [...words].filter(Boolean).join(' · ');
         return { id: widget.id, name, tasks };
       }),

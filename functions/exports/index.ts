@@ -6,7 +6,6 @@ import type { ExportOptions } from '../../model/exports';
 import { Refusal } from '../../model/Refusal';
 import { contentOf } from '../../model/snapshot';
 import type { Area, Server } from '../area';
-import { lessonAddress } from '../community/links';
 import { dashboardsIn, NOT_FOUND } from '../dashboards/store';
 import { collectionOf } from '../store';
 import { clearThrottle, throttle } from '../throttle';
@@ -56,7 +55,9 @@ async function removeWhere(
   { db, parts }: Server,
   ...filter: [keyof Export, WhereFilterOp, string | number]
 ) {
-  const found = await exportsIn(db).where(...filter).get();
+  const found = await exportsIn(db)
+    .where(...filter)
+    .get();
   await tryEach(found.docs, async record => {
     await parts.media.remove(record.data().fileKey);
     await record.ref.delete();
@@ -72,13 +73,9 @@ export const exporting: Area<typeof exportCalls> = {
         throw new Refusal(NOT_FOUND);
       }
       await throttle(context, throttleKey(userId), PER_HOUR, TOO_MANY);
-      const link =
-        options.kind === 'pdf' && options.withLink
-          ? await lessonAddress(context, id, dashboard)
-          : undefined;
       // Other calls start sooner without PDFKit and resvg.
       const { render } = await import('./render');
-      const file = await render(contentOf(snapshot), options, link);
+      const file = await render(contentOf(snapshot), options);
       const about = { userId, dashboardId: id, kind: options.kind };
       const url = await keep(context, about, file.bytes);
       return { url, missing: file.missing };

@@ -20,7 +20,11 @@ export const download: Files['download'] = async (url, name, type) => {
       const viewer = document.querySelector<HTMLIFrameElement>(
         `iframe[src^="${uri}"]`,
       );
-      if (viewer) {viewer.contentWindow?.print();} else {window.open(uri);}
+      if (viewer) {
+        viewer.contentWindow?.print();
+      } else {
+        window.open(uri);
+      }
     },
     async save() {
       const link = document.createElement('a');

@@ -1,12 +1,22 @@
 import { gap, stack, textStrips } from '../../../drawing/flow';
 import type { Picture } from '../../../drawing/types';
-import { keyOf, openWidget, type Viewpoint, type Widget } from '../../../model/content';
+import {
+  keyOf,
+  openWidget,
+  type Viewpoint,
+  type Widget,
+} from '../../../model/content';
 import type { Key } from '../../../theory/types';
 import type { Frame } from '../../../widgets/kind';
 import { drawStill } from '../../../widgets/stills';
 
 /** A widget's drawing, or a notice if it cannot be read. */
-export function stillOf(widget: Widget, globalKey: Key, viewpoint: Viewpoint, frame: Frame): Picture {
+export function stillOf(
+  widget: Widget,
+  globalKey: Key,
+  viewpoint: Viewpoint,
+  frame: Frame,
+): Picture {
   const opened = openWidget(widget);
   if (opened) {
     const scene = { ...viewpoint, key: keyOf(widget, globalKey) };

@@ -1,5 +1,10 @@
 import { inReadingOrder, type Content } from '../../../model/content';
-import { taskOf, treatmentOf, wordsFor, type WorksheetOptions } from '../../../model/exports';
+import {
+  taskOf,
+  treatmentOf,
+  wordsFor,
+  type WorksheetOptions,
+} from '../../../model/exports';
 import { Refusal } from '../../../model/Refusal';
 import { footer, masthead } from './furniture';
 import { paginate } from './pages';
@@ -26,8 +31,10 @@ function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
     }
     const { title, detail, tasks } = wordsFor(widget, key, options);
     const reversed = treatment.as === 'reversed';
-    const drawing = (use: 'still' | 'question'): Item['draw'] => room =>
-      stillOf(widget, key, options, { ...room, use, reversed });
+    const drawing =
+      (use: 'still' | 'question'): Item['draw'] =>
+      room =>
+        stillOf(widget, key, options, { ...room, use, reversed });
     const shown = (number = ''): Item => ({
       type,
       caption,

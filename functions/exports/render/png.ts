@@ -38,9 +38,14 @@ export async function toPng(sheet: Sheet, palette: Palette) {
       .filter(picture => meets(picture.y, picture.height))
       .map(({ x, y, slugs, ...picture }) => {
         const lettering = slugs
-          .filter(({ label }) => meets(y + label.y - label.size, 2 * label.size))
+          .filter(({ label }) =>
+            meets(y + label.y - label.size, 2 * label.size),
+          )
           .map(outlineOf);
-        const shapes = [...picture.shapes.filter(it => 'd' in it), ...lettering];
+        const shapes = [
+          ...picture.shapes.filter(it => 'd' in it),
+          ...lettering,
+        ];
         return `<g transform="translate(${x} ${y - top})">${toSvg({ ...picture, shapes }, palette)}</g>`;
       });
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${sheet.width}" height="${height}">${groups.join('')}</svg>`;
