@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { keySchema } from '../widgets/schemas';
 import { coverOf } from './content';
 import { deletedAtOf, type Held } from './held';
+import { LIMITS } from './limits';
 import { setAsideSchema, standingSchema } from './records';
 import { contentOf, type Snapshot } from './snapshot';
 
@@ -67,7 +68,8 @@ export function entryOf(id: string, held: Held): Entry {
 /** Stands in for a record that cannot be read, with what the index knew of it. */
 export function salvaged(text: string, entry: Partial<Entry> = {}): Held {
   const { title = 'Damaged dashboard', createdAt = 0, updatedAt = 0 } = entry;
-  const snapshot = { title, globalKey: null, globalScale: null, layout: text };
+  const layout = text.slice(0, LIMITS.layoutBytes);
+  const snapshot = { title, globalKey: null, globalScale: null, layout };
   const known = { ...entry, sourceDashboardId: null, copyCount: 0 };
   return {
     format: 1,

@@ -82,11 +82,11 @@ test('Recently deleted restores a dashboard, or opens Plans if there is no room 
     await newDashboard(page, title);
     await button(page, 'Back').click();
     await button(page, `Options for ${title}`).click();
-    await page.getByRole('button', { name: /delete/i }).press('Enter');
+    await button(page, 'Hold to delete').press('Enter');
     await button(page, 'Delete').click();
     await expect(page.getByText('No dashboards yet')).toBeVisible();
   }
-  await page.goto('/deleted');
+  await button(page, 'Recently deleted').click();
   await expect(page.getByText('30 days left')).toHaveCount(2);
   await button(page, 'Restore First').click();
   await expect(button(page, 'Restore First')).toBeHidden();

@@ -23,7 +23,7 @@ export const titlesOn = shelf =>
     .sort();
 
 /** `gate` comes before and after each operation, and may delay it, fail it or never let it end. */
-function storageOn(disk, gate) {
+export function storageOn(disk, gate) {
   const operations = {
     getItem: key => disk.get(key) ?? null,
     getMany: keys =>

@@ -24,6 +24,8 @@ export type Change = (held: Held | undefined, id: string) => Held | undefined;
 export function createLedger(storage: AsyncStorage, owner: string) {
   const recordKey = (id: string) => `${prefixOf(owner)}dashboard/${id}`;
   const pageKey = (page: number) => `${prefixOf(owner)}index/${page}`;
+  // An entry that has not changed stays the same object, so its row is not drawn again.
+  const parsed = new Map<number, { text: string; entries: Entry[] }>();
 
   async function read(id: string, entry?: Entry) {
     const text = await storage.getItem(recordKey(id));
@@ -41,13 +43,20 @@ export function createLedger(storage: AsyncStorage, owner: string) {
     return records.flatMap((held, at) => (held ? entryOf(ids[at], held) : []));
   }
 
+  async function entriesOn(page: number, text: string) {
+    const known = parsed.get(page);
+    if (known?.text === text) {
+      return known.entries;
+    }
+    const entries = fromJson(pageSchema, text) ?? (await rebuild(page));
+    parsed.set(page, { text, entries });
+    return entries;
+  }
+
   async function readPages(pages: number[]) {
     const texts = await storage.getMany(pages.map(pageKey));
     return Promise.all(
-      pages.map(
-        page =>
-          fromJson(pageSchema, texts[pageKey(page)] ?? '[]') ?? rebuild(page),
-      ),
+      pages.map(page => entriesOn(page, texts[pageKey(page)] ?? '[]')),
     );
   }
 
@@ -72,7 +81,9 @@ export function createLedger(storage: AsyncStorage, owner: string) {
     const after = [...entries.values()];
     for (const page of pages) {
       const own = after.filter(({ id }) => pageOf(id) === page);
-      writes[pageKey(page)] = JSON.stringify(own);
+      const text = JSON.stringify(own);
+      parsed.set(page, { text, entries: own });
+      writes[pageKey(page)] = text;
     }
     return writes;
   }

@@ -10,7 +10,10 @@ export const GUEST = 'guest';
 const FULL =
   "Couldn't save: this device's storage is full or unavailable. Free some space, then try again.";
 
-export type Device = Pick<Parts, 'storage' | 'tabs'>;
+const UNREADABLE =
+  "Couldn't read this device's storage. Restart the app to try again.";
+
+type Device = Pick<Parts, 'storage' | 'tabs'>;
 
 /** Keeps every other tab out of the store while the job runs. */
 export const inTurn = <T>({ tabs }: Device, job: () => Promise<T>) =>
@@ -85,7 +88,10 @@ export function createStore(device: Device, owner: string) {
     entries,
     /** The ids of the last write, by any tab. */
     written,
-    load: () => inTurn(device, () => reload(PAGES)),
+    load: () =>
+      inTurn(device, () => reload(PAGES)).catch(() => {
+        throw new Refusal(UNREADABLE);
+      }),
     /** A record that turns out to be damaged or missing is marked so in the index. */
     read,
     change,

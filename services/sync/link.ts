@@ -10,22 +10,22 @@ export const isOffline = (error: unknown) =>
 export function createLink(reach: () => Promise<Backend>) {
   const waiting = new Set<() => void>();
   let closed = false;
+
+  function ask<Answer>(request: (backend: Backend) => Promise<Answer>) {
+    let giveUp = () => {};
+    const timer = setTimeout(() => giveUp(), PATIENCE_MS);
+    return new Promise<Answer>((resolve, reject) => {
+      giveUp = () => reject(new Refusal(OFFLINE));
+      waiting.add(giveUp);
+      return closed ? giveUp() : reach().then(request).then(resolve, reject);
+    }).finally(() => {
+      clearTimeout(timer);
+      waiting.delete(giveUp);
+    });
+  }
+
   return {
-    ask: <Answer>(request: (backend: Backend) => Promise<Answer>) =>
-      new Promise<Answer>((resolve, reject) => {
-        const timer = setTimeout(giveUp, PATIENCE_MS);
-        function giveUp() {
-          clearTimeout(timer);
-          waiting.delete(giveUp);
-          reject(new Refusal(OFFLINE));
-        }
-        waiting.add(giveUp);
-        if (closed) {
-          giveUp();
-        } else {
-          reach().then(request).then(resolve, reject).then(giveUp);
-        }
-      }),
+    ask,
     close() {
       closed = true;
       waiting.forEach(giveUp => giveUp());
