@@ -43,14 +43,12 @@ test('a deleted dashboard is private, and so it is when it comes back', async ()
 
 test('the nightly job purges after 30 days, with versions and files, and devices follow', async () => {
   const { shelf, id } = await begin();
+  const deletedAt = Date.now() - DELETED_MS;
   const dashboardPurged = jest.fn();
   const server = serverWith();
   server.areas = [...server.areas, { dashboardPurged }];
   async function nightAfter(age) {
-    await db
-      .doc(`dashboards/${id}`)
-      .update(stamped({ deletedAt: Date.now() - age }));
-    await runNightly(server);
+    await runNightly({ ...server, now: () => deletedAt + age });
     await shelf.sync();
     return [
       await stored(id),
@@ -59,8 +57,9 @@ test('the nightly job purges after 30 days, with versions and files, and devices
     ].filter(Boolean);
   }
   await remove(shelf, id);
+  await db.doc(`dashboards/${id}`).update(stamped({ deletedAt }));
 
-  expect(await nightAfter(DELETED_MS - 3_600_000)).toHaveLength(3);
+  expect(await nightAfter(DELETED_MS - 1)).toHaveLength(3);
   expect(await nightAfter(DELETED_MS)).toEqual([]);
   expect(dashboardPurged.mock.calls.map(call => call[1])).toContain(id);
 });

@@ -176,3 +176,17 @@ test('the server makes a dashboard once, and only within the plan', async () => 
   expect(alongside).not.toHaveBeenCalled();
   expect(titlesOn(await shelfOf(user))).toEqual(['Copy']);
 });
+
+test("a damaged record stays as it is until the user asks for the account's copy", async () => {
+  const user = await makeAccount('plus');
+  const shelf = await shelfOf(user);
+  const id = await upload(shelf, titled('Whole'));
+  const key = `shelf/${user.id}/dashboard/${id}`;
+  shelf.device.disk.set(key, '{');
+  await db.doc(`dashboards/${id}`).update(stamped({ copyCount: 1 }));
+  await shelf.sync();
+  expect(shelf.device.disk.get(key)).toBe('{');
+
+  await shelf.mend(id);
+  expect(await shelf.read(id)).toEqual(titled('Whole'));
+});

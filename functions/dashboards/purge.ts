@@ -16,7 +16,7 @@ const remove = ({ db }: Server, id: string, deletedAt: number) =>
       return;
     }
     const owner = await transaction.get(users(db).doc(found.get('ownerId')));
-    const versions = await transaction.get(versionsOf(db, id).select());
+    const versions = await versionsOf(db, id).select().get();
     [found, ...versions.docs].forEach(({ ref }) => transaction.delete(ref));
     if (owner.exists && deletedAt > (owner.data()?.purgedThrough ?? 0)) {
       transaction.update(owner.ref, { purgedThrough: deletedAt });

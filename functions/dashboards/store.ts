@@ -56,7 +56,8 @@ export async function revise<Result extends Outcome | undefined>(
   if (!user || user.deleting || (dashboard && dashboard.ownerId !== ownerId)) {
     throw new Refusal(NOT_FOUND);
   }
-  const others = (await transaction.get(twoOldest(db, ownerId))).docs
+  // The two documents above are the locks, so the queries need none of their own.
+  const others = (await twoOldest(db, ownerId).get()).docs
     .filter(doc => doc.id !== id)
     .map(doc => ({
       id: doc.id,
@@ -76,7 +77,7 @@ export async function revise<Result extends Outcome | undefined>(
   if (versions.length > 0) {
     const lastPruned = versions[versions.length - 1].number - LIMITS.versions;
     const old = versionsOf(db, id).where('number', '<=', lastPruned).select();
-    (await transaction.get(old)).forEach(doc => transaction.delete(doc.ref));
+    (await old.get()).forEach(doc => transaction.delete(doc.ref));
   }
   for (const version of versions) {
     const fields = { ...version, dashboardId: id, ownerId };
