@@ -1,0 +1,33 @@
+import { lazy } from 'react';
+import { usePicked } from '../../contexts/services';
+import { useShelf } from '../../contexts/shelf';
+import type { Tool } from '../editor/tools';
+
+const ShareSheet = lazy(() => import('./ShareSheet'));
+const PublishSheet = lazy(() => import('./PublishSheet'));
+
+/** What is already shared or published opens on any plan, so that it can be withdrawn. */
+export function useSharingTools(id: string): Tool[] {
+  const visibility = usePicked(
+    useShelf().summaries,
+    all => all?.find(one => one.id === id)?.visibility ?? 'private',
+  );
+  return [
+    {
+      label: 'Share',
+      icon: 'share-variant',
+      bar: 'labelled',
+      feature: visibility === 'private' ? 'share' : undefined,
+      needsConnection: true,
+      Sheet: ShareSheet,
+    },
+    {
+      label: 'Publish',
+      icon: 'earth',
+      bar: 'labelled',
+      feature: visibility === 'published' ? undefined : 'publish',
+      needsConnection: true,
+      Sheet: PublishSheet,
+    },
+  ];
+}
