@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { Callout } from '../../controls/Callout';
 import { Sheet } from '../../controls/Sheet';
 import { TAKEN_DOWN, type Access } from '../../model/community/records';
-import type { ToolSheetProps } from '../editor/tools';
+import type { ToolSheetProps } from '../editor/tool';
 import { Awaiting } from './Awaiting';
 import { useAccess } from './useAccess';
 

@@ -7,9 +7,9 @@ import { Toggle } from '../../controls/Toggle';
 import { useWide } from '../../controls/useWide';
 import { qrCode } from '../../drawing/qr';
 import { Card, Detail, Line, Stack } from '../../Elements';
+import { linkTo } from '../../model/community/links';
 import { Painting } from '../painter/Painting';
 import { Failure } from './Failure';
-import { linkTo } from './links';
 
 const Address = styled(Card)`
   padding: 12px;
@@ -39,7 +39,7 @@ function QrCode({ url }: { url: string }) {
 /** A share link, and the ways to pass it on. */
 export function LinkPanel({ title, token }: { title: string; token: string }) {
   const { sharing, webOrigin } = useServices();
-  const url = linkTo(token, webOrigin);
+  const url = linkTo({ token }, webOrigin);
   const [showsCode, setShowsCode] = useState(false);
   const copy = useMutation({ mutationFn: () => sharing.copy(url) });
   const send = useMutation({

@@ -13,7 +13,7 @@ import {
   tagsSchema,
 } from '../../model/community/publishing';
 import { BLANK, titleRefusal } from '../../model/content';
-import type { ToolSheetProps } from '../editor/tools';
+import type { ToolSheetProps } from '../editor/tool';
 import { useTyping } from '../fields/useTyping';
 import { AccessSheet, type AccessProps } from './AccessSheet';
 import { Failure } from './Failure';

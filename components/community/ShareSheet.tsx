@@ -2,7 +2,7 @@ import { Callout } from '../../controls/Callout';
 import { HoldButton } from '../../controls/HoldButton';
 import { Loading } from '../../controls/States';
 import { Body } from '../../Elements';
-import type { ToolSheetProps } from '../editor/tools';
+import type { ToolSheetProps } from '../editor/tool';
 import { AccessSheet, type AccessProps } from './AccessSheet';
 import { Failure } from './Failure';
 import { LinkPanel } from './LinkPanel';

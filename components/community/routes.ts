@@ -1,6 +1,6 @@
 import { lazy } from 'react';
+import { pathTo } from '../../model/community/links';
 import type { Routes } from '../navigation/routes';
-import { LESSON_PATH } from './links';
 
 export type CommunityRoutes = {
   Published: { id: string };
@@ -11,12 +11,12 @@ export type CommunityRoutes = {
 
 export const communityRoutes: Routes<CommunityRoutes> = {
   Published: {
-    path: 'community/:id',
+    path: pathTo({ id: ':id' }),
     title: 'Community',
     screen: lazy(() => import('./ViewingScreen')),
   },
   Shared: {
-    path: LESSON_PATH,
+    path: pathTo({ token: ':token' }),
     title: 'Shared lesson',
     screen: lazy(() => import('./SharedScreen')),
   },

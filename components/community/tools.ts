@@ -1,7 +1,7 @@
 import { lazy } from 'react';
 import { usePicked } from '../../contexts/services';
 import { useShelf } from '../../contexts/shelf';
-import type { Tool } from '../editor/tools';
+import type { Tool } from '../editor/tool';
 
 const ShareSheet = lazy(() => import('./ShareSheet'));
 const PublishSheet = lazy(() => import('./PublishSheet'));
@@ -19,6 +19,7 @@ export function useSharingTools(id: string): Tool[] {
       bar: 'labelled',
       feature: visibility === 'private' ? 'share' : undefined,
       needsConnection: true,
+      whenLocked: visibility !== 'private',
       Sheet: ShareSheet,
     },
     {
@@ -27,6 +28,7 @@ export function useSharingTools(id: string): Tool[] {
       bar: 'labelled',
       feature: visibility === 'published' ? undefined : 'publish',
       needsConnection: true,
+      whenLocked: visibility === 'published',
       Sheet: PublishSheet,
     },
   ];

@@ -1,9 +1,11 @@
+import { useSharingTools } from '../community/tools';
 import { useOpenHistory } from '../history/useOpenHistory';
 import { useSaveVersion } from '../history/useSaveVersion';
 import type { Tool } from './tool';
 
 /** In the order of the toolbar and of the More menu. */
 export const useToolList = (id: string): Tool[] => [
+  ...useSharingTools(id),
   {
     label: 'History',
     icon: 'history',
