@@ -115,6 +115,14 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    match /listings/{id} {
+      allow read: if true;
+    }
+
+    match /hiddenAuthors/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
     match /aiJobs/{id} {
       allow read: if isUser(resource.data.userId);
     }
