@@ -47,7 +47,7 @@ function Player({ video: { host, embed } }: { video: Video }) {
           <Icon name="play" tone="onAccent" size={40} />
         </Disc>
         <Body $bold>Play video</Body>
-        <Detail $centred>Nothing loads from {host} until you do.</Detail>
+        <Detail $centred>Loads from {host} when you tap.</Detail>
       </Middle>
     </Poster>
   ) : (

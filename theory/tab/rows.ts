@@ -81,7 +81,7 @@ export function readRow(line: Line): Row | undefined {
   const dashes = body.replace(/[^-–—]/g, '').length;
   const isRow =
     (name && body.startsWith('|') && (dashes > 0 || !label.endsWith(' '))) ||
-    (dashes > 0 && !NO_NOTATION.test(body)) ||
+    ((dashes > 0 || /^\d{7}/.test(body)) && !NO_NOTATION.test(body)) ||
     (dashes > body.length / 3 && !NO_NOTATION.test(body.slice(0, 3)));
   const remark = text.slice(label.length + body.length).trim();
   return isRow ? { ...line, label, name, body, remark } : undefined;

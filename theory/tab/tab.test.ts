@@ -123,6 +123,10 @@ test.each([
   expect(problems(stave(rows))).toEqual([]);
 });
 
+test('a string that is all frets needs no dash', () => {
+  expect(frets(stave(['02303532'], [...'eBGDAE']))).toBe('0 2 3 0 3 5 3 2');
+});
+
 test('a natural harmonic has its own pitch', () => {
   expect(midis(stave(['-<12>-<7>-<5>-']))).toEqual([[76], [83], [88]]);
 });

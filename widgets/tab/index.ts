@@ -10,7 +10,7 @@ function problemsOf(config: TabConfig): Field<TabConfig>[] {
     block.kind === 'problem' ? block.message : [],
   );
   return lines.length
-    ? [{ kind: 'problems', label: 'Shown as text', lines }]
+    ? [{ kind: 'problems', label: 'Lines to check', lines }]
     : [];
 }
 

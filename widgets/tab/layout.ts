@@ -94,7 +94,8 @@ function justify(pieces: Piece[], ruler: Ruler, room: number) {
   const columns = { from: pieces[0].from, to: pieces[pieces.length - 1].to };
   const fixed = spanOf(columns, ruler, 0);
   const empties = Math.max(1, spanOf(columns, ruler, 1) - fixed);
-  const empty = Math.min(EMPTY.most, Math.max(0, room - fixed) / empties);
+  const most = ruler.inked.size ? EMPTY.most : Infinity;
+  const empty = Math.min(most, Math.max(0, room - fixed) / empties);
   let x = 0;
   const lefts = columnsOf(columns).map(column => {
     const left = x + ruler.before(column);
