@@ -2,9 +2,11 @@ import { textWidth } from './measure';
 import type { LabelStyle, Picture, Shape } from './types';
 
 const LEADING = 1.45;
+/** Past this height, strips that belong together are parted sooner than run off a page. */
+const TALLEST_RUN = 400;
 /** A line may end after spaces, or after any character from the CJK blocks on, with its closing marks. */
 const PIECE =
-  /(?:[\u2E80-\u{10FFFF}][、。，！？）」]*|[^ \u2E80-\u{10FFFF}]+) *| +/gu;
+  /(?:[\u2E80-\u{10FFFF}][、。，！？）」]*|(?:[^ \u2E80-\u{10FFFF}]|[𝄪𝄫])+) *| +/gu;
 
 /** Text in one style. */
 export interface Run extends Omit<LabelStyle, 'size' | 'anchor'> {
@@ -80,11 +82,17 @@ export function stack(
 ): Picture & { tops: number[] } {
   let height = 0;
   const tops = strips.map(strip => (height += strip.height) - strip.height);
+  const breaks: number[] = [];
+  tops.slice(1).forEach((top, before) => {
+    if (!strips[before].leadsOn || top - (breaks.at(-1) ?? 0) > TALLEST_RUN) {
+      breaks.push(top);
+    }
+  });
   return {
     width,
     height,
     tops,
     shapes: strips.flatMap((strip, index) => strip.draw(tops[index])),
-    breaks: tops.filter((_, index) => index > 0 && !strips[index - 1].leadsOn),
+    breaks,
   };
 }

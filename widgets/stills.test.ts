@@ -34,6 +34,16 @@ test('a printed link shows its address, and a heading stays with its text', () =
   expect(picture.breaks.filter(y => y > heading.y && y < body.y)).toEqual([]);
 });
 
+test('a page may end among endless headings', () => {
+  const { breaks } = still('text', { text: '# Again\n'.repeat(60) });
+  expect(breaks.length).toBeGreaterThan(5);
+});
+
+test('a double sharp stays with its letter', () => {
+  const { shapes } = still('text', { text: 'F𝄪m7 '.repeat(100) }, 270);
+  expect(shapes.filter(({ text }) => !text.startsWith('F'))).toEqual([]);
+});
+
 test('any Markdown stays inside its picture', () => {
   const scrap = fc.oneof(
     fc.constantFrom(
