@@ -1,4 +1,5 @@
 import { useSharingTools } from '../community/tools';
+import { exportTools } from '../exports/tools';
 import { useOpenHistory } from '../history/useOpenHistory';
 import { useSaveVersion } from '../history/useSaveVersion';
 import type { Tool } from './tool';
@@ -6,6 +7,7 @@ import type { Tool } from './tool';
 /** In the order of the toolbar and of the More menu. */
 export const useToolList = (id: string): Tool[] => [
   ...useSharingTools(id),
+  ...exportTools,
   {
     label: 'History',
     icon: 'history',

@@ -1,7 +1,8 @@
 import { gap, stack, textStrips, type Run } from '../../../drawing/flow';
 import { line } from '../../../drawing/paths';
 import type { Picture, Size } from '../../../drawing/types';
-import { COLUMNS, sizeOf } from '../../../model/grid';
+import { sizeOf } from '../../../model/grid';
+import { COLUMNS } from '../../../model/layout';
 
 const GUTTER = 24;
 const HALF = COLUMNS / 2;

@@ -1,4 +1,5 @@
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { typefaceOf } from '../../../drawing/pen';
 import type { LabelStyle } from '../../../drawing/types';
 import { cached } from '../../../theory/cached';
@@ -19,7 +20,7 @@ const KOREAN = {
   bold: require.resolve('@expo-google-fonts/noto-sans-kr/600SemiBold/NotoSansKR_600SemiBold.ttf'),
 };
 
-const open = cached((path: string) => openSync(path) as Font);
+const open = cached((path: string) => create(readFileSync(path)) as Font);
 
 /** The three languages draw their shared characters differently. Kana or Hangul tell which is meant. */
 function familiesFor(text: string) {

@@ -29,15 +29,16 @@ function drawOutline(pdf: PDFKit.PDFDocument, outline: Outline) {
 
 function drawSlug(pdf: PDFKit.PDFDocument, slug: Slug) {
   const { label, font, text, x, y, squeeze } = slug;
+  const options = {
+    lineBreak: false,
+    baseline: 'alphabetic',
+    horizontalScaling: Math.round(squeeze * 100),
+  } as const;
   pdf
     // PDFKit takes a parsed font, which its types do not say yet.
     .font(font as unknown as Buffer, label.size)
     .fillColor(palette[label.fill ?? 'ink'])
-    .text(text, x, y, {
-      lineBreak: false,
-      baseline: 'alphabetic',
-      horizontalScaling: Math.round(squeeze * 100),
-    });
+    .text(text, x, y, options);
 }
 
 /** Sheets as the pages of a vector PDF whose text can be searched and copied. */
