@@ -6,6 +6,7 @@ import type { ExportOptions } from '../../model/exports';
 import { Refusal } from '../../model/Refusal';
 import { contentOf } from '../../model/snapshot';
 import type { Area, Server } from '../area';
+import { lessonAddress } from '../community/links';
 import { dashboardsIn, NOT_FOUND } from '../dashboards/store';
 import { collectionOf } from '../store';
 import { clearThrottle, throttle } from '../throttle';
@@ -73,9 +74,13 @@ export const exporting: Area<typeof exportCalls> = {
         throw new Refusal(NOT_FOUND);
       }
       await throttle(context, throttleKey(userId), PER_HOUR, TOO_MANY);
+      const link =
+        options.kind === 'pdf' && options.withLink
+          ? await lessonAddress(context, id, dashboard)
+          : undefined;
       // Other calls start sooner without PDFKit and resvg.
       const { render } = await import('./render');
-      const file = await render(contentOf(snapshot), options);
+      const file = await render(contentOf(snapshot), options, link);
       const about = { userId, dashboardId: id, kind: options.kind };
       const url = await keep(context, about, file.bytes);
       return { url, missing: file.missing };
