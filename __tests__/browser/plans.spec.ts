@@ -43,6 +43,19 @@ test('a guest signs in, buys, and gets the dashboard that was asked for', async 
   await expect(page.getByText(/^0 widgets/)).toHaveCount(2);
 });
 
+test('a guest whose account has the plan already pays nothing, and carries on', async ({
+  page,
+}) => {
+  const user = await makeAccount('plus');
+  await openAsGuest(page);
+  await button(page, 'New dashboard').click();
+  await button(page, 'History').click();
+  await button(page, 'Get Plus').click();
+  await enterLogin(page, user);
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  expect(await page.evaluate(() => window.billing.getEntitlement())).toBeNull();
+});
+
 test('a purchase that is cancelled, fails, is offline or is slow', async ({
   page,
   context,

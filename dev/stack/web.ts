@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import type { InlineConfig } from 'vite';
+import { securityPolicy } from '../../scripts/securityPolicy';
 import type { Ports } from '../ports';
 import { HOST } from '../project';
 
@@ -9,6 +10,7 @@ export function webConfig({ web: port }: Ports): InlineConfig {
   return {
     root: 'dev/web',
     configFile: resolve('vite.config.mts'),
+    plugins: [securityPolicy([`http://${HOST}:*`])],
     logLevel: 'error',
     server: address,
     preview: address,
