@@ -16,6 +16,7 @@ const CREDITS = [
     OFL,
   ],
   ['Music signs', 'Noto Music, by the Noto Project Authors', OFL],
+  ['Other scripts in exports', 'Noto Sans JP, KR and SC', OFL],
   ['Icons', 'Material Design Icons, by Pictogrammers', 'Apache License 2.0'],
 ];
 
