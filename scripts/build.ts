@@ -8,7 +8,10 @@ import { functionsBundle } from './functionsBundle';
 const TARGETS: Record<string, () => unknown> = {
   web: buildWeb,
   functions: () =>
-    build(functionsBundle('functions/index.ts', 'dist/functions')),
+    build({
+      ...functionsBundle('functions/index.ts', 'dist/functions'),
+      sourcemap: true,
+    }),
   android: () => buildPhone('android'),
   ios: () => buildPhone('ios'),
 };
