@@ -30,12 +30,10 @@ const made = owner => ({
 function create(db, owner, { claims = true, ...fields } = {}) {
   const ref = db.collection('dashboards').doc(randomUUID());
   const dashboard = { ...made(owner), ...fields };
-  const batch = db
-    .batch()
-    .set(ref, {
-      ...dashboard,
-      createdAt: fields.createdAt ?? dashboard.updatedAt,
-    });
+  const batch = db.batch().set(ref, {
+    ...dashboard,
+    createdAt: fields.createdAt ?? dashboard.updatedAt,
+  });
   return (
     claims
       ? batch.update(db.doc(`users/${owner.id}`), { freeSlot: ref.id })

@@ -41,9 +41,13 @@ describe.each(PLANS)('on %s', plan => {
   });
 });
 
-test.each(['signInCodes', 'throttles', 'receipts'])(
-  '%s are closed to everyone',
-  async collection => {
-    expect(await accessTo(collection, 'premium', 'userId')).toEqual([]);
-  },
-);
+test.each([
+  'signInCodes',
+  'throttles',
+  'receipts',
+  'aiSlots',
+  'media',
+  'media/any/pieces',
+])('%s are closed to everyone', async collection => {
+  expect(await accessTo(collection, 'premium', 'userId')).toEqual([]);
+});
