@@ -112,7 +112,36 @@ service cloud.firestore {
     }
 
     match /gameResults/{id} {
+      function isCount(value) {
+        return value is int && value >= 0;
+      }
+
+      function arePlaces(places) {
+        return places is list && places.size() <= 500 && places.join('').size() <= 1500;
+      }
+
+      function isResult(data) {
+        return data.keys().hasOnly([
+            'id', 'userId', 'gameId', 'score', 'correct', 'wrong', 'playedAt', 'standard', 'hits', 'misses',
+            'syncedAt'
+          ])
+          && data.id == id
+          && isCount(data.correct) && isCount(data.wrong)
+          && data.score is int && data.score == data.correct - data.wrong
+          && isCount(data.playedAt)
+          && data.standard is bool
+          && arePlaces(data.hits) && arePlaces(data.misses)
+          && data.syncedAt == request.time;
+      }
+
+      function mayPlay(game) {
+        return game == 'find-the-note' || (game == 'name-the-fret' && isPaid());
+      }
+
       allow read: if isUser(resource.data.userId);
+      allow create: if writesAs(request.resource.data.userId)
+        && isResult(request.resource.data)
+        && mayPlay(request.resource.data.gameId);
     }
 
     match /listings/{id} {
