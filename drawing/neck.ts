@@ -12,8 +12,8 @@ import type { Box, Point, Shape, Size } from './types';
 export interface NeckView {
   /** The part of the neck that is drawn. */
   frets: Span;
-  /** By number, as in `[1, 3]`. The other strings are dimmed. */
-  strings: Span;
+  /** Any string that is not among these is dimmed. */
+  strings: number[];
   leftHanded: boolean;
   /** With the nut at the top, like a chord box. */
   upright?: boolean;
@@ -97,7 +97,7 @@ function woodwork(view: NeckView, measures: ReturnType<typeof geometry>) {
       const gauge = 0.75 + string * 0.25;
       return {
         d: rect(between(about(string, gauge / stringGap), board)),
-        fill: within(view.strings, string) ? 'inkMuted' : 'raised',
+        fill: view.strings.includes(string) ? 'inkMuted' : 'raised',
       };
     }),
     ...frets.map((fret): Shape => ({

@@ -2,6 +2,7 @@ import type * as z from 'zod/mini';
 import type { Drawing, Size } from '../drawing/types';
 import type { Phrase } from '../theory/phrase';
 import type { Accidentals, Instrument, Key } from '../theory/types';
+import type { Drill } from './drill';
 
 /** What a widget shows, apart from its own config. */
 export interface Scene {
@@ -35,13 +36,6 @@ export interface Seed {
   key?: Key;
   w?: number;
   h?: number;
-}
-
-/** The positions that "Practise this" drills. */
-export interface Drill {
-  pitchClasses: number[];
-  strings: number[];
-  frets: [from: number, to: number];
 }
 
 /** `play` happens as the finger lands, and the others when it lifts without having moved. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { adding, useDispatch } from '../../contexts/draft';
@@ -20,6 +21,7 @@ export function useLiveWidget(
   const { id } = widget;
   const { sound } = useServices();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { showBoundary } = useErrorBoundary();
   const viewpoint = useViewpoint();
   const scene = useMemo(
@@ -64,6 +66,11 @@ export function useLiveWidget(
       case 'setKey':
       case 'configure':
         return dispatch({ ...action, id, run });
+      case 'practise':
+        return navigation.navigate('Game', {
+          game: 'find-the-note',
+          drill: JSON.stringify(action.drill),
+        });
       case 'addWidgets': {
         const key = widget.followGlobal ? undefined : widget.key;
         return dispatch(adding(action.seeds.map(seed => ({ key, ...seed }))));

@@ -1,5 +1,15 @@
+import { lazy } from 'react';
 import type { Routes } from '../navigation/routes';
 
-export type GameRoutes = {};
+export type GameRoutes = {
+  /** `drill` is a widget's `Drill`, as JSON. */
+  Game: { game: string; drill?: string };
+};
 
-export const gameRoutes: Routes<GameRoutes> = {};
+export const gameRoutes: Routes<GameRoutes> = {
+  Game: {
+    path: 'games/:game',
+    title: 'Game',
+    screen: lazy(() => import('./GameScreen')),
+  },
+};

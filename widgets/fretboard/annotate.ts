@@ -4,16 +4,15 @@ import { circle } from '../../drawing/paths';
 import type { Point, Shape } from '../../drawing/types';
 import { cached } from '../../theory/cached';
 import { nameInKey } from '../../theory/keys';
-import { everyIn, STRINGS, type Position } from '../../theory/neck';
+import { everyIn } from '../../theory/neck';
 import { mod12, withSigns } from '../../theory/notes';
+import { placeOf } from '../../theory/places';
 import type { Accidentals } from '../../theory/types';
 import type { Scene } from '../kind';
 import { aloud, labelOf, markingOf } from '../tones';
 import type { Board } from './board';
 import type { Mark } from './chart';
 import type { Config } from './config';
-
-const idOf = ({ string, fret }: Position) => fret * STRINGS.length + string;
 
 const namesIn = cached(
   (root: string, scale: string, accidentals: Accidentals) =>
@@ -43,11 +42,11 @@ export function annotate(
   { key, accidentals }: Scene,
 ) {
   const names = namesIn(key.root, key.scale, accidentals);
-  const marksById = new Map(marks.map(mark => [idOf(mark), mark]));
+  const marksById = new Map(marks.map(mark => [placeOf(mark), mark]));
   const shapes: Shape[] = [];
   const spots = cells.map(cell => {
     const { string, fret, midi, centre, box, actions } = cell;
-    const { tone, faint } = marksById.get(idOf(cell)) ?? {};
+    const { tone, faint } = marksById.get(placeOf(cell)) ?? {};
     if (tone) {
       const text = labelOf(tone, labels);
       shapes.push(

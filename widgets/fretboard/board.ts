@@ -2,7 +2,7 @@ import { lights } from '../../drawing/lights';
 import { neck, NECK_MARGINS } from '../../drawing/neck';
 import { circle } from '../../drawing/paths';
 import { cached } from '../../theory/cached';
-import { midiAt, STRINGS, TUNINGS } from '../../theory/neck';
+import { everyIn, midiAt, STRINGS, TUNINGS } from '../../theory/neck';
 import { strike } from '../../theory/phrase';
 import type { Action, Frame } from '../kind';
 import type { Config } from './config';
@@ -46,7 +46,10 @@ function fit({ frets, width, height, use }: Setup) {
 
 function build(setup: Setup) {
   const { upright, size } = fit(setup);
-  const bare = neck({ ...setup, upright }, size);
+  const bare = neck(
+    { ...setup, strings: everyIn(setup.strings), upright },
+    size,
+  );
   const cells = bare.cells.map(cell => {
     // Behind a capo, a string sounds as if it were open.
     const stopped = { ...cell, fret: Math.max(cell.fret, setup.capo) };

@@ -1,4 +1,5 @@
 import type { WidgetKind } from '../kind';
+import { commands } from './commands';
 import { schema, type Config } from './config';
 import { draw } from './draw';
 import { fields } from './fields';
@@ -18,4 +19,5 @@ export const fretboard: WidgetKind<Config> = {
   draw,
   phrase,
   task,
+  commands,
 };
