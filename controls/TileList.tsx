@@ -42,7 +42,8 @@ interface Props<Item> extends ListParts {
   tileWidth: number;
   /** What the list shows. When it changes, the list goes back to its top. */
   subject?: string;
-  keyOf: (item: Item) => string;
+  /** Tiles without state can go by their place, and are then reused for other items. */
+  keyOf: (item: Item, place: number) => string;
   renderTile: (item: Item, width: number) => ReactElement;
 }
 
@@ -83,7 +84,7 @@ export function TileList<Item>(props: Props<Item>) {
         <SectionList
           ref={list}
           sections={rows}
-          keyExtractor={row => keyOf(row[0])}
+          keyExtractor={(row, place) => keyOf(row[0], place)}
           contentContainerStyle={GROW}
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
@@ -97,8 +98,11 @@ export function TileList<Item>(props: Props<Item>) {
           }
           renderItem={({ item: row }) => (
             <Tiles>
-              {row.map(item => (
-                <View key={keyOf(item)} style={{ width: `${100 / columns}%` }}>
+              {row.map((item, place) => (
+                <View
+                  key={keyOf(item, place)}
+                  style={{ width: `${100 / columns}%` }}
+                >
                   {renderTile(item, width)}
                 </View>
               ))}

@@ -34,7 +34,7 @@ export function VoicingList({ instrument, chosen, onPress, ...list }: Props) {
         tileWidth={TILE_SIZES[instrument].width * (useWide() ? 1.3 : 1)}
         initialNumToRender={3}
         maxToRenderPerBatch={2}
-        keyOf={({ id }) => id}
+        keyOf={(_, place) => String(place)}
         renderTile={(voicing, width) => (
           <ChordTile
             {...{ voicing, width, leftHanded }}

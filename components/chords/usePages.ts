@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useReducer } from 'react';
 
-/** Work stops after this long, so that a frame can be drawn. */
-const SLICE_MS = 12;
+/** Work stops at either limit, so that a frame can be drawn. */
+const SLICE = { ms: 12, items: 6 };
 
 function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
   const pager = {
@@ -10,8 +10,13 @@ function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
     done: false,
     isShort: () => !pager.done && pager.items.length < pager.wanted,
     work() {
-      const until = performance.now() + SLICE_MS;
-      while (pager.isShort() && performance.now() < until) {
+      const until = performance.now() + SLICE.ms;
+      const enough = pager.items.length + SLICE.items;
+      while (
+        !pager.done &&
+        pager.items.length < enough &&
+        performance.now() < until
+      ) {
         const { value, done = false } = steps.next();
         pager.done = done;
         pager.items = pager.items.concat(value ?? []);
