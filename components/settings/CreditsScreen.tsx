@@ -16,7 +16,11 @@ const CREDITS = [
     OFL,
   ],
   ['Music signs', 'Noto Music, by the Noto Project Authors', OFL],
-  ['Other scripts in exports', 'Noto Sans JP, KR and SC', OFL],
+  [
+    'Other scripts in exports',
+    'Noto Sans JP, KR and SC, by Adobe and Google',
+    OFL,
+  ],
   ['Icons', 'Material Design Icons, by Pictogrammers', 'Apache License 2.0'],
 ];
 
