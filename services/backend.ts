@@ -2,7 +2,6 @@ import type { CallInput, CallName, CallOutput } from '../model/calls';
 import type { Prefs } from '../model/prefs';
 import type { User } from '../model/user';
 import type { createCommunity } from './firebase/community';
-import type { createAiJobs } from './firebase/aiJobs';
 import type { createRecords } from './firebase/records';
 
 export interface Login {
@@ -36,6 +35,5 @@ export interface Backend {
   call: Call;
   profile: Profile;
   community: ReturnType<typeof createCommunity>;
-  aiJobs: ReturnType<typeof createAiJobs>;
   records: ReturnType<typeof createRecords>;
 }

@@ -3,7 +3,6 @@ import { getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import type { Backend } from '../backend';
 import { createCall } from './call';
 import { createCommunity } from './community';
-import { createAiJobs } from './aiJobs';
 import { createLogin } from './login';
 import { createProfile } from './profile';
 import { createRecords } from './records';
@@ -18,7 +17,6 @@ export function createBackend(auth: Auth): Backend {
     call: createCall(auth),
     profile: createProfile(db),
     community: createCommunity(db),
-    aiJobs: createAiJobs(db),
     records: createRecords(db),
   };
 }

@@ -1,3 +1,0 @@
-import type { Firestore } from 'firebase/firestore/lite';
-
-export const createAiJobs = (_db: Firestore) => ({});
