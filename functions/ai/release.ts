@@ -1,5 +1,11 @@
+import { defineSecret } from 'firebase-functions/params';
+import { configuredModel } from './chatModel';
 import type { AiParts } from './parts';
 
-export const aiSecrets = [];
+const settings = defineSecret('AI_MODEL');
 
-export const aiParts = (): AiParts => ({});
+export const aiSecrets = [settings];
+
+export const aiParts = (): AiParts => ({
+  model: configuredModel(settings.value()),
+});

@@ -1,0 +1,48 @@
+import * as z from 'zod/mini';
+
+export const AI_LIMITS = { jobsADay: 50, prompt: 500, name: 100 };
+
+export const AI_FAILED = "Couldn't build this; try rephrasing";
+export const AI_UNAVAILABLE = 'AI is unavailable at the moment.';
+
+const textUpTo = (most: number, what: string) =>
+  z
+    .string()
+    .check(z.trim(), z.maxLength(most, `${what} can have ${most} characters.`));
+
+/** What a user asks a dashboard to be. The song's fields may be empty. */
+export const wishSchema = z
+  .object({
+    prompt: textUpTo(AI_LIMITS.prompt, 'A description'),
+    song: textUpTo(AI_LIMITS.name, "A song's title"),
+    artist: textUpTo(AI_LIMITS.name, "An artist's name"),
+  })
+  .check(
+    z.refine(({ prompt, song, artist }) => prompt || song || artist, {
+      error: 'Describe the music, or choose a song.',
+      path: ['prompt'],
+    }),
+  );
+
+export type Wish = z.infer<typeof wishSchema>;
+
+export const chordPromptSchema = textUpTo(
+  AI_LIMITS.name,
+  "A chord's name",
+).check(z.minLength(1, 'Name or describe a chord.'));
+
+/** `aiJobs/{id}` */
+export interface AiJob {
+  id: string;
+  userId: string;
+  kind: 'dashboard' | 'chord';
+  prompt: string;
+  status: 'pending' | 'done' | 'failed';
+  resultDashboardId: string | null;
+  /** A chord symbol. */
+  resultChord: string | null;
+  error: string | null;
+  /** It failed for want of an answer, whatever its wording. */
+  unanswered: boolean;
+  createdAt: number;
+}
