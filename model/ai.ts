@@ -1,6 +1,10 @@
 import * as z from 'zod/mini';
+import { voicingsOf } from '../theory/voicings';
 
 export const AI_LIMITS = { jobsADay: 50, prompt: 500, name: 100 };
+
+/** How often the app asks after a job whose answer it has missed. */
+export const ASK_AGAIN_MS = 2000;
 
 export const AI_FAILED = "Couldn't build this; try rephrasing";
 export const AI_UNAVAILABLE = 'AI is unavailable at the moment.';
@@ -26,10 +30,17 @@ export const wishSchema = z
 
 export type Wish = z.infer<typeof wishSchema>;
 
+export const wishText = ({ prompt, song, artist }: Wish) =>
+  [song, artist, prompt].filter(Boolean).join(' · ');
+
 export const chordPromptSchema = textUpTo(
   AI_LIMITS.name,
   "A chord's name",
 ).check(z.minLength(1, 'Name or describe a chord.'));
+
+/** What a chord job's diagrams show: one for each instrument that can hold the chord. */
+export const usualVoicings = (symbol: string) =>
+  (['guitar', 'piano'] as const).flatMap(instrument => voicingsOf(instrument, symbol).slice(0, 1));
 
 /** `aiJobs/{id}` */
 export interface AiJob {

@@ -1,5 +1,12 @@
+import { lazy } from 'react';
 import type { Routes } from '../navigation/routes';
 
-export type AiRoutes = {};
+export type AiRoutes = { Builder: undefined };
 
-export const aiRoutes: Routes<AiRoutes> = {};
+export const aiRoutes: Routes<AiRoutes> = {
+  Builder: {
+    path: 'ai',
+    title: 'AI Builder',
+    screen: lazy(() => import('./BuilderScreen')),
+  },
+};

@@ -1,4 +1,4 @@
-import { AI_UNAVAILABLE } from '../../model/ai';
+import { AI_UNAVAILABLE, wishText } from '../../model/ai';
 import type { aiCalls } from '../../model/calls/ai';
 import { Refusal } from '../../model/Refusal';
 import type { Area, Server } from '../area';
@@ -19,7 +19,7 @@ export const ai: Area<typeof aiCalls> = {
     async buildDashboard(context, { id, wish }) {
       const { id: userId } = await context.caller.userWith('ai');
       const model = modelOf(context);
-      const prompt = Object.values(wish).filter(Boolean).join('\n');
+      const prompt = wishText(wish);
       return runJob(context, { id, userId, kind: 'dashboard', prompt }, () =>
         dashboardFor(model, wish),
       );

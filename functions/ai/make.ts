@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Wish } from '../../model/ai';
+import { usualVoicings, type Wish } from '../../model/ai';
 import { parseChord } from '../../theory/chords';
 import type { Chord } from '../../theory/types';
-import { guitarVoicings, pianoVoicings } from '../../theory/voicings';
 import { ask } from './ask';
 import { inNamedKey } from './key';
 import { layOut } from './layOut';
@@ -24,7 +23,7 @@ export const namedChord = (prompt: string) =>
 
 /** Null unless at least one instrument can hold the chord. */
 export const playable = (chord: Chord | null) =>
-  chord && (pianoVoicings(chord.symbol)[0] ?? guitarVoicings(chord.symbol)[0])
+  chord && usualVoicings(chord.symbol).length > 0
     ? { chord: chord.symbol }
     : null;
 

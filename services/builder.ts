@@ -1,0 +1,103 @@
+import { v4 as newId } from 'uuid';
+import * as z from 'zod/mini';
+import { ASK_AGAIN_MS, type AiJob, type Wish } from '../model/ai';
+import { fromJson } from '../model/json';
+import { messageOf } from '../model/Refusal';
+import type { Services } from '.';
+import { prefixOf } from './shelf/ledger';
+import { GUEST } from './shelf/store';
+import { isOffline } from './sync/link';
+import { watchable } from './watchable';
+
+const NO_WISH: Wish = { prompt: '', song: '', artist: '' };
+
+const keptSchema = z.object({
+  wish: z.object({ prompt: z.string(), song: z.string(), artist: z.string() }),
+  /** Of the job that is under way. */
+  id: z.optional(z.string()),
+});
+
+export type Ending = Partial<
+  Pick<AiJob, 'resultDashboardId' | 'error' | 'unanswered'>
+>;
+
+interface Build extends z.infer<typeof keptSchema> {
+  /** The server can't be reached just now. */
+  cutOff?: boolean;
+  ending?: Ending;
+}
+
+/** One account's description and its job. Both outlast the screen, the connection and a restart. */
+export function createBuilder(services: Services) {
+  const { storage, session, shelves } = services;
+  const shelf = shelves.get();
+  const userId = session.account.get()?.id ?? GUEST;
+  const key = `${prefixOf(userId)}build`;
+  const state = watchable<Build>({ wish: NO_WISH });
+  const signedIn = () => shelves.get() === shelf;
+
+  function keep(next: Build) {
+    state.set(next);
+    // Unstored, it still lasts as long as the app is open.
+    storage.setItem(key, JSON.stringify(next)).catch(() => undefined);
+  }
+
+  /** Nothing while the job goes on. Sending it is also how its state is asked for. */
+  async function send(id: string, wish: Wish): Promise<Ending | undefined> {
+    let cutOff = false;
+    try {
+      const { call } = await session.backendOf(userId);
+      const job = await call('buildDashboard', { id, wish });
+      if (job.status !== 'pending') {
+        return job;
+      }
+    } catch (error) {
+      cutOff = isOffline(error);
+      if (!cutOff) {
+        return { error: messageOf(error) };
+      }
+    }
+    state.set({ wish, id, cutOff });
+  }
+
+  async function follow(id: string, wish: Wish) {
+    const ending = await send(id, wish);
+    if (ending?.resultDashboardId) {
+      // The shelf shows a failure itself, and tries again.
+      await shelf.sync().catch(() => undefined);
+    }
+    if (!signedIn()) {
+      return;
+    }
+    if (ending) {
+      keep({ wish: ending.error ? wish : NO_WISH, ending });
+    } else {
+      setTimeout(() => follow(id, wish), ASK_AGAIN_MS);
+    }
+  }
+
+  storage.getItem(key).then(text => {
+    const kept = fromJson(keptSchema, text);
+    if (kept && state.get().wish === NO_WISH) {
+      state.set(kept);
+      return kept.id && follow(kept.id, kept.wish);
+    }
+  }, services.notices.report);
+
+  return {
+    state,
+    edit: (change: Partial<Wish>) =>
+      keep({ wish: { ...state.get().wish, ...change } }),
+    /** Does nothing while a job is under way. */
+    start() {
+      const { wish, id: running } = state.get();
+      if (!running) {
+        const id = newId();
+        keep({ wish, id });
+        follow(id, wish);
+      }
+    },
+  };
+}
+
+export type Builder = ReturnType<typeof createBuilder>;
