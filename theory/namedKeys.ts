@@ -19,7 +19,7 @@ const SCALE = [...COMMON_SCALES, ...Object.keys(SHORT_NAMES)]
   .join('|');
 
 const MENTION = new RegExp(
-  `(?<![\\p{L}\\d'’#/])([a-g])([#b]|[ -]?sharp|[ -]?flat)?(?:[ -]?(${SCALE}))?(7)?(?![\\p{L}\\d#&]|['’.]\\p{L}|-\\p{L}{3})`,
+  `(?<![\\p{L}\\d'’#/])([a-g])([#b]|[ -]?sharp|[ -]?flat)?(?:[ -]?(${SCALE}))?(7)?(?![\\p{L}\\d#&]|['’.]\\p{L}|-\\p{L}{2})`,
   'giu',
 );
 
@@ -28,6 +28,8 @@ const LEADS_IN =
 const DENIED = /(\bnot|n['’]t|\bthan|\binstead of) in (the key of )?$/i;
 const OTHER_THING =
   /^ (tuning|standard|shape|position|string|(barre |power )?chord|section|part)s?\b/i;
+/** Keys only after "in": "get em", "BB King", "play a blues". */
+const DOUBTFUL = /^([a-g][bm]|[A-G][BM]|[Aa] [Bb]lues)$/;
 /** What may follow a key but not the article: "in a with a shuffle", "in a hurry". */
 const PHRASE_END =
   /^ ?($|[,.;:!?()\n–—-]|\d+ ?bpm|(and|at|but|for|like|on|over|please|scale|so|that|to|using|with)\b)/i;
@@ -50,7 +52,7 @@ function readMention(text: string, match: RegExpExecArray) {
     root: letter.toUpperCase() + (sign && (/#|sharp/i.test(sign) ? '#' : 'b')),
     scale: SHORT_NAMES[name] ?? name,
   };
-  const suffices = (sign || scale) && !seventh && !/^[a-g][bm]$/.test(typed);
+  const suffices = (sign || scale) && !seventh && (standsOut || !DOUBTFUL.test(typed));
   return { key, led, suffices };
 }
 

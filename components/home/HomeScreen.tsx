@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { lazy, Suspense, useDeferredValue, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { usePlan } from '../../contexts/session';
 import { useSummaries } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
@@ -11,14 +13,21 @@ import { TileList } from '../../controls/TileList';
 import { useWide } from '../../controls/useWide';
 import { Line } from '../../Elements';
 import { BLANK } from '../../model/content';
+import { allows } from '../../model/plans';
 import { useWelcome } from '../account/useWelcome';
 import { useSharedRows } from '../community/useSharedRows';
+import { useGate } from '../plans/useGate';
 import { CloudButton } from '../sync/CloudButton';
 import { matching, ORDERS, type Order } from './arrange';
 import { DashboardMenu } from './DashboardMenu';
 import { DashboardRow } from './DashboardRow';
 import { useCreate } from './useCreate';
 import { useOwnRows, useStarterRows } from './useRows';
+
+const BuildWatch = lazy(() => import('../ai/BuildWatch'));
+
+/** The least width at which both ways to make a dashboard are named in one row. */
+const ROOM_FOR_NAMES = 390;
 
 const ORDER_OPTIONS = (Object.keys(ORDERS) as Order[]).map(value => ({
   value,
@@ -35,6 +44,9 @@ export function HomeScreen() {
   const wide = useWide();
   const summaries = useSummaries();
   const create = useCreate();
+  const gate = useGate();
+  const plan = usePlan();
+  const { width, fontScale } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<Order>('Last edited');
   const [sorting, setSorting] = useState(false);
@@ -49,7 +61,7 @@ export function HomeScreen() {
   ].map(section => ({ ...section, items: matching(section.items, wanted) }));
   const inMenu = summaries?.find(({ id }) => id === menuId);
 
-  const makers = (
+  const makers = (<>
     <Button
       label="New dashboard"
       icon="plus"
@@ -58,7 +70,8 @@ export function HomeScreen() {
       disabled={!summaries}
       onPress={() => create(BLANK)}
     />
-  );
+    <Button label="Build with AI" icon="creation" iconOnly={width < ROOM_FOR_NAMES * fontScale} onPress={() => gate('ai', () => navigation.navigate('Builder'))} />
+  </>);
   const filters = (
     <>
       <Line>
@@ -123,6 +136,7 @@ export function HomeScreen() {
 
   return (
     <Screen tab title="Dashboards" actions={<CloudButton />} filters={filters}>
+      <Suspense>{allows(plan, 'ai') && <BuildWatch />}</Suspense>
       <TileList
         sections={own ? sections : []}
         tileWidth={380}

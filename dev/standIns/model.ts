@@ -29,9 +29,10 @@ function musicFor(prompt: string) {
     .flatMap(word => (/^[A-G]/.test(word) && parseChord(word)) || []);
   const named = namedKeys(prompt).at(-1);
   if (typed.length > 1) {
-    const heard = likeliestKey(typed, BLANK.key, 'sharps') ?? BLANK.key;
+    const key = named && typed.some(({ root }) => root === named.root)
+      ? { root: named.root, scale: named.scale ?? 'major' }
+      : (likeliestKey(typed, BLANK.key, 'sharps') ?? BLANK.key);
     const bars = typed.map(({ symbol }) => [symbol]);
-    const key = { ...heard, root: named?.root ?? heard.root };
     return { key, sections: [{ name: 'Your chords', bars }] };
   }
   const [style, parts] = Object.entries(STOCK).find(

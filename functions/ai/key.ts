@@ -34,7 +34,7 @@ function startingKey(brief: Brief, named?: NamedKey) {
   const isRelative =
     named &&
     sameRoot(relative, named) &&
-    (named.scale ?? relative.scale) === relative.scale &&
+    (named.scale ?? 'major') === relative.scale &&
     chords.some(it => sameRoot(it, named)) &&
     chords.every(it => originIn(it, relative) === 'diatonic');
   return isRelative ? relative : heard;

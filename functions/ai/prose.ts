@@ -1,4 +1,4 @@
-const MARKUP = /[\p{C}[\]<>*_`~|\\]|^[\s#+•-]*(\d+[.)] )?/gu;
+const MARKUP = /<\/?\w+>|[\p{C}[\]<>*_`~|\\]|^[\s#+•-]*(\d+[.)] )?/gu;
 const LINK = /:\/\/|[\p{L}\d]\.\p{L}{2}|@|&#?\w+;/u;
 const FRETS =
   /\b(frets?|capo)(\b|\d)|\d(st|nd|rd|th)[ -]position|string\D{0,6}\d|([x\d][ ,.-]?){6}|--\d/i;
