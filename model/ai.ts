@@ -40,7 +40,9 @@ export const chordPromptSchema = textUpTo(
 
 /** What a chord job's diagrams show: one for each instrument that can hold the chord. */
 export const usualVoicings = (symbol: string) =>
-  (['guitar', 'piano'] as const).flatMap(instrument => voicingsOf(instrument, symbol).slice(0, 1));
+  (['guitar', 'piano'] as const).flatMap(instrument =>
+    voicingsOf(instrument, symbol).slice(0, 1),
+  );
 
 /** `aiJobs/{id}` */
 export interface AiJob {

@@ -80,7 +80,9 @@ export function createBuilder(services: Services) {
     const kept = fromJson(keptSchema, text);
     if (kept && state.get().wish === NO_WISH) {
       state.set(kept);
-      return kept.id && follow(kept.id, kept.wish);
+      if (kept.id) {
+        follow(kept.id, kept.wish);
+      }
     }
   }, services.notices.report);
 

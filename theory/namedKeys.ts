@@ -52,7 +52,8 @@ function readMention(text: string, match: RegExpExecArray) {
     root: letter.toUpperCase() + (sign && (/#|sharp/i.test(sign) ? '#' : 'b')),
     scale: SHORT_NAMES[name] ?? name,
   };
-  const suffices = (sign || scale) && !seventh && (standsOut || !DOUBTFUL.test(typed));
+  const suffices =
+    (sign || scale) && !seventh && (standsOut || !DOUBTFUL.test(typed));
   return { key, led, suffices };
 }
 

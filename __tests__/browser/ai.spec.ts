@@ -1,7 +1,15 @@
 import { postJson } from '../../dev/postJson';
 import { db, standIns } from '../stack';
 import { field, openAs } from './accounts';
-import { card, choose, heading, keyButton, newDashboard, sheet, titleField } from './editor';
+import {
+  card,
+  choose,
+  heading,
+  keyButton,
+  newDashboard,
+  sheet,
+  titleField,
+} from './editor';
 import { button, expect, test } from './fixtures';
 
 const description = page => field(page, 'Describe the music');
@@ -33,7 +41,9 @@ async function startStalled(page) {
 
 test('check 10: "slow blues in A" opens a dashboard in A', async ({ page }) => {
   await openBuilder(page);
-  await expect(shown(page, /50 of 50 jobs left today · resets at/)).toBeVisible();
+  await expect(
+    shown(page, /50 of 50 jobs left today · resets at/),
+  ).toBeVisible();
   await description(page).fill('slow blues in A');
   await button(page, 'Build dashboard').click();
   await expect(titleField(page)).toHaveValue('Slow blues in A');
@@ -48,12 +58,17 @@ test('check 10: "slow blues in A" opens a dashboard in A', async ({ page }) => {
 
 test('below Premium, AI opens Plans', async ({ page }) => {
   await openBuilder(page, 'plus');
-  await expect(shown(page, 'Building with AI needs the Premium plan.')).toBeVisible();
+  await expect(
+    shown(page, 'Building with AI needs the Premium plan.'),
+  ).toBeVisible();
   await button(page, 'Get Premium').click();
   await expect(description(page)).toBeVisible();
 });
 
-test('the form says what is wrong, and a song fills in title and artist', async ({ page, context }) => {
+test('the form says what is wrong, and a song fills in title and artist', async ({
+  page,
+  context,
+}) => {
   await openBuilder(page);
   await button(page, 'Build dashboard').click();
   await expect(page.getByRole('alert')).toHaveText(/Describe the music, or/);
@@ -73,7 +88,9 @@ test('the form says what is wrong, and a song fills in title and artist', async 
   await expect(titleField(page)).toHaveValue('Wonderwall');
 });
 
-test('when the model stops in mid-job, the description is kept and a retry works', async ({ page }) => {
+test('when the model stops in mid-job, the description is kept and a retry works', async ({
+  page,
+}) => {
   const { user, words, tell } = await startStalled(page);
   await tell('stop');
   await expect(page.getByRole('alert')).toHaveText(
@@ -88,7 +105,10 @@ test('when the model stops in mid-job, the description is kept and a retry works
   expect(await jobsOf(user)).toEqual(['done', 'failed']);
 });
 
-test('a job outlives the screen, a reload and the connection @phone', async ({ page, context }) => {
+test('a job outlives the screen, a reload and the connection @phone', async ({
+  page,
+  context,
+}) => {
   const { user, tell } = await startStalled(page);
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/');
@@ -110,7 +130,9 @@ async function generate(scope, words) {
   await button(scope, 'Generate chord diagram').click();
 }
 
-test('a described chord becomes guitar and piano diagrams', async ({ page }) => {
+test('a described chord becomes guitar and piano diagrams', async ({
+  page,
+}) => {
   const user = await openBuilder(page);
   await choose(page, 'What to make', 'Chord diagram');
   await generate(page, 'my lunch');
@@ -129,7 +151,9 @@ test('the Widget Picker generates a chord @phone', async ({ page }) => {
   await openAs(page, 'premium');
   await newDashboard(page);
   await button(page, 'Add widget').click();
-  await sheet(page).getByRole('button', { name: 'Generate chord diagram' }).click();
+  await sheet(page)
+    .getByRole('button', { name: 'Generate chord diagram' })
+    .click();
   await generate(sheet(page), 'bb maj7');
   await expect(heading(card(page))).toContainText(['B♭maj7', 'B♭maj7']);
 });

@@ -62,12 +62,18 @@ test('a failed job keeps its words, and a retry outlasts a lost answer and opens
   expect(lost.id).not.toBe(failed.id);
   expect(resent).toEqual({
     id: lost.id,
-    wish: { prompt: 'Slow blues in A', song: 'Red House', artist: 'Jimi Hendrix' },
+    wish: {
+      prompt: 'Slow blues in A',
+      song: 'Red House',
+      artist: 'Jimi Hendrix',
+    },
   });
 });
 
 test('a server without a model says so', async () => {
   await openBuilder({ status: () => ({ ai: false }) });
   await screen.findByText(AI_UNAVAILABLE);
-  expect(screen.getByRole('button', { name: 'Build dashboard' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Build dashboard' }),
+  ).toBeDisabled();
 });

@@ -32,7 +32,8 @@ async function stored(collection, { id }, field = 'userId') {
 async function stalled(user, id = randomUUID()) {
   let job;
   const answer = await new Promise(asked => {
-    const model = question => new Promise(go => asked(go)).then(() => standIn(question));
+    const model = question =>
+      new Promise(go => asked(go)).then(() => standIn(question));
     job = build(user, serverAt(0, { model }), id);
   });
   return { id, job, answer };
@@ -44,7 +45,11 @@ test('a job makes a private dashboard, is recorded, and counts', async () => {
   expect(job).toMatchObject({ kind: 'dashboard', status: 'done', error: null });
   expect(await stored('aiJobs', user)).toEqual([job]);
   const made = await db.doc(`dashboards/${job.resultDashboardId}`).get();
-  expect(made.data()).toMatchObject({ ownerId: user.id, globalKey: 'A', visibility: 'private' });
+  expect(made.data()).toMatchObject({
+    ownerId: user.id,
+    globalKey: 'A',
+    visibility: 'private',
+  });
   expect(await callAs(user, serverAt(60))('aiAllowance')).toEqual({
     left: 49,
     resetsAt: NOON + 720 * MINUTE,
@@ -60,8 +65,12 @@ test.each(['free', 'plus'])('a %s user is refused', async plan => {
 
 test('of 60 simultaneous requests exactly 50 succeed, and the next day starts afresh', async () => {
   const user = await makeAccount('premium');
-  const results = await Promise.allSettled(Array.from({ length: 60 }, () => build(user)));
-  expect(results.map(it => it.value?.status ?? it.reason.message).sort()).toEqual([
+  const results = await Promise.allSettled(
+    Array.from({ length: 60 }, () => build(user)),
+  );
+  expect(
+    results.map(it => it.value?.status ?? it.reason.message).sort(),
+  ).toEqual([
     ...Array(10).fill("You've used today's 50 AI jobs."),
     ...Array(50).fill('done'),
   ]);
@@ -79,7 +88,9 @@ test('a double tap makes one job', async () => {
   expect(model).toHaveBeenCalledTimes(1);
   expect(await stored('dashboards', user, 'ownerId')).toHaveLength(1);
   expect(await left(user)).toBe(49);
-  await expect(tap(await makeAccount('premium'))).rejects.toThrow("isn't in your account");
+  await expect(tap(await makeAccount('premium'))).rejects.toThrow(
+    "isn't in your account",
+  );
 });
 
 test('failed jobs do not count, and have a limit of their own', async () => {
@@ -92,7 +103,9 @@ test('failed jobs do not count, and have a limit of their own', async () => {
     Array(20).fill({ status: 'failed', error: AI_FAILED }),
   );
   expect(await left(user)).toBe(50);
-  await expect(build(user, serverAt(15))).rejects.toThrow('Try again in 45 min');
+  await expect(build(user, serverAt(15))).rejects.toThrow(
+    'Try again in 45 min',
+  );
   expect((await build(user, serverAt(60))).status).toBe('done');
 });
 
@@ -104,8 +117,12 @@ test('a job whose function died is marked failed, and its slot is used again', a
 
   expect((await build(user, serverAt(3), asked.id)).error).toBe(AI_FAILED);
   await ai.nightly(serverAt(3));
-  expect((await db.doc(`aiJobs/${forgotten.id}`).get()).get('status')).toBe('failed');
-  const jobs = await Promise.all(Array.from({ length: 50 }, () => chord(user, 'C', serverAt(3))));
+  expect((await db.doc(`aiJobs/${forgotten.id}`).get()).get('status')).toBe(
+    'failed',
+  );
+  const jobs = await Promise.all(
+    Array.from({ length: 50 }, () => chord(user, 'C', serverAt(3))),
+  );
   expect(jobs.filter(job => job.status === 'done')).toHaveLength(50);
   expect(await left(user, 3)).toBe(0);
 });
@@ -113,12 +130,17 @@ test('a job whose function died is marked failed, and its slot is used again', a
 test('a chord name needs no model, and a description does', async () => {
   const user = await makeAccount('premium');
   const bare = serverAt(0, { model: undefined });
-  expect(await chord(user, 'f♯ minor', bare)).toMatchObject({ kind: 'chord', resultChord: 'F#m' });
+  expect(await chord(user, 'f♯ minor', bare)).toMatchObject({
+    kind: 'chord',
+    resultChord: 'F#m',
+  });
   expect((await chord(user, 'the Hendrix chord')).resultChord).toBe('E7#9');
   expect((await chord(user, 'my lunch')).error).toBe(AI_FAILED);
 
   expect((await callAs(null, bare)('status')).ai).toBe(false);
-  await expect(chord(user, 'the Hendrix chord', bare)).rejects.toThrow('AI is unavailable');
+  await expect(chord(user, 'the Hendrix chord', bare)).rejects.toThrow(
+    'AI is unavailable',
+  );
   await expect(build(user, bare)).rejects.toThrow('AI is unavailable');
   expect(await left(user)).toBe(48);
 });
@@ -126,11 +148,16 @@ test('a chord name needs no model, and a description does', async () => {
 test.each([
   [' ', 'Describe the music'],
   ['x'.repeat(501), '500 characters'],
-])('a description that is empty or too long is refused (%#)', async (prompt, why) => {
-  const call = callAs(await makeAccount('premium'));
-  const wish = { prompt, song: '', artist: '' };
-  await expect(call('buildDashboard', { id: randomUUID(), wish })).rejects.toThrow(why);
-});
+])(
+  'a description that is empty or too long is refused (%#)',
+  async (prompt, why) => {
+    const call = callAs(await makeAccount('premium'));
+    const wish = { prompt, song: '', artist: '' };
+    await expect(
+      call('buildDashboard', { id: randomUUID(), wish }),
+    ).rejects.toThrow(why);
+  },
+);
 
 test('deleting the account leaves nothing, even of a job under way', async () => {
   const user = await makeAccount('premium');

@@ -26,7 +26,10 @@ export default function BuildWatch() {
       id
         ? {
             text: 'Your AI dashboard is ready',
-            action: { label: 'Open', run: () => navigation.navigate('Editor', { id }) },
+            action: {
+              label: 'Open',
+              run: () => navigation.navigate('Editor', { id }),
+            },
           }
         : {
             text: `AI Builder: ${error}`,

@@ -31,7 +31,12 @@ function Workshop() {
   });
 
   const kinds = (
-    <Choice label="What to make" options={KINDS} value={kind} onChange={setKind} />
+    <Choice
+      label="What to make"
+      options={KINDS}
+      value={kind}
+      onChange={setKind}
+    />
   );
   return (
     <Screen title={TITLE} actions={wide && kinds} filters={!wide && kinds}>
@@ -52,7 +57,11 @@ export default function BuilderScreen() {
     <Workshop />
   ) : (
     <Screen title={TITLE}>
-      <Empty icon="lock" title="From a song to a dashboard" text={needsPlan('ai')}>
+      <Empty
+        icon="lock"
+        title="From a song to a dashboard"
+        text={needsPlan('ai')}
+      >
         <Button
           label="See plans"
           look="filled"

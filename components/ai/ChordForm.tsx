@@ -10,14 +10,23 @@ import { messageOf } from '../../model/Refusal';
 import { JobButton } from './JobButton';
 import { useAllowance } from './useAllowance';
 
-const orderOf = (prompt: string, sent = false) => ({ id: newId(), prompt, sent });
+const orderOf = (prompt: string, sent = false) => ({
+  id: newId(),
+  prompt,
+  sent,
+});
 
 /** An order keeps its id until its job has ended, so neither a double tap nor a retry makes a second. */
 export function ChordForm({ onChord }: { onChord: (symbol: string) => void }) {
   const { summary, obstacle, refresh } = useAllowance();
   const [{ sent, ...order }, setOrder] = useState(() => orderOf(''));
   const refusal = chordPromptSchema.safeParse(order.prompt).error?.issues[0];
-  const { data: job, error, isFetching, refetch } = useRemote(
+  const {
+    data: job,
+    error,
+    isFetching,
+    refetch,
+  } = useRemote(
     ['chordJob', order.id],
     ({ call }) => call('generateChord', order),
     {
@@ -39,7 +48,9 @@ export function ChordForm({ onChord }: { onChord: (symbol: string) => void }) {
   const generate = () =>
     error
       ? refetch()
-      : setOrder(job?.error ? orderOf(order.prompt, true) : { ...order, sent: true });
+      : setOrder(
+          job?.error ? orderOf(order.prompt, true) : { ...order, sent: true },
+        );
   const busy = isFetching || job?.status === 'pending';
   return (
     <Stack $gap={16}>

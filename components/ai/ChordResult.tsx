@@ -42,7 +42,7 @@ export function ChordResult({ symbol }: { symbol: string }) {
           <Diagram key={voicing.id} {...voicing} />
         ))}
       </Line>
-      <AddToDashboard voicings={voicings} />
+      <AddToDashboard voicing={voicings[0]} />
     </Stack>
   );
 }

@@ -19,6 +19,8 @@ test.each([
 });
 
 test('an artist finds their songs, and nonsense none', () => {
-  expect(findSongs('coldplay').map(it => it.artist)).toEqual(Array(4).fill('Coldplay'));
+  expect(findSongs('coldplay').map(it => it.artist)).toEqual(
+    Array(4).fill('Coldplay'),
+  );
   expect(findSongs('zzqqxx')).toEqual([]);
 });

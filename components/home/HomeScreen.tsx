@@ -61,17 +61,24 @@ export function HomeScreen() {
   ].map(section => ({ ...section, items: matching(section.items, wanted) }));
   const inMenu = summaries?.find(({ id }) => id === menuId);
 
-  const makers = (<>
-    <Button
-      label="New dashboard"
-      icon="plus"
-      look="filled"
-      grow={!wide}
-      disabled={!summaries}
-      onPress={() => create(BLANK)}
-    />
-    <Button label="Build with AI" icon="creation" iconOnly={width < ROOM_FOR_NAMES * fontScale} onPress={() => gate('ai', () => navigation.navigate('Builder'))} />
-  </>);
+  const makers = (
+    <>
+      <Button
+        label="New dashboard"
+        icon="plus"
+        look="filled"
+        grow={!wide}
+        disabled={!summaries}
+        onPress={() => create(BLANK)}
+      />
+      <Button
+        label="Build with AI"
+        icon="creation"
+        iconOnly={width < ROOM_FOR_NAMES * fontScale}
+        onPress={() => gate('ai', () => navigation.navigate('Builder'))}
+      />
+    </>
+  );
   const filters = (
     <>
       <Line>

@@ -29,9 +29,10 @@ function musicFor(prompt: string) {
     .flatMap(word => (/^[A-G]/.test(word) && parseChord(word)) || []);
   const named = namedKeys(prompt).at(-1);
   if (typed.length > 1) {
-    const key = named && typed.some(({ root }) => root === named.root)
-      ? { root: named.root, scale: named.scale ?? 'major' }
-      : (likeliestKey(typed, BLANK.key, 'sharps') ?? BLANK.key);
+    const key =
+      named && typed.some(({ root }) => root === named.root)
+        ? { root: named.root, scale: named.scale ?? 'major' }
+        : (likeliestKey(typed, BLANK.key, 'sharps') ?? BLANK.key);
     const bars = typed.map(({ symbol }) => [symbol]);
     return { key, sections: [{ name: 'Your chords', bars }] };
   }
@@ -61,7 +62,8 @@ function briefFor({ prompt, song, artist }: Wish) {
   };
 }
 
-const chordFor = ({ prompt }: Wish) => (/hendrix/i.test(prompt) ? 'E7#9' : null);
+const chordFor = ({ prompt }: Wish) =>
+  /hendrix/i.test(prompt) ? 'E7#9' : null;
 
 /** `POST /faults {words, fault}` makes it `fail`, `stall` or `stop` on prompts with those words, until it is posted without a fault. */
 export function modelRoutes() {

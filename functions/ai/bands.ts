@@ -19,7 +19,9 @@ function rowsFor({ type, config = {}, ...size }: Seed, key: Key) {
     const box = boxOf({ x: 0, y: 0, w, h: rows }, viewOf(BOARD_WIDTH));
     const [width, height] = [box.width - TRIM.width, box.height - TRIM.height];
     const frame = { width, height, use: 'screen' } as const;
-    if (Math.floor(open.kind.draw(open.config, scene, frame).height) <= height) {
+    if (
+      Math.floor(open.kind.draw(open.config, scene, frame).height) <= height
+    ) {
       return rows;
     }
   }

@@ -40,7 +40,9 @@ test.each(['', '/', '/v1', '/v1/chat/completions'])(
   async ending => {
     const { url, requests } = await serve(good);
     const settings = { url: url + ending, model: 'small', key: 'secret' };
-    expect(await configuredModel(JSON.stringify(settings))(question)).toBe('{}');
+    expect(await configuredModel(JSON.stringify(settings))(question)).toBe(
+      '{}',
+    );
     expect(requests[0].headers.authorization).toBe('Bearer secret');
     expect(requests[0].body).toEqual({
       model: 'small',
@@ -101,5 +103,7 @@ test.each([
 
 test('gives up on a reply that stalls halfway', async () => {
   const { url } = await serve(response => response.write('{"choices":'));
-  await expect(chatModel({ url, model: 'small' }, 100)(question)).rejects.toHaveProperty('name', 'TimeoutError');
+  await expect(
+    chatModel({ url, model: 'small' }, 100)(question),
+  ).rejects.toHaveProperty('name', 'TimeoutError');
 });

@@ -75,7 +75,9 @@ export function chatModel(
     if (choice?.message.refusal || choice?.finish_reason === 'content_filter') {
       return null;
     }
-    return (choice?.finish_reason !== 'length' && choice?.message.content) || '';
+    return (
+      (choice?.finish_reason !== 'length' && choice?.message.content) || ''
+    );
   };
 }
 

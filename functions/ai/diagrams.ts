@@ -6,11 +6,13 @@ import type { Seed } from '../../widgets/kind';
 import { chordsOf, type Brief } from './tasks';
 
 const CARDS = { fewest: 4, most: 36 };
+const BEGINNER_FRETS = 7;
 
 const SUITS: Record<Brief['level'], (voicing: Voicing) => boolean> = {
   beginner: it =>
     it.instrument === 'guitar'
-      ? it.isOpen || (it.notes.length <= 4 && Math.max(...it.frets) <= 7)
+      ? it.isOpen ||
+        (it.notes.length <= 4 && Math.max(...it.frets) <= BEGINNER_FRETS)
       : it.form === 'close',
   intermediate: it => it.instrument === 'guitar' || it.form === 'two hands',
   advanced: it =>

@@ -8,7 +8,15 @@ import type { Server } from '../area';
 import { createDashboard } from '../dashboards/create';
 import { deleteAll } from '../store';
 import { tryEach } from '../tryEach';
-import { admit, DAY, jobsIn, LEASE, limitFailures, slotsIn, type Claim } from './limits';
+import {
+  admit,
+  DAY,
+  jobsIn,
+  LEASE,
+  limitFailures,
+  slotsIn,
+  type Claim,
+} from './limits';
 
 const KEPT_DAYS = 30;
 

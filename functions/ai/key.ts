@@ -87,7 +87,9 @@ export function inNamedKey(brief: Brief, description: string): Brief {
     tips: brief.tips.filter(staysTrue),
     sections: brief.sections.map(({ name, bars }) => ({
       name,
-      bars: bars.map(bar => bar.map(symbol => spelled(followed(symbol, from, key), key))),
+      bars: bars.map(bar =>
+        bar.map(symbol => spelled(followed(symbol, from, key), key)),
+      ),
     })),
   };
 }

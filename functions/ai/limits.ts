@@ -1,4 +1,8 @@
-import { GrpcStatus, type DocumentReference, type Precondition } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type Precondition,
+} from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 import { AI_LIMITS, type AiJob } from '../../model/ai';
 import { CALL_SECONDS } from '../../model/calls/contract';
@@ -57,7 +61,10 @@ export interface Claim {
 }
 
 /** Stores a job and takes a slot for it, both or neither. Nothing if the job is there already. */
-export async function admit(server: Server, job: AiJob): Promise<Claim | undefined> {
+export async function admit(
+  server: Server,
+  job: AiJob,
+): Promise<Claim | undefined> {
   const { db } = server;
   const { id, userId, createdAt } = job;
   for (;;) {

@@ -33,12 +33,19 @@ const wishFor = prompt => ({ prompt, song: '', artist: '' });
 const build = async (brief, prompt = 'a tune') =>
   (await dashboardFor(async () => replyOf(brief), wishFor(prompt)))?.content;
 
-const ofType = ({ widgets }, types) => widgets.filter(it => types.test(it.type));
+const ofType = ({ widgets }, types) =>
+  widgets.filter(it => types.test(it.type));
 
 const progression = content =>
-  ofType(content, /circle/)[0].config.progression.match(/[^| ]+/g).join(' ');
+  ofType(content, /circle/)[0]
+    .config.progression.match(/[^| ]+/g)
+    .join(' ');
 
-const sceneOf = ({ key }) => ({ key, accidentals: 'sharps', leftHanded: false });
+const sceneOf = ({ key }) => ({
+  key,
+  accidentals: 'sharps',
+  leftHanded: false,
+});
 
 /** Each step that a widget plays, in semitones above the key note. */
 function heard(widget, content) {
@@ -81,7 +88,9 @@ describe.each([
       expectValid(content);
 
       const bars = heard(ofType(content, /circle/)[0], content);
-      const diagrams = ofType(content, /Chord/).flatMap(it => heard(it, content));
+      const diagrams = ofType(content, /Chord/).flatMap(it =>
+        heard(it, content),
+      );
       chordTones.split(' ').forEach((tones, index) => {
         // A seventh chord's shape may leave out the fifth.
         const spare = setOf(tones.length > 3 ? tones[2] : '');
@@ -140,13 +149,21 @@ test('no fret or link comes from the model, and its chords are called a suggesti
 
 test('voicings suit the level', async () => {
   async function formsAt(instrument, level) {
-    const content = await build(briefOf('C major', 'C F G Am', { instrument, level }));
-    return ofType(content, /Chord/).map(
-      it => { const { id, name } = shownBy(instrument, it.config, content.key).voicing; return voicingsOf(instrument, name).find(one => one.id === id).form; },
+    const content = await build(
+      briefOf('C major', 'C F G Am', { instrument, level }),
     );
+    return ofType(content, /Chord/).map(it => {
+      const { id, name } = shownBy(instrument, it.config, content.key).voicing;
+      return voicingsOf(instrument, name).find(one => one.id === id).form;
+    });
   }
   expect(await formsAt('guitar', 'beginner')).not.toContain('barre');
-  expect(await formsAt('guitar', 'intermediate')).toEqual(['open', 'barre', 'open', 'open']);
+  expect(await formsAt('guitar', 'intermediate')).toEqual([
+    'open',
+    'barre',
+    'open',
+    'open',
+  ]);
   expect(await formsAt('guitar', 'advanced')).not.toContain('open');
   expect(await formsAt('piano', 'beginner')).toEqual(Array(4).fill('close'));
   expect(await formsAt('piano', 'advanced')).toEqual(Array(4).fill('open'));
@@ -159,7 +176,10 @@ test.each([
   [replyOf(briefOf('C major', 'F# B C#')), 'not in the key'],
 ])('an invalid reply is asked for once more (%#)', async (bad, fault) => {
   const fenced = `\`\`\`json\n${replyOf(briefOf('C major', 'C F'))}\n\`\`\``;
-  const mending = jest.fn().mockResolvedValueOnce(bad).mockResolvedValue(fenced);
+  const mending = jest
+    .fn()
+    .mockResolvedValueOnce(bad)
+    .mockResolvedValue(fenced);
   expectValid((await dashboardFor(mending, wishFor('pop'))).content);
   expect(mending.mock.calls[1][0].messages.at(-1).content).toContain(fault);
 
@@ -193,8 +213,13 @@ describe('any reply', () => {
   const symbol = fc
     .tuple(note, among(',m,7,m7,maj7,dim7,m7b5,sus4,5,13#11,7alt,/E,m/Bb'))
     .map(parts => parts.join(''));
-  const words = fc.oneof(fc.string({ unit: 'binary' }), fc.lorem({ maxCount: 30 }), fc.webUrl());
-  const some = (item, maxLength) => fc.array(item, { minLength: 1, maxLength, size: 'max' });
+  const words = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.lorem({ maxCount: 30 }),
+    fc.webUrl(),
+  );
+  const some = (item, maxLength) =>
+    fc.array(item, { minLength: 1, maxLength, size: 'max' });
   const brief = fc.record({
     title: words,
     key: fc.record({
@@ -205,7 +230,10 @@ describe('any reply', () => {
     beats: fc.integer({ min: 1, max: 12 }),
     instrument: among('guitar,piano'),
     level: fc.constantFrom(...LEVELS),
-    sections: some(fc.record({ name: words, bars: some(some(symbol, 4), 8) }), 6),
+    sections: some(
+      fc.record({ name: words, bars: some(some(symbol, 4), 8) }),
+      6,
+    ),
     tips: fc.array(words),
   });
   const spoiled = fc
@@ -229,10 +257,13 @@ describe('any reply', () => {
   });
 
   test('gives a chord or none', async () => {
-    const holds = fc.asyncProperty(fc.oneof(junk, symbol.map(replyOf)), async text => {
-      const made = await chordFor(async () => text, 'a sad one');
-      expect(made && namedChord(made.chord).symbol).toBe(made && made.chord);
-    });
+    const holds = fc.asyncProperty(
+      fc.oneof(junk, symbol.map(replyOf)),
+      async text => {
+        const made = await chordFor(async () => text, 'a sad one');
+        expect(made && namedChord(made.chord).symbol).toBe(made && made.chord);
+      },
+    );
     await fc.assert(holds, { seed: 1 });
   });
 });
