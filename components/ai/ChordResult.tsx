@@ -1,11 +1,11 @@
 import styled from 'styled-components/native';
 import { Heading, Line, Stack } from '../../Elements';
+import { usualVoicings } from '../../model/ai';
 import { withSigns } from '../../theory/notes';
 import type { Voicing } from '../../theory/voicings';
 import { AddToDashboard } from '../chords/AddToDashboard';
 import { useDiagram } from '../chords/useDiagram';
 import { DrawingSetting } from '../fields/DrawingSetting';
-import { usualVoicings } from '../../model/ai';
 
 const Half = styled.View`
   flex: 1 1 160px;
@@ -42,7 +42,7 @@ export function ChordResult({ symbol }: { symbol: string }) {
           <Diagram key={voicing.id} {...voicing} />
         ))}
       </Line>
-      <AddToDashboard voicing={voicings[0]} />
+      <AddToDashboard voicings={voicings} />
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
-import { MenuRow } from '../../controls/MenuRow';
-import { TextField } from '../../controls/TextField';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
+import { MenuRow } from '../../controls/MenuRow';
+import { TextField } from '../../controls/TextField';
 import { Body, Detail, Fill, Line, Stack } from '../../Elements';
 import { AI_LIMITS, type Wish } from '../../model/ai';
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePlan } from '../../contexts/session';
 import { MenuRow } from '../../controls/MenuRow';
@@ -7,7 +8,6 @@ import type { Key } from '../../theory/types';
 import { chordSeed } from '../../widgets/chordSeed';
 import type { Seed } from '../../widgets/kind';
 import { ChordForm } from './ChordForm';
-import { useNavigation } from '@react-navigation/native';
 
 interface Props {
   inKey: Key;

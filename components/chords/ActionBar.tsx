@@ -28,7 +28,7 @@ export function ActionBar({ voicing, onPlay }: Props) {
         disabled={!voicing}
         onPress={onPlay}
       />
-      <AddToDashboard voicing={voicing} />
+      <AddToDashboard voicings={voicing ? [voicing] : []} />
     </Bar>
   );
 }

@@ -18,10 +18,10 @@ import { ORDERS } from '../home/arrange';
 import { useCreate } from '../home/useCreate';
 
 function Destinations({
-  voicing,
+  voicings,
   onClose,
 }: {
-  voicing: Voicing;
+  voicings: Voicing[];
   onClose: () => void;
 }) {
   const { notices } = useServices();
@@ -30,16 +30,13 @@ function Destinations({
   const create = useCreate();
   const own =
     useSummaries()?.filter(one => !one.deletedAt && !one.damaged) ?? [];
-  const name = withSigns(voicing.name);
+  const name = withSigns(voicings[0].name);
 
   function withChord(content: Content) {
-    const seed = chordSeed(
-      voicing.instrument,
-      voicing.name,
-      content.key,
-      voicing,
+    const seeds = voicings.map(one =>
+      chordSeed(one.instrument, one.name, content.key, one),
     );
-    return { ...content, widgets: placeSeeds(content.widgets, [seed], newId) };
+    return { ...content, widgets: placeSeeds(content.widgets, seeds, newId) };
   }
   function addTo({ id, title }: Summary) {
     onClose();
@@ -86,8 +83,8 @@ function Destinations({
   );
 }
 
-/** Disabled while there is no voicing. */
-export function AddToDashboard({ voicing }: { voicing?: Voicing }) {
+/** Adds a widget for each voicing of one chord. Disabled while there is none. */
+export function AddToDashboard({ voicings }: { voicings: Voicing[] }) {
   const [choosing, setChoosing] = useState(false);
   return (
     <>
@@ -96,11 +93,11 @@ export function AddToDashboard({ voicing }: { voicing?: Voicing }) {
         icon="plus"
         look="filled"
         grow
-        disabled={!voicing}
+        disabled={voicings.length === 0}
         onPress={() => setChoosing(true)}
       />
-      {choosing && voicing && (
-        <Destinations voicing={voicing} onClose={() => setChoosing(false)} />
+      {choosing && voicings.length > 0 && (
+        <Destinations voicings={voicings} onClose={() => setChoosing(false)} />
       )}
     </>
   );
