@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { useWide } from '../../controls/useWide';
 import { Body, Fill, Stack } from '../../Elements';
@@ -36,6 +37,7 @@ const Block = styled(Stack)<{ $side?: number }>`
 `;
 
 export function ChordDetail({ first }: { first: Voicing }) {
+  const { sound } = useServices();
   const wide = useWide();
   const diagram = useDiagram(first.instrument, {
     chord: first.name,
@@ -54,6 +56,12 @@ export function ChordDetail({ first }: { first: Voicing }) {
   } = diagram;
   const { offered, total } = placeOf(voicing, config.all);
 
+  useEffect(() => {
+    const likely = [first, ...placeOf(first, false).offered];
+    return sound.prepare(first.instrument, [
+      ...new Set(likely.flatMap(({ notes }) => notes)),
+    ]);
+  }, [sound, first]);
   // After the navigator has silenced the screen that this one covers.
   useEffect(() => {
     const timer = setTimeout(play);

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { Column, Screen } from '../../controls/Screen';
 import { Detail, Display, Fill, Line } from '../../Elements';
 import { fullName } from '../../theory/chords/about';
-import { withSigns } from '../../theory/notes';
+import { everyIn } from '../../theory/neck';
+import { MIDDLE_C, withSigns } from '../../theory/notes';
 import type { Instrument } from '../../theory/types';
 import { soundingSymbol } from '../../theory/voicings';
 import { readFrets } from '../../theory/voicings/frets';
@@ -33,6 +36,12 @@ export default function NameShapeScreen({
   };
   const { scene, chord, voicing, configure, onAction, play } =
     diagrams[instrument];
+  const { sound } = useServices();
+  useEffect(
+    () => sound.prepare(instrument, everyIn([MIDDLE_C - 20, MIDDLE_C + 16])),
+    [sound, instrument],
+  );
+
   const count = voicing?.notes.length ?? 0;
   const symbol = voicing && soundingSymbol(chord, voicing);
   const advice = count < 3 ? 'Tap some notes' : 'Try changing a note';

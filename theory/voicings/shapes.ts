@@ -19,10 +19,14 @@ export const shapeOf = (voicing: Voicing): HandShape =>
     ? { frets: voicing.frets, fingers: voicing.fingers }
     : { notes: voicing.notes, left: voicing.left };
 
-export const voicingFrom = (chord: Chord, shape: HandShape): Voicing =>
-  'frets' in shape
-    ? guitarVoicing(chord, shape.frets, shape.fingers)
-    : pianoVoicing(chord, shape.notes, shape.left);
+export function voicingFrom(chord: Chord, shape: HandShape): Voicing {
+  if ('frets' in shape) {
+    return guitarVoicing(chord, shape.frets, shape.fingers);
+  }
+  const voicing = pianoVoicing(chord, shape.notes, shape.left);
+  const listed = pianoVoicings(chord.symbol).find(it => it.id === voicing.id);
+  return { ...voicing, form: listed?.form };
+}
 
 /** False for a user's shape that no hand can hold. */
 export const isPlayable = (voicing: Voicing) =>
@@ -68,10 +72,17 @@ export function carryOver(
   }
   const { instrument, id, form, inversion } = voicing;
   const choices = voicingsOf(instrument, to.symbol);
-  if (voicingsOf(instrument, from.symbol)[0]?.id === id) {
+  const place = voicingsOf(instrument, from.symbol).findIndex(
+    it => it.id === id,
+  );
+  if (place === 0) {
     return choices[0];
   }
-  if (isRight && isPlayable(moved)) {
+  if (
+    place < 0
+      ? isRight && isPlayable(moved)
+      : choices.some(it => it.id === moved.id)
+  ) {
     return moved;
   }
   const alike = choices.filter(
@@ -79,5 +90,9 @@ export function carryOver(
       other.inversion === inversion &&
       other.notes.length === voicing.notes.length,
   );
-  return alike.find(other => other.form === form) ?? alike[0] ?? choices[0];
+  const ofForm = alike.filter(other => other.form === form);
+  const octaveAway = ofForm.find(({ notes }) =>
+    notes.every((note, index) => mod12(note - moved.notes[index]) === 0),
+  );
+  return octaveAway ?? ofForm[0] ?? alike[0] ?? choices[0];
 }

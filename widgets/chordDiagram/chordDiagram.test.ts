@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { pianoVoicings } from '../../theory/voicings';
 import { readFrets } from '../../theory/voicings/frets';
 import { chordSeed } from '../chordSeed';
 import { guitarChord } from '../guitarChord';
@@ -53,6 +54,25 @@ test.each([
 ])('in another key, %s', (_, chord, frets, key, id) => {
   expect(shownBy('guitar', guitar(chord, frets), key).voicing.id).toBe(id);
 });
+
+test.each(['C', 'D', 'F#', 'G', 'Bb'])(
+  'a piano voicing keeps its kind and its arrows in %s',
+  root => {
+    const captions = pianoVoicings('Dm9').map(voicing => {
+      const config = pianoChord.schema.parse(
+        chordSeed('piano', 'Dm9', C, voicing).config,
+      );
+      return texts(
+        pianoChord.draw(config, { ...scene, key: keyOf(root) }, frame),
+      ).at(-1);
+    });
+    expect(captions).toEqual(
+      pianoVoicings('Dm9').map(({ form }) =>
+        expect.stringContaining(`${form} · `),
+      ),
+    );
+  },
+);
 
 test('swiping stores the shape, and wraps at twelve unless all are asked for', () => {
   const config = guitarChord.schema.parse(chordSeed('guitar', 'C', C).config);
