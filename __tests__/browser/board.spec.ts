@@ -211,3 +211,24 @@ test('of a hundred cards only the near ones are mounted, and the keyboard goes o
     page.getByText('A dashboard can hold 100 widgets.'),
   ).toBeVisible();
 });
+
+test('a card grows to its text, and no handle hides what a drawing offers @phone', async ({
+  page,
+}) => {
+  const text = `${'A line\n\n'.repeat(14)}The end`;
+  await openWith(page, [
+    { type: 'guitarChord' },
+    { type: 'text', h: 5, config: { text } },
+  ]);
+  const bottomOf = async target => {
+    const { y, height } = await target.boundingBox();
+    return y + height;
+  };
+  await expect
+    .poll(() => bottomOf(card(page).last()))
+    .toBeGreaterThan(await bottomOf(page.getByText('The end')));
+
+  const { x, y, width, height } = await card(page).first().boundingBox();
+  await page.touchscreen.tap(x + width - 16, y + height - 18);
+  await expect(button(page, 'Undo')).toBeEnabled();
+});

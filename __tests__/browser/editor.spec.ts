@@ -184,3 +184,15 @@ test('the Editor and its sheets pass an accessibility audit', async ({
   await openSettings(card(page).first());
   expect(await faults()).toEqual([]);
 });
+
+test('the Viewer changes key for the viewing only', async ({ page }) => {
+  await page.goto('/starters/first-guitar-chords');
+  await setKey(page, 'D');
+  await expect(heading(card(page, 'Guitar chord').first())).toContainText('D');
+  await expect(
+    page.getByRole('button', { name: /^(Move|Resize) / }),
+  ).toHaveCount(0);
+  await button(page, 'Use as starting point').click();
+  await expect(titleField(page)).toHaveValue('First guitar chords');
+  await expect(keyButton(page)).toHaveAccessibleName('Key: G major');
+});

@@ -5,6 +5,7 @@ import {
   useReducer,
   useState,
 } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { Callout } from '../../controls/Callout';
 import { Loading } from '../../controls/States';
@@ -38,6 +39,14 @@ const Caption = styled(Detail).attrs({ $centred: true })`
   padding: 0 12px 8px;
 `;
 
+/** A view's height, which is taken to be the usual one so that the drawing need not wait. */
+function useHeight(usual: number) {
+  const [height, setHeight] = useState(usual);
+  const measure = ({ nativeEvent }: LayoutChangeEvent) =>
+    setHeight(Math.round(nativeEvent.layout.height) || height);
+  return [height, measure] as const;
+}
+
 interface Props extends Size {
   live: LiveWidget;
   /** How much of the height the card has grown by, to fit its drawing. */
@@ -53,8 +62,9 @@ export function CardFace(props: Props) {
   const { id, caption } = widget;
   const { need } = useBoard();
   const [helping, toggleHelp] = useReducer(shown => !shown, false);
-  const [captionHeight, setCaptionHeight] = useState(ONE_LINE_CAPTION);
-  const chrome = HEADER_HEIGHT + (caption ? captionHeight : 0);
+  const [headerHeight, measureHeader] = useHeight(HEADER_HEIGHT);
+  const [captionHeight, measureCaption] = useHeight(ONE_LINE_CAPTION);
+  const chrome = headerHeight + (caption ? captionHeight : 0);
   const height = Math.max(HEADER_HEIGHT, props.height - chrome);
 
   // A drawing is given the room that the layout stores, or growing would change what it needs.
@@ -90,6 +100,7 @@ export function CardFace(props: Props) {
         {...{ live, title, width, fullScreen, helping }}
         detail={[detail, swipes && 'swipe'].filter(Boolean).join(' · ')}
         onHelp={toggleHelp}
+        onLayout={measureHeader}
       />
       <Well>
         {drawing && (
@@ -111,17 +122,7 @@ export function CardFace(props: Props) {
           </Help>
         )}
       </Well>
-      {caption ? (
-        <Caption
-          onLayout={({ nativeEvent }) =>
-            setCaptionHeight(
-              Math.round(nativeEvent.layout.height) || captionHeight,
-            )
-          }
-        >
-          {caption}
-        </Caption>
-      ) : null}
+      {caption ? <Caption onLayout={measureCaption}>{caption}</Caption> : null}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from '../../controls/Icon';
 import { useStable } from '../../controls/useStable';
@@ -12,14 +12,13 @@ export const HEADER_HEIGHT = TOUCH_SIZE;
 export const GRIP_WIDTH = 36;
 const BUTTON_WIDTH = 44;
 const TITLE_SIZE = 18;
-const EN_SPACE = '\u2002';
 /** The width that a title is sure of, and those of cards that have room for further buttons. */
 const ROOM_FOR = { title: 100, help: 400, fullScreen: 520 };
 
 export const HeaderBar = styled.View<{ $gripped: boolean }>`
   flex-direction: row;
   align-items: center;
-  height: ${HEADER_HEIGHT}px;
+  min-height: ${HEADER_HEIGHT}px;
   padding-left: ${({ $gripped }) => ($gripped ? GRIP_WIDTH : 16)}px;
   background-color: ${({ theme }) => theme.panel};
 `;
@@ -29,10 +28,15 @@ export const CardTitle = styled(Body).attrs({ numberOfLines: 1 })`
   line-height: 1.375rem;
 `;
 
+/** The detail goes under the title when it does not fit beside it. */
 const Name = styled(Touch)`
   flex: 1;
-  justify-content: center;
-  height: ${HEADER_HEIGHT}px;
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: baseline;
+  column-gap: 8px;
+  min-height: ${HEADER_HEIGHT}px;
 `;
 
 const Square = styled(Touch)`
@@ -69,6 +73,7 @@ interface Props {
   fullScreen?: boolean;
   helping: boolean;
   onHelp: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function CardHeader(props: Props) {
@@ -82,33 +87,25 @@ export function CardHeader(props: Props) {
   );
   const sheetName = editable ? 'Settings' : 'Options';
 
-  const withHelp = width >= ROOM_FOR.help || helping;
+  const withHelp = width >= ROOM_FOR.help || helping || fullScreen;
   const withFullScreen = width >= ROOM_FOR.fullScreen || fullScreen;
-  const roomBeside = (...buttons: unknown[]) =>
-    (width - GRIP_WIDTH - buttons.filter(Boolean).length * BUTTON_WIDTH) /
-    fontScale;
-  const titleWidth = textWidth(title, TITLE_SIZE);
   // The title opens the sheet too, so that button gives way to it.
+  const titleWidth = Math.min(
+    textWidth(title, TITLE_SIZE * fontScale),
+    ROOM_FOR.title,
+  );
   const withSheet =
-    !fullScreen &&
-    roomBeside(togglePlay, true) >= Math.min(titleWidth, ROOM_FOR.title);
-  const stacked =
-    fontScale <= 1.1 &&
-    roomBeside(togglePlay, withHelp, withFullScreen, withSheet) <
-      titleWidth + textWidth(`  ${detail}`, 14);
+    !fullScreen && width >= GRIP_WIDTH + titleWidth + 2 * BUTTON_WIDTH;
 
   return (
-    <HeaderBar $gripped={editable && !fullScreen}>
+    <HeaderBar $gripped={editable && !fullScreen} onLayout={props.onLayout}>
       <Name
         role="button"
         aria-label={`${`${title} ${detail}`.trim()}: ${sheetName.toLowerCase()}`}
         onPress={openSheet}
       >
-        <CardTitle>
-          {title}
-          {detail && !stacked ? <Detail>{EN_SPACE + detail}</Detail> : null}
-        </CardTitle>
-        {detail && stacked ? <Detail numberOfLines={1}>{detail}</Detail> : null}
+        <CardTitle>{title}</CardTitle>
+        {detail ? <Detail numberOfLines={1}>{detail}</Detail> : null}
       </Name>
       {togglePlay && (
         <HeaderButton

@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
 import { Icon } from '../../controls/Icon';
 import { onKeys } from '../../controls/keys';
+import { TOUCH_SIZE } from '../../Elements';
 import type { Pull } from '../../model/gridView';
 import { GRIP_WIDTH, HEADER_HEIGHT } from './CardHeader';
 import { useBoard } from './context';
@@ -28,20 +29,41 @@ const Corner = styled.View`
   position: absolute;
   right: -${OVERHANG}px;
   bottom: -${OVERHANG}px;
-  padding: 10px ${OVERHANG + 2}px ${OVERHANG + 2}px 10px;
+  width: ${2 * OVERHANG}px;
+  height: ${2 * OVERHANG}px;
   cursor: pointer;
+`;
+
+/** The corner runs along the card's two edges, and leaves the drawing's own corner to be tapped. */
+const Arm = styled.View<{ $upright?: boolean }>`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  width: ${({ $upright }) => ($upright ? OVERHANG + 8 : TOUCH_SIZE)}px;
+  height: ${({ $upright }) => ($upright ? TOUCH_SIZE : OVERHANG + 8)}px;
+`;
+
+const Mark = styled.View`
+  margin: -5px;
+  pointer-events: none;
 `;
 
 const LOOKS = {
   move: {
     Frame: Grip,
     verb: 'Move',
-    icon: <Icon name="drag-vertical" tone="inkMuted" />,
+    face: <Icon name="drag-vertical" tone="inkMuted" />,
   },
   resize: {
     Frame: Corner,
     verb: 'Resize',
-    icon: <Icon name="resize-bottom-right" tone="line" size={16} />,
+    face: [
+      <Arm key="side" $upright />,
+      <Arm key="foot" />,
+      <Mark key="mark">
+        <Icon name="resize-bottom-right" tone="line" size={16} />
+      </Mark>,
+    ],
   },
 };
 
@@ -52,7 +74,7 @@ interface Props extends Pick<Pull, 'id' | 'handle'> {
 
 /** A card's grip or corner, for finger, mouse, arrow keys and screen reader. */
 export const Handle = memo(({ id, handle, name, drag }: Props) => {
-  const { Frame, verb, icon } = LOOKS[handle];
+  const { Frame, verb, face } = LOOKS[handle];
   const { pointer, scrolled, begin, drop } = drag;
   const { nudge } = useBoard();
   const pan = usePanGesture({
@@ -96,7 +118,7 @@ export const Handle = memo(({ id, handle, name, drag }: Props) => {
         }
         {...onKeys(nudges)}
       >
-        {icon}
+        {face}
       </Frame>
     </GestureDetector>
   );
