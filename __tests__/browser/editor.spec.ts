@@ -1,4 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
+import { makeAccount } from '../stack';
+import { enterLogin } from './accounts';
 import {
   addWidget,
   card,
@@ -195,4 +197,23 @@ test('the Viewer changes key for the viewing only', async ({ page }) => {
   await button(page, 'Use as starting point').click();
   await expect(titleField(page)).toHaveValue('First guitar chords');
   await expect(keyButton(page)).toHaveAccessibleName('Key: G major');
+});
+
+test('a paid tool opens once a guest has signed in, and says when it is offline', async ({
+  page,
+  context,
+}) => {
+  const user = await makeAccount('plus');
+  await newDashboard(page);
+  await button(page, 'Share').click();
+  await button(page, 'Get Plus').click();
+  await enterLogin(page, user);
+  await expect(sheet(page)).toHaveAccessibleName(/Share/);
+  await closeSheet(page);
+
+  await context.setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  await button(page, 'Share').click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(sheet(page)).toBeHidden();
 });

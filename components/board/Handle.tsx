@@ -44,7 +44,7 @@ const Arm = styled.View<{ $upright?: boolean }>`
 `;
 
 const Mark = styled.View`
-  margin: -5px;
+  margin: -6px;
   pointer-events: none;
 `;
 

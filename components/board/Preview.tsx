@@ -17,6 +17,7 @@ import type { Key } from '../../theory/types';
 import { Painting } from '../painter/Painting';
 import { BrokenCard } from './BrokenCard';
 import { CardTitle, HEADER_HEIGHT, HeaderBar } from './CardHeader';
+import { BORDER } from './DrawingWindow';
 
 /** A preview is a board of twice its width, at half size. */
 const SCALE = 0.5;
@@ -44,8 +45,8 @@ function Still({
   }
   const { kind, config } = open;
   const room = {
-    width: width - 2,
-    height: Math.max(1, height - 2 - HEADER_HEIGHT),
+    width: width - 2 * BORDER,
+    height: Math.max(1, height - 2 * BORDER - HEADER_HEIGHT),
   };
   const { title } = kind.heading(config, scene);
   return (

@@ -22,12 +22,7 @@ const LEAST_SIDE = 96;
 
 const { placed, lifted } = StyleSheet.create({
   placed: { position: 'absolute' },
-  // Without a back face, a browser moves the card as a layer and paints nothing.
-  lifted: {
-    zIndex: 1,
-    backfaceVisibility: 'hidden',
-    boxShadow: '0 6px 24px #00000080',
-  },
+  lifted: { zIndex: 1, boxShadow: '0 6px 24px #00000080' },
 });
 
 const Border = styled(Card)<{ $marked: boolean }>`

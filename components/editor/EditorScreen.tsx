@@ -7,6 +7,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { Editor } from './Editor';
 import { ReadOnly } from './ReadOnly';
 import { useEditing } from './useEditing';
+import { OpenToolProvider } from './useTools';
 
 const lockOn = (summary?: Summary) =>
   summary?.deletedAt
@@ -19,7 +20,11 @@ export default function EditorScreen({ route }: ScreenProps<{ id: string }>) {
     lockOn(summaries?.find(summary => summary.id === id)),
   );
   // Locking or unlocking opens it afresh, from what was last saved.
-  return <Opened key={id + locked} id={id} locked={locked} />;
+  return (
+    <OpenToolProvider key={id}>
+      <Opened key={locked} id={id} locked={locked} />
+    </OpenToolProvider>
+  );
 }
 
 function Opened({ id, locked }: { id: string; locked?: string }) {

@@ -1,9 +1,11 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useDispatch, useDraft } from '../../contexts/draft';
+import { useAccount } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { BackButton, HeaderPanel } from '../../controls/Screen';
+import { textWidth } from '../../drawing/measure';
 import { Line } from '../../Elements';
 import type { Editing } from '../../services/shelf/types';
 import { KeyButton } from '../fields/KeyButton';
@@ -17,15 +19,43 @@ const ONE_LINE = 720;
 const LABELS = 960;
 const TOOLS_IN_VIEW = 1280;
 
+/** The width of Back and the labelled cloud. A guest's label is the longer. */
+const BESIDE_TITLE = { member: 200, guest: 272 };
+
+/** With large text, the buttons go to a line of their own. */
 const Halves = styled.View<{ $abreast: boolean }>`
   flex-direction: ${({ $abreast }) => ($abreast ? 'row' : 'column')};
-  justify-content: space-between;
+  flex-wrap: ${({ $abreast }) => ($abreast ? 'wrap' : 'nowrap')};
   gap: 8px;
 `;
 
-const Naming = styled(Line)`
-  flex-shrink: 1;
+const NamingLine = styled(Line)<{ $abreast: boolean }>`
+  flex-grow: 1;
+  flex-basis: ${({ $abreast }) => ($abreast ? '16rem' : 'auto')};
 `;
+
+/** The cloud is labelled when the whole title still fits beside it. */
+function Naming({ editing, abreast }: { editing: Editing; abreast: boolean }) {
+  const { title } = useDraft().content;
+  const [room, setRoom] = useState(0);
+  const needed =
+    textWidth(title, 24) + BESIDE_TITLE[useAccount() ? 'member' : 'guest'];
+  const { fontScale } = useWindowDimensions();
+  const labelled = abreast && room >= needed * fontScale;
+  return useMemo(
+    () => (
+      <NamingLine
+        $abreast={abreast}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      >
+        <BackButton />
+        <TitleField grow={!abreast} />
+        <CloudButton editing={editing} labelled={labelled} />
+      </NamingLine>
+    ),
+    [editing, abreast, labelled],
+  );
+}
 
 function StepButton({ type }: { type: 'undo' | 'redo' }) {
   const { past, future } = useDraft();
@@ -61,11 +91,7 @@ export function Toolbar({ id, editing, onAdd }: Props) {
   return (
     <HeaderPanel>
       <Halves $abreast={oneLine}>
-        <Naming>
-          <BackButton />
-          <TitleField grow={!oneLine} />
-          <CloudButton editing={editing} labelled={fits(LABELS)} />
-        </Naming>
+        <Naming editing={editing} abreast={oneLine} />
         <Line>
           <KeyButton grow={!oneLine} />
           <StepButton type="undo" />

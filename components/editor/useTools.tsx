@@ -1,5 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { Suspense, useCallback, useState, type ComponentType } from 'react';
+import {
+  createContext,
+  Suspense,
+  use,
+  useCallback,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useDispatch, useDraft } from '../../contexts/draft';
 import { useServices } from '../../contexts/services';
@@ -10,6 +18,15 @@ import type { Editing } from '../../services/shelf/types';
 import { useGate } from '../plans/useGate';
 import type { Tool, ToolSheetProps } from './tool';
 import { useToolList } from './tools';
+
+const OpenToolContext = createContext<
+  [Tool | undefined, (tool: Tool | undefined) => void]
+>([undefined, () => {}]);
+
+/** Outlives the Editor, which starts afresh when a guest signs in on the way to a paid tool. */
+export function OpenToolProvider({ children }: PropsWithChildren) {
+  return <OpenToolContext value={useState<Tool>()}>{children}</OpenToolContext>;
+}
 
 interface SheetProps extends Omit<ToolSheetProps, 'content'> {
   Sheet: ComponentType<ToolSheetProps>;
@@ -36,7 +53,7 @@ export function useTools(id: string, editing: Editing) {
   const tools = useToolList(id);
   const dispatch = useDispatch();
   const gate = useGate();
-  const [opened, setOpened] = useState<Tool>();
+  const [opened, setOpened] = use(OpenToolContext);
 
   async function begin(tool: Tool) {
     if (tool.needsConnection && !online.get()) {
