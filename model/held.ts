@@ -52,7 +52,7 @@ export function deletedAtOf({ move, standing }: Held) {
 
 /** Takes in an edit made on this device. Taking it twice changes nothing. */
 export function withEdit(held: Held | undefined, edit: Edit): Held {
-  if (!held) {
+  if (!held || (held.damaged && held.move?.deleted)) {
     const createdAt = edit.editedAt;
     return { format: 1, createdAt, copies: [edit], unsent: true };
   }

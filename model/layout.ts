@@ -46,7 +46,7 @@ const layoutSchema = z.object({
 const laterFormat = z.object({ format: z.number().check(z.gt(FORMAT)) });
 
 /** No character takes more than three bytes, so most layouts need no encoding. */
-const isTooLarge = (layout: string) =>
+export const isTooLarge = (layout: string) =>
   layout.length * 3 > LIMITS.layoutBytes &&
   new TextEncoder().encode(layout).length > LIMITS.layoutBytes;
 

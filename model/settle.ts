@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { moveSchema, type Move } from './held';
+import { isTooLarge } from './layout';
 import { descends, editIdOf } from './lineage';
 import {
   currentEdit,
@@ -18,7 +19,10 @@ const SET_ASIDE_KEPT = 20;
 export const submissionSchema = z.object({
   ownerId: z.string(),
   id: idSchema,
-  step: z.union([editSchema, moveSchema]),
+  step: z.union([
+    editSchema.check(z.refine(edit => !isTooLarge(edit.snapshot.layout))),
+    moveSchema,
+  ]),
   sentAt: z.number(),
 });
 

@@ -28,11 +28,10 @@ export function createSync(
     const pulling = mustPull || Boolean(mended);
     waiting = mustPull = false;
     const refusals: unknown[] = [];
-    // Reading comes last, so that it passes over what has just been written.
-    const steps = [() => push(desk), results.push];
-    for (const step of pulling
-      ? [...steps, () => pull(desk, mended), results.pull, steps[0]]
-      : steps) {
+    const sending = [() => push(desk), results.push];
+    // A pull after sending passes over what was sent, and may show room for a dashboard that had none.
+    const reading = [() => pull(desk, mended), results.pull, () => push(desk)];
+    for (const step of pulling ? [...sending, ...reading] : sending) {
       await step().catch(error => refusals.push(error));
       if (refusals.some(isOffline)) {
         break;

@@ -17,9 +17,11 @@ const outboxKey = (owner: string) => `${prefixOf(owner)}outbox`;
 
 /** Game results: each is written once under its own id, so sending it again adds nothing. */
 export function createResultLog(desk: Desk) {
-  const { storage, owner, ask, notices } = desk;
+  const { storage, owner, ask, notices, plan } = desk;
   const cursor = cursorOf(desk, 'gameResults');
   const all = watchable<Result[] | undefined>(undefined);
+  const refused = new Set<string>();
+  plan.subscribe(() => refused.clear());
 
   const outboxOf = async (whose: string) =>
     fromJson(idsSchema, await storage.getItem(outboxKey(whose))) ?? [];
@@ -92,9 +94,12 @@ export function createResultLog(desk: Desk) {
 
     /** One that the rules refuse waits: for a pull to show that it arrived before, or for a plan that allows it. */
     async push() {
-      for (const result of await unsentOf(owner)) {
+      const unsent = await unsentOf(owner);
+      for (const result of unsent.filter(({ id }) => !refused.has(id))) {
         if (await ask(({ records }) => records.addResult(owner, result))) {
           await inTurn(desk, () => keep([result], 'sent'));
+        } else {
+          refused.add(result.id);
         }
       }
     },
