@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import {
   initialWindowMetrics,
@@ -23,9 +23,13 @@ export function App({ services }: { services: Services }) {
   const [queries] = useState(
     () =>
       new QueryClient({
-        defaultOptions: { queries: AT_ONCE, mutations: AT_ONCE },
+        defaultOptions: {
+          queries: AT_ONCE,
+          mutations: { ...AT_ONCE, gcTime: 0 },
+        },
       }),
   );
+  useEffect(() => () => queries.clear(), [queries]);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queries}>
