@@ -129,7 +129,7 @@ test('an update waits until the app is closed, and keeps the last edit', async (
       Boolean((await navigator.serviceWorker.ready).waiting),
     );
   await expect.poll(waits(page)).toBe(true);
-  await titleField(page).pressSequentially(' and after');
+  await titleField(page).fill('Before and after');
   const address = page.url();
   await page.goto('about:blank');
 
