@@ -40,9 +40,14 @@ async function finish(server: Server, job: AiJob, slot: Claim, made: Made) {
     transaction
       .update(jobsIn(server.db).doc(job.id), change)
       .update(slot.ref, { heldUntil: slot.resetsAt }, slot.own);
-  await (content
-    ? createDashboard(server, { ownerId: job.userId, id, content }, close)
-    : server.db.runTransaction(async transaction => close(transaction)));
+  if (content) {
+    // Each locks its owner's record, so many at once would time each other out.
+    await queued(job.userId, () =>
+      createDashboard(server, { ownerId: job.userId, id, content }, close),
+    );
+  } else {
+    await server.db.runTransaction(async transaction => close(transaction));
+  }
   return { ...job, ...change };
 }
 
