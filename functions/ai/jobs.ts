@@ -17,6 +17,7 @@ import {
   slotsIn,
   type Claim,
 } from './limits';
+import { queued } from './queued';
 
 const KEPT_DAYS = 30;
 
