@@ -142,7 +142,7 @@ test('a layout that is broken or too large shows a notice', async ({
 test('an author can be hidden and shown again', async ({ page }) => {
   await openAs(page, 'free');
   const { title } = await openPublished(page);
-  await button(page, 'Options').click();
+  await button(page, 'More').click();
   await rows(page, 'Hide this author').click();
   await expect(page.getByText('No dashboard matches')).toBeVisible();
   await button(page, 'Hidden authors').click();
@@ -160,7 +160,7 @@ test('a report reaches a moderator, who takes the dashboard down', async ({
   const member = await browser.newPage();
   await openAsGuest(member);
   const { title } = await openPublished(member);
-  await button(member, 'Options').click();
+  await button(member, 'More').click();
   await rows(member, 'Report this dashboard').click();
   await enterLogin(member, await makeAccount());
   await choose(member, 'What is wrong?', 'Spam or misleading');

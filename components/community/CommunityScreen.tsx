@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAccount } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
@@ -12,6 +13,9 @@ import type { Option } from '../../widgets/kind';
 import { InstrumentToggles } from './InstrumentToggles';
 import { Listings } from './Listings';
 import { useHiddenAuthors } from './useHiddenAuthors';
+
+/** Below this width the instruments' names would squeeze the search field. */
+const LABELS_FROM = 375;
 
 const ORDER_OPTIONS: Option<Search['order']>[] = [
   { value: 'updatedAt', label: 'Newest' },
@@ -50,6 +54,7 @@ function Shortcuts() {
 
 export default function CommunityScreen() {
   const wide = useWide();
+  const { width, fontScale } = useWindowDimensions();
   const [search, setSearch] = useState<Search>({
     text: '',
     order: 'updatedAt',
@@ -75,6 +80,7 @@ export default function CommunityScreen() {
           onChange={text => change({ text })}
         />
         <InstrumentToggles
+          iconOnly={width < LABELS_FROM * fontScale}
           isOn={tag => tag === search.tag}
           onChange={(tag, on) => change({ tag: on ? tag : undefined })}
         />

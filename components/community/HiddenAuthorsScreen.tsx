@@ -35,7 +35,7 @@ export default function HiddenAuthorsScreen() {
         <Empty
           icon="account"
           title="Nobody is hidden"
-          text="To hide an author, open one of their dashboards and choose Options."
+          text="To hide an author, open one of their dashboards and choose More."
         />
       )}
       {authors?.length ? (

@@ -16,10 +16,12 @@ import { Failure } from './Failure';
 
 interface Props {
   source: Source;
+  /** It stays mounted, so that closing it loses nothing typed. */
+  open: boolean;
   onClose: () => void;
 }
 
-export function ReportSheet({ source, onClose }: Props) {
+export function ReportSheet({ source, open, onClose }: Props) {
   const { notices } = useServices();
   const [reason, setReason] = useState<Complaint['reason']>();
   const [note, setNote] = useState('');
@@ -30,6 +32,9 @@ export function ReportSheet({ source, onClose }: Props) {
       notices.post({ text: 'Report sent. Thank you.' });
     },
   });
+  if (!open) {
+    return null;
+  }
   return (
     <Sheet title="Report this dashboard" onClose={onClose}>
       <Labelled label="What is wrong?">

@@ -1,7 +1,7 @@
 import { Callout } from '../../controls/Callout';
 import { HoldButton } from '../../controls/HoldButton';
 import { Loading } from '../../controls/States';
-import { Body } from '../../Elements';
+import { Body, Detail } from '../../Elements';
 import type { ToolSheetProps } from '../editor/tool';
 import { AccessSheet, type AccessProps } from './AccessSheet';
 import { Failure } from './Failure';
@@ -9,7 +9,8 @@ import { LinkPanel } from './LinkPanel';
 import { PaidButton } from './PaidButton';
 import { useAccessChange } from './useAccess';
 
-function ShareForm({ id, content, access: { token }, onClose }: AccessProps) {
+function ShareForm({ id, content, access, onClose }: AccessProps) {
+  const { token, published } = access;
   const share = useAccessChange('share', id);
   const revoke = useAccessChange('revokeLink', id);
   if (revoke.isPending) {
@@ -22,6 +23,12 @@ function ShareForm({ id, content, access: { token }, onClose }: AccessProps) {
         copy. They see your display name and your latest edits, and can't change
         yours.
       </Body>
+      {published && (
+        <Detail>
+          It is also published, so anyone can find it in Community without a
+          link.
+        </Detail>
+      )}
       {token ? (
         <>
           <LinkPanel title={content.title} token={token} />

@@ -13,7 +13,7 @@ import { Awaiting } from './Awaiting';
 import { useKeptFresh, useReload } from './queries';
 import { bylineOf } from './rowOf';
 import { useCopy } from './useCopy';
-import { useOptions } from './useOptions';
+import { useMoreMenu } from './useMoreMenu';
 
 const deadLink = (
   <Empty
@@ -61,17 +61,12 @@ function Visit({ source }: { source: Source }) {
   const snapshot = viewing?.snapshot;
   const opened = useMemo(() => snapshot && read(snapshot), [snapshot]);
   const copy = useCopy(source);
-  const options = useOptions(source);
+  const menu = useMoreMenu(source);
   const isOwn = useAccount()?.id === viewing?.authorId;
   const byLink = 'token' in source;
 
   const actions = viewing && !isOwn && (
-    <Button
-      label="Options"
-      icon="dots-horizontal"
-      iconOnly
-      onPress={options.open}
-    />
+    <Button label="More" icon="dots-horizontal" iconOnly onPress={menu.open} />
   );
   return (
     <>
@@ -101,7 +96,7 @@ function Visit({ source }: { source: Source }) {
           )}
         </Screen>
       )}
-      {options.sheet}
+      {menu.sheets}
     </>
   );
 }

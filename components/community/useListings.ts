@@ -2,10 +2,13 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useBackend } from '../../contexts/backend';
 import { keysFor, type Search } from '../../model/community/search';
-import { FRESH_MS, useKeptFresh } from './queries';
+import { useKeptFresh } from './queries';
 import { useHiddenAuthors } from './useHiddenAuthors';
 
 const TYPING_MS = 200;
+
+/** Less than it takes to rename a dashboard and come back. */
+const FRESH_MS = 5000;
 
 /** The text as it stood at the last pause in typing. */
 function usePaused(text: string) {
