@@ -39,14 +39,15 @@ function Workshop() {
     />
   );
   return (
-    <Screen title={TITLE} actions={wide && kinds} filters={!wide && kinds}>
-      {kind === 'dashboard' && <DashboardForm />}
-      <Activity mode={kind === 'chord' ? 'visible' : 'hidden'}>
-        <Column>
+    <Screen title={TITLE} filters={!wide && kinds}>
+      <Column>
+        {wide && kinds}
+        {kind === 'dashboard' && <DashboardForm />}
+        <Activity mode={kind === 'chord' ? 'visible' : 'hidden'}>
           <ChordForm onChord={setChord} />
-          {chord ? <ChordResult key={chord} symbol={chord} /> : null}
-        </Column>
-      </Activity>
+          {chord ? <ChordResult key={chord} chord={chord} /> : null}
+        </Activity>
+      </Column>
     </Screen>
   );
 }

@@ -1,8 +1,6 @@
 import styled from 'styled-components/native';
 import { Heading, Line, Stack } from '../../Elements';
-import { usualVoicings } from '../../model/ai';
 import { withSigns } from '../../theory/notes';
-import type { Voicing } from '../../theory/voicings';
 import { AddToDashboard } from '../chords/AddToDashboard';
 import { useDiagram } from '../chords/useDiagram';
 import { DrawingSetting } from '../fields/DrawingSetting';
@@ -11,38 +9,33 @@ const Half = styled.View`
   flex: 1 1 160px;
 `;
 
-function Diagram({ instrument, name }: Voicing) {
-  const { kind, config, scene, onAction } = useDiagram(instrument, {
-    chord: name,
-  });
-  return (
-    <Half>
-      <DrawingSetting
-        onAction={onAction}
-        field={{
-          kind: 'drawing',
-          label: kind.name,
-          height: 250,
-          draw: frame => kind.draw(config, scene, frame),
-        }}
-      />
-    </Half>
-  );
-}
-
-export function ChordResult({ symbol }: { symbol: string }) {
-  const voicings = usualVoicings(symbol);
+/** A generated chord's diagrams, to play, swipe through and add as they are shown. */
+export function ChordResult({ chord }: { chord: string }) {
+  const diagrams = [
+    useDiagram('guitar', { chord }),
+    useDiagram('piano', { chord }),
+  ];
   return (
     <Stack>
       <Heading role="heading" aria-level={2} aria-live="polite">
-        {withSigns(symbol)}
+        {withSigns(chord)}
       </Heading>
       <Line $wrap>
-        {voicings.map(voicing => (
-          <Diagram key={voicing.id} {...voicing} />
+        {diagrams.map(({ kind, config, scene, onAction }) => (
+          <Half key={kind.name}>
+            <DrawingSetting
+              onAction={onAction}
+              field={{
+                kind: 'drawing',
+                label: kind.name,
+                height: 250,
+                draw: frame => kind.draw(config, scene, frame),
+              }}
+            />
+          </Half>
         ))}
       </Line>
-      <AddToDashboard voicings={voicings} />
+      <AddToDashboard voicings={diagrams.flatMap(it => it.voicing ?? [])} />
     </Stack>
   );
 }

@@ -36,7 +36,7 @@ export function Description({ wish, errorOf, onChange }: WishProps) {
       />
       <Line $gap={16}>
         <Fill>
-          <Detail>Style, key, chords, instrument, level</Detail>
+          <Detail>Style, key, chords or level</Detail>
         </Fill>
         <Detail $tone={length > AI_LIMITS.prompt ? 'danger' : undefined}>
           {length} / {AI_LIMITS.prompt}

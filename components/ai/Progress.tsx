@@ -1,15 +1,13 @@
 import { useOnline } from '../../contexts/services';
-import { Callout } from '../../controls/Callout';
-import { Column } from '../../controls/Screen';
 import { Empty, Loading } from '../../controls/States';
-import { Detail } from '../../Elements';
+import { Detail, Heading } from '../../Elements';
 import { wishText, type Wish } from '../../model/ai';
 import { OFFLINE } from '../../model/Refusal';
 
 export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: boolean }) {
   const connected = useOnline() && !cutOff;
   return (
-    <Column>
+    <>
       {connected ? (
         <Loading text="Building your dashboard…" />
       ) : (
@@ -19,10 +17,10 @@ export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: boolean }) {
           text="This carries on by itself once the server can be reached."
         />
       )}
-      <Callout text={wishText(wish)} />
+      <Heading $centred>“{wishText(wish)}”</Heading>
       <Detail $centred>
         You can leave this screen. The dashboard will turn up on Home.
       </Detail>
-    </Column>
+    </>
   );
 }

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { openWidget } from '../../model/content';
 import { contentOf, snapshotOf } from '../../model/snapshot';
 import { mod12, pitchClass } from '../../theory/notes';
-import { voicingsOf } from '../../theory/voicings';
 import { shownBy } from '../../widgets/chordDiagram/config';
 import { readMarkdown } from '../../widgets/text/markdown';
 import { chordFor, dashboardFor, namedChord } from './make';
@@ -152,10 +151,9 @@ test('voicings suit the level', async () => {
     const content = await build(
       briefOf('C major', 'C F G Am', { instrument, level }),
     );
-    return ofType(content, /Chord/).map(it => {
-      const { id, name } = shownBy(instrument, it.config, content.key).voicing;
-      return voicingsOf(instrument, name).find(one => one.id === id).form;
-    });
+    return ofType(content, /Chord/).map(
+      it => shownBy(instrument, it.config, content.key).voicing.form,
+    );
   }
   expect(await formsAt('guitar', 'beginner')).not.toContain('barre');
   expect(await formsAt('guitar', 'intermediate')).toEqual([
