@@ -32,7 +32,7 @@ test('check 6: open chords that start on string 5', async ({ page }) => {
 
   const seen = new Set();
   await expect(async () => {
-    await tiles(page).last().scrollIntoViewIfNeeded();
+    await tiles(page).evaluateAll(all => all.at(-1).scrollIntoView());
     const names = await tiles(page).evaluateAll(all =>
       all.map(tile => tile.ariaLabel),
     );

@@ -43,7 +43,7 @@ export function Results({ search, onSearch, ...filtering }: Props) {
       instrument={instrument}
       sections={[{ items }]}
       subject={JSON.stringify([instrument, search, filters])}
-      onEndReached={more}
+      onLastDrawn={more}
       onPress={({ id }) =>
         navigation.navigate('Chord', { instrument, voicing: id })
       }

@@ -23,10 +23,19 @@ interface Props extends Omit<ListProps, 'tileWidth' | 'keyOf' | 'renderTile'> {
   instrument: Instrument;
   chosen?: Voicing;
   onPress: (voicing: Voicing) => void;
+  /** Surer than `onEndReached`, which is missed if scrolling ends before the last row is drawn. */
+  onLastDrawn?: () => void;
 }
 
-export function VoicingList({ instrument, chosen, onPress, ...list }: Props) {
+export function VoicingList({
+  instrument,
+  chosen,
+  onPress,
+  onLastDrawn,
+  ...list
+}: Props) {
   const { leftHanded } = useViewpoint();
+  const last = list.sections.at(-1)?.items.at(-1);
   const press = useStable(onPress);
   return (
     <Inset>
@@ -40,6 +49,7 @@ export function VoicingList({ instrument, chosen, onPress, ...list }: Props) {
             {...{ voicing, width, leftHanded }}
             chosen={voicing.id === chosen?.id}
             onPress={press}
+            onDrawn={voicing === last ? onLastDrawn : undefined}
           />
         )}
         ListHeaderComponent={<TopGap />}

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useReducer } from 'react';
+import { useStable } from '../../controls/useStable';
 
 /** Work stops at either limit, so that a frame can be drawn. */
 const SLICE = { ms: 12, items: 6 };
@@ -43,9 +44,9 @@ export function usePages<Item>(
       return () => clearTimeout(timer);
     }
   });
-  function more() {
+  const more = useStable(() => {
     pager.wanted = pager.items.length + size;
     refresh();
-  }
+  });
   return { items: pager.items, done: pager.done, more };
 }
