@@ -4,6 +4,8 @@ import { adding, useDispatch, useDraft } from '../../contexts/draft';
 import { Sheet } from '../../controls/Sheet';
 import { Body, Detail, Fill, Stack, Touch } from '../../Elements';
 import { kindOf, WIDGET_TYPES } from '../../widgets';
+import type { Seed } from '../../widgets/kind';
+import GenerateChord from '../ai/GenerateChord';
 import { Thumbnail } from '../painter/Thumbnail';
 
 const Row = styled(Touch)`
@@ -19,6 +21,10 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
     () => WIDGET_TYPES.map(type => ({ type, config: {}, key })),
     [key],
   );
+  function add(seeds: Seed[]) {
+    dispatch(adding(seeds));
+    onClose();
+  }
   return (
     <Sheet title="Add a widget" onClose={onClose}>
       <Stack>
@@ -30,10 +36,7 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
               role="button"
               aria-label={name}
               accessibilityHint={summary}
-              onPress={() => {
-                dispatch(adding([{ type: cover.type }]));
-                onClose();
-              }}
+              onPress={() => add([{ type: cover.type }])}
             >
               <Thumbnail cover={cover} width={112} height={80} />
               <Fill>
@@ -43,6 +46,7 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
             </Row>
           );
         })}
+        <GenerateChord inKey={key} onAdd={add} onClose={onClose} />
       </Stack>
     </Sheet>
   );
