@@ -6,7 +6,8 @@ import { snapshotSchema, type Edit } from './snapshot';
 /** How long a deleted dashboard can be restored. */
 export const DELETED_MS = LIMITS.deletedDays * 86_400_000;
 
-export const idSchema = z.string().check(z.regex(/^[\w-]{1,128}$/));
+/** Firestore reserves ids such as `__name__`. */
+export const idSchema = z.string().check(z.regex(/^(?!__)[\w-]{1,128}$/));
 
 /** An edit that was kept as a version: it lost to a later one, or the plan did not allow it. */
 export const setAsideSchema = z.object({
