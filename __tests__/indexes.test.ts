@@ -5,6 +5,7 @@ import { fieldOverrides, indexes } from '../firestore.indexes.json';
 
 /** The collections that each file's composite queries run on. */
 const COLLECTIONS = {
+  'functions/ai/limits.ts': ['aiJobs'],
   'functions/dashboards/store.ts': ['dashboards'],
   'services/firebase/records.ts': ['dashboards', 'gameResults'],
 };
