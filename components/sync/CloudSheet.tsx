@@ -6,7 +6,7 @@ import { useShelf } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
 import { Sheet } from '../../controls/Sheet';
-import { Body } from '../../Elements';
+import { Body, Stack } from '../../Elements';
 import type { Editing } from '../../services/shelf/types';
 import { Problems } from './Problems';
 import type { Status } from './status';
@@ -60,13 +60,13 @@ export function CloudSheet({ status, editing, onClose }: Props) {
       {account ? (
         <SyncNow />
       ) : (
-        <>
+        <Stack $gap={16}>
           <Body>
             As a guest, your work is on this device alone. Sign in to keep it in
             an account and open it anywhere.
           </Body>
           <Button label="Sign in" icon="login" onPress={signIn} />
-        </>
+        </Stack>
       )}
     </Sheet>
   );
