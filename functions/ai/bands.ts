@@ -7,17 +7,18 @@ import type { Scene, Seed } from '../../widgets/kind';
 
 /** The narrowest board that shows a layout as it is stored. */
 const BOARD_WIDTH = 1080;
-/** A card's header and borders. */
-const TRIM = { width: 2, height: 50 };
+/** A card's header, caption and borders. */
+const TRIM = { width: 2, height: 50, caption: 28 };
 
 /** The fewest rows, from its own height up, in which a card does not scroll. */
-function rowsFor({ type, config = {}, ...size }: Seed, key: Key) {
+function rowsFor({ type, config = {}, caption, ...size }: Seed, key: Key) {
   const { w, h } = { ...sizeOf(type), ...size };
   const open = openWidget({ type, config })!;
   const scene: Scene = { key, accidentals: 'sharps', leftHanded: false };
   for (let rows = h; rows < MAX_ROWS; rows++) {
     const box = boxOf({ x: 0, y: 0, w, h: rows }, viewOf(BOARD_WIDTH));
-    const [width, height] = [box.width - TRIM.width, box.height - TRIM.height];
+    const width = box.width - TRIM.width;
+    const height = box.height - TRIM.height - (caption ? TRIM.caption : 0);
     const frame = { width, height, use: 'screen' } as const;
     if (
       Math.floor(open.kind.draw(open.config, scene, frame).height) <= height
