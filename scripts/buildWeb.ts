@@ -25,6 +25,8 @@ export async function buildWeb() {
     injectRegister: 'script-defer',
     workbox: {
       globPatterns: ['**/*.{html,js,css,woff2,mp3,svg}'],
+      // PDF.js is large, and exports need a connection anyway.
+      globIgnores: ['**/PdfPages-*'],
       clientsClaim: true,
       sourcemap: false,
     },

@@ -9,7 +9,7 @@ export function securityPolicy(backEndOrigins: string[]): Plugin {
     "default-src 'self'",
     // React Native for Web and styled-components write their styles as the app runs.
     "style-src 'self' 'unsafe-inline'",
-    `connect-src 'self' ${backEnd}`,
+    `connect-src 'self' blob: ${backEnd}`,
     `img-src 'self' data: blob: ${backEnd}`,
     `frame-src blob: ${VIDEO_HOSTS}`,
     "base-uri 'none'",

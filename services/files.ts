@@ -4,15 +4,15 @@ import type { ComponentType } from 'react';
 export interface LocalFile {
   name: string;
   uri: string;
-  print(): Promise<unknown>;
+  print(): Promise<void>;
   /** Gives where it went, if the system does not show that itself. */
   save(): Promise<string | void>;
   /** Missing where files cannot be shared. */
-  share?(): Promise<unknown>;
+  share?(): Promise<void>;
   release(): void;
 }
 
-export interface PdfViewProps {
+export interface FileViewProps {
   file: LocalFile;
   onError: () => void;
 }
@@ -20,5 +20,5 @@ export interface PdfViewProps {
 export interface Files {
   download(url: string, name: string, type: string): Promise<LocalFile>;
   /** It may suspend while it loads. */
-  PdfView: ComponentType<PdfViewProps>;
+  PdfView: ComponentType<FileViewProps>;
 }

@@ -53,18 +53,13 @@ jest.mock('react-native-volume-manager', () => ({
   setActive: jest.fn(async () => {}),
 }));
 jest.mock('react-native-blob-util', () => {
-  const fetch = jest.fn(async () => ({
-    path: () => '/cache/download',
-    info: () => ({ status: 200 }),
-  }));
+  const fetch = jest.fn(async () => ({ info: () => ({ status: 200 }) }));
   return {
     fetch,
     config: jest.fn(() => ({ fetch })),
-    fs: {
-      dirs: { CacheDir: '/cache', DocumentDir: '/documents' },
-      writeFile: jest.fn(async () => {}),
-      unlink: jest.fn(async () => {}),
-    },
+    fs: { dirs: { CacheDir: '/cache' }, unlink: jest.fn(async () => {}) },
+    android: { actionViewIntent: jest.fn(async () => true) },
+    MediaCollection: { copyToMediaStore: jest.fn(async () => 'content://1') },
   };
 });
 jest.mock('react-native-share', () => ({

@@ -1,4 +1,3 @@
-import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import type { LocalFile } from '../../services/files';
 
@@ -7,39 +6,37 @@ interface Props {
   file?: LocalFile;
   printable: boolean;
   grow: boolean;
+  /** Hears what the system itself does not say. */
+  onOutcome: (text?: string) => void;
 }
 
-export function FileActions({ file, printable, grow }: Props) {
-  const { post, report } = useServices().notices;
-  const common = { grow, disabled: !file };
-  const save = () =>
-    file
-      ?.save()
-      .then(place => place && post({ text: `Saved in ${place}` }), report);
+export function FileActions({ file, printable, grow, onOutcome }: Props) {
+  const button = (verb: 'share' | 'save' | 'print') => ({
+    grow,
+    disabled: !file,
+    onPress: () =>
+      file?.[verb]?.().then(
+        place => onOutcome(place ? `Saved in ${place}` : undefined),
+        () => onOutcome(`This device couldn't ${verb} the file. Try again.`),
+      ),
+  });
   return (
     <>
       {file?.share && (
-        <Button
-          {...common}
-          label="Share"
-          icon="share-variant"
-          onPress={() => file.share?.().catch(report)}
-        />
+        <Button {...button('share')} label="Share" icon="share-variant" />
       )}
       <Button
-        {...common}
+        {...button('save')}
         label="Save"
         icon="download"
         look={printable ? 'outlined' : 'filled'}
-        onPress={save}
       />
       {printable && (
         <Button
-          {...common}
+          {...button('print')}
           label="Print"
           icon="printer"
           look="filled"
-          onPress={() => file?.print().catch(report)}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { Fill } from '../../Elements';
 import type { ExportOptions } from '../../model/exports';
 import { messageOf, OFFLINE } from '../../model/Refusal';
 import type { LocalFile } from '../../services/files';
+import { ImageView } from './ImageView';
 import type { useExport } from './useExport';
 
 const MOST_NAMED = 40;
@@ -18,14 +19,6 @@ const Ground = styled(Fill)`
 
 const Inset = styled.View`
   padding: 8px;
-`;
-
-const Shot = styled.Image.attrs({
-  resizeMode: 'contain',
-  resizeMethod: 'resize',
-})`
-  flex: 1;
-  margin: 16px;
 `;
 
 function missingText(missing: string[]) {
@@ -44,12 +37,7 @@ function FileView({ file, kind }: { file: LocalFile; kind: Kind }) {
     return <Empty icon="eye-off" title={file.name} text={text} />;
   }
   return kind === 'png' ? (
-    <Shot
-      alt={file.name}
-      aria-label={file.name}
-      source={{ uri: file.uri }}
-      onError={fail}
-    />
+    <ImageView file={file} onError={fail} />
   ) : (
     <Suspense fallback={<Loading />}>
       <PdfView file={file} onError={fail} />
@@ -60,10 +48,12 @@ function FileView({ file, kind }: { file: LocalFile; kind: Kind }) {
 interface Props {
   query: ReturnType<typeof useExport>;
   kind: Kind;
+  /** What came of saving, sharing or printing it. */
+  outcome?: string;
 }
 
 /** The file, or how its making goes. */
-export function Proof({ query, kind }: Props) {
+export function Proof({ query, kind, outcome }: Props) {
   const { data, error, isFetching, refetch } = query;
   const reason = messageOf(error);
   const offline = reason === OFFLINE;
@@ -93,6 +83,11 @@ export function Proof({ query, kind }: Props) {
         </Inset>
       )}
       {data && <FileView key={data.file.uri} file={data.file} kind={kind} />}
+      {outcome && (
+        <Inset>
+          <Callout text={outcome} />
+        </Inset>
+      )}
     </Ground>
   );
 }

@@ -7,6 +7,7 @@ import { Column, HeaderPanel } from '../../controls/Screen';
 import { Sheet } from '../../controls/Sheet';
 import { useWide } from '../../controls/useWide';
 import { Fill, Headline, Line, Page } from '../../Elements';
+import type { LocalFile } from '../../services/files';
 import { FileActions } from './FileActions';
 import { Proof } from './Proof';
 import { useExport, type Order } from './useExport';
@@ -56,13 +57,18 @@ export function Studio({ title, order, onClose, children }: Props) {
   const choosing = opened && !wide;
   const settled = useSettled(order, choosing);
   const query = useExport(settled);
+  const [outcome, setOutcome] = useState<{ file?: LocalFile; text?: string }>(
+    {},
+  );
   const { kind } = order.options;
   const current = JSON.stringify(order) === JSON.stringify(settled);
+  const file = current ? query.data?.file : undefined;
   const actions = (
     <FileActions
-      file={current ? query.data?.file : undefined}
+      file={file}
       printable={kind === 'pdf'}
       grow={!wide}
+      onOutcome={text => setOutcome({ file, text })}
     />
   );
   return (
@@ -84,7 +90,11 @@ export function Studio({ title, order, onClose, children }: Props) {
           </Line>
         </HeaderPanel>
         <Halves>
-          <Proof query={query} kind={kind} />
+          <Proof
+            query={query}
+            kind={kind}
+            outcome={outcome.file === file ? outcome.text : undefined}
+          />
           {wide && (
             <Aside>
               <Column>{children}</Column>

@@ -1,5 +1,5 @@
 import { Entry } from '../../controls/TextField';
-import { Heading, Stack } from '../../Elements';
+import { Detail, Heading, Stack } from '../../Elements';
 import type { Content } from '../../model/content';
 import { taskOf, treatmentOf, type Treatment } from '../../model/exports';
 import { LIMITS } from '../../model/limits';
@@ -51,9 +51,17 @@ export function Treatments({ content, asking, treatments, onChange }: Props) {
   });
   return (
     <>
-      <Heading role="heading" aria-level={2}>
-        Widgets
-      </Heading>
+      <Stack $gap={4}>
+        <Heading role="heading" aria-level={2}>
+          Widgets
+        </Heading>
+        {asking && (
+          <Detail>
+            Ask hides the answer, and Show prints it. Reverse swaps marking for
+            naming. Any task can be reworded.
+          </Detail>
+        )}
+      </Stack>
       {rows}
     </>
   );

@@ -1,10 +1,10 @@
 import Pdf from 'react-native-pdf';
-import type { PdfViewProps } from '../../services/files';
+import type { FileViewProps } from '../../services/files';
 
 const FILL = { flex: 1, backgroundColor: 'transparent' };
 const FIT_WIDTH = 0;
 
-export default function PdfView({ file, onError }: PdfViewProps) {
+export default function PdfView({ file, onError }: FileViewProps) {
   return (
     <Pdf
       source={{ uri: file.uri }}

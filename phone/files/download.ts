@@ -32,10 +32,11 @@ export const download: Files['download'] = async (url, name, type) => {
     uri,
     share: () => offer(false),
     // iOS prints from its share sheet, and Android from its PDF viewer.
-    print: () =>
-      Platform.OS === 'android'
+    async print() {
+      await (Platform.OS === 'android'
         ? BlobUtil.android.actionViewIntent(path, type)
-        : offer(false),
+        : offer(false));
+    },
     async save() {
       if (Platform.OS !== 'android' || Platform.Version < ANDROID_10) {
         return offer(true);

@@ -2,14 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { getDocument, type PDFPageProxy } from 'unpdf/pdfjs';
 import { Loading } from '../../controls/States';
-import type { PdfViewProps } from '../../services/files';
+import type { FileViewProps } from '../../services/files';
 
 /** Pixels to a point: sharp when pinched to twice a phone's width. */
 const SCALE = 2.5;
 const TRAY = { gap: 8, padding: 8 };
 const PAPER = { width: '100%', background: 'white' };
 
-interface PageProps extends Pick<PdfViewProps, 'onError'> {
+interface PageProps extends Pick<FileViewProps, 'onError'> {
   page: PDFPageProxy;
   count: number;
 }
@@ -37,7 +37,7 @@ function PdfPage({ page, count, onError }: PageProps) {
 }
 
 /** A PDF's pages, drawn by PDF.js as they come into view. */
-export default function PdfPages({ file, onError }: PdfViewProps) {
+export default function PdfPages({ file, onError }: FileViewProps) {
   const [pages, setPages] = useState<PDFPageProxy[]>();
   useEffect(() => {
     const task = getDocument({ url: file.uri });

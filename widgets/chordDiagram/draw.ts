@@ -1,5 +1,5 @@
 import { sizeToFit, textWidth } from '../../drawing/measure';
-import { polyline } from '../../drawing/paths';
+import { line, polyline } from '../../drawing/paths';
 import type { Drawing, Label, Shape, Size } from '../../drawing/types';
 import { spoken, withSigns } from '../../theory/notes';
 import { strike } from '../../theory/phrase';
@@ -65,14 +65,20 @@ export function drawDiagram(
   if (!voicing) {
     return outOfReach(chord, frame);
   }
-  const footer = use === 'screen' || use === 'still' ? footerOf(frame) : 0;
+  const footer = use === 'thumbnail' ? 0 : footerOf(frame);
+  const blank = use === 'question' && frame.reversed;
   const labels = use === 'question' ? use : config.labels;
   const figure = parts.figure(
-    { chord, voicing, labels, leftHanded: scene.leftHanded },
+    { chord, voicing, labels, blank, leftHanded: scene.leftHanded },
     { width, height: height - footer },
   );
-  if (!footer) {
+  if (!footer || blank) {
     return { ...figure, spots: [] };
+  }
+  if (use === 'question') {
+    const d = line(width * 0.2, height - 4, width * 0.8, height - 4);
+    const shapes: Shape[] = [...figure.shapes, { d, stroke: 'ink' }];
+    return { width, height, shapes, spots: [] };
   }
 
   const { offered, index } = placeOf(voicing, config.all);

@@ -1,7 +1,7 @@
 import { withSigns } from '../../theory/notes';
 import { numeralOf } from '../../theory/numerals';
 import { strike } from '../../theory/phrase';
-import { soundingSymbol } from '../../theory/voicings';
+import { soundingSymbol, traitsOf } from '../../theory/voicings';
 import type { WidgetKind } from '../kind';
 import { shownBy, type ChordConfig } from './config';
 import { drawDiagram } from './draw';
@@ -31,4 +31,11 @@ export const chordDiagram = (
     return strike(parts.instrument, voicing?.notes ?? [], config.stroke);
   },
   task: () => 'Name this chord',
+  reverseTask(config, { key }) {
+    const { chord, voicing } = shownBy(parts.instrument, config, key);
+    const symbol = voicing && soundingSymbol(chord, voicing);
+    return (
+      symbol && `Mark ${withSigns(symbol)} (${traitsOf(voicing).join(', ')})`
+    );
+  },
 });

@@ -12,6 +12,8 @@ export interface Subject<Played extends Voicing> {
   voicing: Played;
   /** A `question` shows fingers, and no names or colours. */
   labels: Labels | 'question';
+  /** Leaves the notes out, for a student to mark. */
+  blank?: boolean;
   leftHanded: boolean;
 }
 

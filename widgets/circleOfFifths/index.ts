@@ -85,7 +85,7 @@ export const circleOfFifths: WidgetKind<Config> = {
   },
   draw: drawCircle,
   phrase: phraseOf,
-  task: () => 'Complete the circle, then name the chord for each numeral.',
+  task: () => 'Complete the circle, then name the chord for each numeral',
   commands: (config, scene) => [
     {
       label: 'Lay out as chord widgets',

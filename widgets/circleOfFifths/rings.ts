@@ -52,7 +52,7 @@ function hub([name, detail]: string[], { x, y }: Point, radius: number) {
   return labels.map(label => fitted(label, radius * 0.44));
 }
 
-/** The circle itself. A blank one names only the key's own chord. */
+/** The circle itself. A blank one names only the key's own place. */
 export function drawRings(
   scene: Scene,
   instrument: Instrument,
@@ -80,8 +80,11 @@ export function drawRings(
     const { x, y } = middleOf(wedge);
     const size = Math.max(10, radius * ring.size);
     const room = radius * (ring.outer - ring.inner) - 3;
-    if (blank && role !== 'root') {
-      return ring.scale ? [{ d, stroke: 'line' }] : [];
+    if (blank) {
+      const text = role === 'root' ? withSigns(root) + ring.suffix : '';
+      return ring.scale || text
+        ? [{ d, stroke: 'line' }, fitted({ x, y, text, size }, room)]
+        : [];
     }
     if (!chord || !role) {
       const text = ring.scale ? withSigns(root) + ring.suffix : '';

@@ -46,6 +46,11 @@ function focusOf(
   return leftHanded ? x + width - inset : x + inset;
 }
 
+const uncoloured = (mark: Mark): Mark => ({
+  ...mark,
+  tone: { ...mark.tone, role: 'other' },
+});
+
 function noticeOf({ show, own }: Config, chart: ReturnType<typeof chartOf>) {
   if (chart.partial) {
     return `partial: goes on past fret ${LAST_FRET}`;
@@ -69,7 +74,8 @@ export function draw(
   const chart = chartOf(config, scene);
   const asking = use === 'question';
   // Nobody could guess a teacher's own dots, so those are given, to be named.
-  const marks = asking && !own ? [] : chart.marks;
+  const given = own || frame.reversed ? chart.marks : [];
+  const marks = asking ? given.map(uncoloured) : chart.marks;
   const labels = asking ? 'none' : config.labels;
   const notice = asking || use === 'thumbnail' ? '' : noticeOf(config, chart);
   const foot = notice ? NOTICE_HEIGHT : 0;

@@ -4,7 +4,7 @@ import { schema, type Config } from './config';
 import { draw } from './draw';
 import { fields } from './fields';
 import { phrase } from './phrase';
-import { heading, task } from './words';
+import { heading, reverseTask, task } from './words';
 
 export const fretboard: WidgetKind<Config> = {
   name: 'Fretboard',
@@ -19,5 +19,6 @@ export const fretboard: WidgetKind<Config> = {
   draw,
   phrase,
   task,
+  reverseTask,
   commands,
 };

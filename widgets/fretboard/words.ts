@@ -54,3 +54,8 @@ export function task(config: Config, scene: Scene) {
     : `Mark the notes of ${config.show === 'chord' ? 'the ' : ''}${config.show === 'dots' ? 'your choice' : title}`;
   return detail ? `${what} (${detail})` : what;
 }
+
+export const reverseTask = (config: Config, scene: Scene) =>
+  config.own || config.show === 'dots' || config.labels === 'none'
+    ? undefined
+    : `Name the marked ${config.labels}s (${describe(config, scene).title})`;

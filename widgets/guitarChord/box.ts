@@ -141,13 +141,16 @@ export function drawBox(
   layout: Layout,
 ): Figure {
   const { frets } = subject.voicing;
+  const marks = [
+    ...barres(subject.voicing, layout),
+    ...frets.flatMap((_, string) => stringMarks(subject, layout, string)),
+  ];
   return {
     width: layout.width,
     height: layout.height,
     shapes: [
       ...grid(layout),
-      ...barres(subject.voicing, layout),
-      ...frets.flatMap((_, string) => stringMarks(subject, layout, string)),
+      ...(subject.blank ? [] : marks),
       ...(layout.frets[0] > 1 ? [fretNumber(layout, layout.frets[0])] : []),
     ],
     overlay: ({ notes }) =>

@@ -27,5 +27,6 @@ export const keySignature: WidgetKind<Config> = {
     const notes = writeScale(key, clefs === 'bass' ? 'bass' : 'treble');
     return melody('piano', upAndDown(notes.map(({ midi }) => midi)));
   },
-  task: (_, { key }) => `Write the key signature of ${keyName(key)}.`,
+  task: ({ showScale }, { key }) =>
+    `Write the key signature${showScale ? ' and scale' : ''} of ${keyName(key)}`,
 };

@@ -36,5 +36,5 @@ export const modeTable: WidgetKind<Config> = {
   },
   draw: drawTable,
   phrase: (config, { key }) => playModes(config, rowsOf(config, key)),
-  task: ({ labels }) => `Fill in the ${labels}s of each mode.`,
+  task: ({ labels }) => `Fill in the ${labels}s of each mode`,
 };

@@ -19,11 +19,13 @@ const SHORTEST_KEY = 96;
 
 function fit(range: Span, { width, height, use }: Frame) {
   const count = whiteKeysIn(range).length;
+  const room = Math.max(height - MARGIN - FOOT, SHORTEST_KEY);
+  // Keys that nobody taps keep the proportions of a piano's.
+  const widest = ['still', 'question'].includes(use) ? room / 3 : KEY_WIDTH.max;
   const keyWidth = Math.max(
     use === 'screen' ? KEY_WIDTH.min : 1,
-    Math.min((width - 2 * MARGIN) / count, KEY_WIDTH.max),
+    Math.min((width - 2 * MARGIN) / count, widest),
   );
-  const room = Math.max(height - MARGIN - FOOT, SHORTEST_KEY);
   return {
     x: MARGIN,
     y: MARGIN,
@@ -70,24 +72,29 @@ export function draw(
   scene: Scene,
   frame: Frame,
 ): Drawing<Action> {
-  const { use } = frame;
+  const { use, reversed } = frame;
+  const asking = use === 'question';
   const { notes, ...chart } = chartOf(config, scene.key);
   const range: Span =
     use === 'thumbnail' ? [notes[0], notes[0] + 12] : chart.range;
   const marks = chart.marks.filter(
-    ({ midi }) => use !== 'question' && within(range, midi),
+    ({ midi }) => (!asking || reversed) && within(range, midi),
   );
   const box = fit(range, frame);
   const piano = keyboard(range, box);
   const width = box.width + 2 * MARGIN;
   const height = box.height + MARGIN + (use === 'thumbnail' ? MARGIN : FOOT);
   const labels = config.labels === 'finger' ? 'note' : config.labels;
+  const namesCs =
+    use !== 'thumbnail' && !(asking && (reversed || config.show === 'keys'));
   const markerOf = ({ midi, tone, finger }: KeyMark) =>
-    piano.mark(
-      midi,
-      tone.role,
-      finger ? String(finger) : labelOf(tone, labels),
-    );
+    asking
+      ? piano.mark(midi, 'other', '')
+      : piano.mark(
+          midi,
+          tone.role,
+          finger ? String(finger) : labelOf(tone, labels),
+        );
   const [first, last] = [marks[0], marks.at(-1)].map(mark =>
     mark ? piano.keyAt(mark.midi).centre.x : 0,
   );
@@ -98,7 +105,7 @@ export function draw(
       ...piano.shapes,
       ...marks.flatMap(markerOf),
       ...piano.keys
-        .filter(({ midi }) => use !== 'thumbnail' && mod12(midi) === 0)
+        .filter(({ midi }) => namesCs && mod12(midi) === 0)
         .map(({ midi, centre: { x } }) =>
           octaveLabel(
             midi,

@@ -4,7 +4,7 @@ import { chartOf } from './chart';
 import { schema, type Config } from './config';
 import { draw } from './draw';
 import { fields } from './fields';
-import { heading, task } from './words';
+import { heading, reverseTask, task } from './words';
 
 export const piano: WidgetKind<Config> = {
   name: 'Piano keyboard',
@@ -18,6 +18,7 @@ export const piano: WidgetKind<Config> = {
   fields,
   draw,
   task,
+  reverseTask,
   phrase(config, { key }) {
     const { notes } = chartOf(config, key);
     return config.show === 'chord'

@@ -45,3 +45,15 @@ export function task(config: Config, scene: Scene) {
     keys: 'Name the white keys',
   }[config.show];
 }
+
+/** Asks for what the markers say, since that is what the answer key shows. */
+export function reverseTask(config: Config, scene: Scene) {
+  const { show, labels } = config;
+  if (show === 'keys' || labels === 'none') {
+    return undefined;
+  }
+  const { title, detail } = heading(config, scene);
+  return isFingered(config, scene.key)
+    ? `Write a finger number on each marked key (${title}, ${detail})`
+    : `Name the marked ${labels === 'degree' ? 'degrees' : 'notes'} (${title})`;
+}

@@ -97,7 +97,7 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
   return {
     shapes: [
       ...keys.shapes,
-      ...notes.flatMap(midi =>
+      ...(subject.blank ? [] : notes).flatMap(midi =>
         keys.mark(midi, ...markOf(subject, midi, fingerOn(midi))),
       ),
       ...spread(hands, room),

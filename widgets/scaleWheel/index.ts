@@ -29,6 +29,5 @@ export const scaleWheel: WidgetKind<z.output<typeof schema>> = {
     const run = scaleRun(key, homeRoot(key.root, instrument));
     return melody(instrument, upAndDown(run), 60 / tempo);
   },
-  task: (_, { key }) =>
-    `Follow the steps to name each note of ${keyName(key)}.`,
+  task: (_, { key }) => `Name each note of ${keyName(key)}`,
 };

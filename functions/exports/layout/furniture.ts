@@ -41,7 +41,7 @@ export function masthead(
       ];
   return {
     width,
-    height: Math.max(heading.height + BYLINE, link ? CODE + 16 : 0) + 8,
+    height: Math.max(heading.height + BYLINE, link ? CODE + 8 : 0) + 16,
     shapes: [
       ...heading.shapes,
       ...byline,

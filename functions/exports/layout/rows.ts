@@ -3,12 +3,16 @@ import { line } from '../../../drawing/paths';
 import type { Picture, Size } from '../../../drawing/types';
 import { sizeOf } from '../../../model/grid';
 import { COLUMNS } from '../../../model/layout';
+import { cached } from '../../../theory/cached';
 
 const GUTTER = 24;
-const HALF = COLUMNS / 2;
+/** A quarter, a third and half of the page, in columns. */
+const SHARES = [3, 4, 6];
 /** On paper, for each row of a widget's usual card. */
-const ROW = 30;
+const ROW = 29;
 const TALLEST = 320;
+/** How far a wide drawing may shrink in order to share a row. */
+const SHRINK = 0.85;
 
 /** A widget as a worksheet prints it. */
 export interface Item {
@@ -25,16 +29,19 @@ export interface Block {
   body: Picture;
 }
 
-/** In columns. Wide cards take the page, and so do tall ones, which then lie on their side. */
-function spanOf({ type }: Item) {
-  const { w, h } = sizeOf(type);
-  return h * ROW > TALLEST ? COLUMNS : Math.min(COLUMNS, Math.floor(w * 1.5));
-}
+const isText = ({ type }: Item) => type === 'text';
 
-const bodyOf = ({ type, draw }: Item, width: number) =>
-  draw({ width, height: Math.min(TALLEST, sizeOf(type).h * ROW) });
+/** Text comes with a card's margin, which hangs outside its columns here. */
+const overhang = (item: Item) => (isText(item) ? 16 : 0);
 
-function headOf({ heading, caption }: Item, width: number) {
+const bodyOf = (item: Item, width: number) =>
+  item.draw({
+    width: width + 2 * overhang(item),
+    height: Math.min(TALLEST, sizeOf(item.type).h * ROW),
+  });
+
+function headOf(item: Item, width: number) {
+  const { heading, caption } = item;
   const lines = (runs: Run[], size: number) =>
     textStrips(runs, { x: 0, width, size });
   return stack(
@@ -42,41 +49,49 @@ function headOf({ heading, caption }: Item, width: number) {
       { height: 6, draw: () => [{ d: line(0, 0, width, 0), stroke: 'line' }] },
       ...(heading.length > 0 ? lines(heading, 16) : []),
       ...(caption ? lines([{ text: caption, italic: true }], 14) : []),
-      gap(2),
+      gap(2 - overhang(item)),
     ],
     width,
   );
 }
 
-/** Sets items side by side, in their order. Whatever is too long for that has a row to itself. */
+/** Sets items side by side, in their order. Text takes whatever its row has to spare. */
 export function rowsOf(items: Item[], width: number): Block[][] {
   const column = (width + GUTTER) / COLUMNS;
   const widthOf = (span: number) => span * column - GUTTER;
 
-  const rows: { item: Item; from: number; span: number }[][] = [];
-  let used = COLUMNS;
-  for (const item of items) {
-    let span = spanOf(item);
-    if (span === HALF && bodyOf(item, widthOf(HALF)).height > TALLEST) {
-      span = COLUMNS;
-    }
-    if (used + span > COLUMNS) {
-      rows.push([]);
-      used = 0;
-    }
-    rows[rows.length - 1].push({ item, from: used, span });
-    used += span;
+  /** An item gets the least share that suits it and keeps it short, or else the whole width. */
+  function cellOf(item: Item) {
+    const body = cached((span: number) => bodyOf(item, widthOf(span)));
+    const usual = isText(item) ? 0 : Math.floor(sizeOf(item.type).w * 1.5);
+    // A keyboard of one octave needs less than its kind usually does.
+    const least =
+      usual < COLUMNS ? usual : (body(COLUMNS).width * SHRINK) / column;
+    const suits = (span: number) =>
+      span >= least && body(span).height < TALLEST;
+    return { item, body, span: SHARES.find(suits) ?? COLUMNS };
   }
 
-  return rows.map(row =>
-    row.map(({ item, from, span }, index) => {
-      const fillsRow = item.type === 'text' && index === row.length - 1;
-      const room = widthOf(fillsRow ? COLUMNS - from : span);
-      return {
-        x: from * column,
-        head: headOf(item, room),
-        body: bodyOf(item, room),
-      };
-    }),
-  );
+  const rows: { cells: ReturnType<typeof cellOf>[]; spare: number }[] = [];
+  for (const cell of items.map(cellOf)) {
+    if (cell.span > (rows.at(-1)?.spare ?? 0)) {
+      rows.push({ cells: [], spare: COLUMNS });
+    }
+    const row = rows[rows.length - 1];
+    row.cells.push(cell);
+    row.spare -= cell.span;
+  }
+
+  return rows.map(({ cells, spare }) => {
+    const texts = cells.filter(({ item }) => isText(item));
+    for (let left = spare; left > 0 && texts.length > 0; left--) {
+      texts.sort((a, b) => a.span - b.span)[0].span++;
+    }
+    let used = 0;
+    return cells.map(({ item, body, span }) => {
+      const x = used * column;
+      used += span;
+      return { x, head: headOf(item, widthOf(span)), body: body(span) };
+    });
+  });
 }

@@ -45,7 +45,7 @@ function card(widget: Widget, key: Key, viewpoint: Viewpoint, box: Box) {
     {
       ...body,
       x: x + (width - body.width) / 2,
-      y: y + above + (room - body.height) / 2,
+      y: y + above + (widget.type === 'text' ? 0 : (room - body.height) / 2),
     },
     ...(caption ? [{ ...foot, x: x + PADDING.x, y: y + above + room }] : []),
   ];

@@ -1,5 +1,5 @@
 import { gap, stack, textStrips } from '../../../drawing/flow';
-import type { Picture } from '../../../drawing/types';
+import type { Picture, Shape } from '../../../drawing/types';
 import {
   keyOf,
   openWidget,
@@ -9,6 +9,12 @@ import {
 import type { Key } from '../../../theory/types';
 import type { Frame } from '../../../widgets/kind';
 import { drawStill } from '../../../widgets/stills';
+
+/** Nothing can be written on black. */
+const forPencil = (shape: Shape): Shape =>
+  'd' in shape && shape.fill === 'blackKey'
+    ? { ...shape, fill: 'raised' }
+    : shape;
 
 /** A widget's drawing, or a notice if it cannot be read. */
 export function stillOf(
@@ -20,7 +26,10 @@ export function stillOf(
   const opened = openWidget(widget);
   if (opened) {
     const scene = { ...viewpoint, key: keyOf(widget, globalKey) };
-    return drawStill(opened.kind, opened.config, scene, frame);
+    const still = drawStill(opened.kind, opened.config, scene, frame);
+    return frame.use === 'question'
+      ? { ...still, shapes: still.shapes.map(forPencil) }
+      : still;
   }
   const notice = textStrips(
     [{ text: "This widget can't be shown", fill: 'caution' }],

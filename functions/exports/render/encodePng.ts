@@ -36,7 +36,14 @@ export async function encodePng(
   return Buffer.concat([
     SIGNATURE,
     ...chunk('IHDR', uint32(width), uint32(height), EIGHT_BIT_RGBA),
-    ...chunk('IDAT', await pipeline(scanlines, createDeflate(), buffer)),
+    ...chunk(
+      'IDAT',
+      await pipeline(
+        scanlines,
+        createDeflate({ level: 4, chunkSize: 1 << 18 }),
+        buffer,
+      ),
+    ),
     ...chunk('IEND'),
   ]);
 }

@@ -46,6 +46,7 @@ export async function toPdf(sheets: Sheet[], title: string) {
   const { set, missing } = typesetter(sheets);
   const pdf = new PDFDocument({
     autoFirstPage: false,
+    // No time is spent on loading Helvetica.
     font: '',
     pdfVersion: '1.4',
     displayTitle: true,

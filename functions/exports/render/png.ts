@@ -8,7 +8,7 @@ import { typesetter, type Slug } from './typeset';
 
 const ZOOM = 2;
 /** So much of the height is in memory at a time. */
-const STRIP = 400;
+const STRIP = 256;
 
 function outlineOf({ label, font, text, x, y, squeeze }: Slug): Outline {
   const scale = label.size / font.unitsPerEm;
