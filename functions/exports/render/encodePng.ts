@@ -40,7 +40,7 @@ export async function encodePng(
       'IDAT',
       await pipeline(
         scanlines,
-        createDeflate({ level: 4, chunkSize: 1 << 18 }),
+        createDeflate({ level: 4, chunkSize: 256 * 1024 }),
         buffer,
       ),
     ),

@@ -51,7 +51,8 @@ export function typesetter(sheets: Sheet[]) {
       width += (advanceWidth * label.size) / font.unitsPerEm;
     }
     [...printable(label.text)].forEach(add);
-    return { runs, width };
+    // A font embedded for spaces alone has no outlines, which viewers take for damage.
+    return { runs: runs.filter(({ text }) => text.trim()), width };
   }
 
   /** Layouts only estimate widths beyond ASCII, so a label that carries on a line starts where the last truly ended. */
