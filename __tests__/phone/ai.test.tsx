@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AI_FAILED, AI_UNAVAILABLE } from '../../model/ai';
 import { BLANK } from '../../model/content';
 import { OFFLINE, Refusal } from '../../model/Refusal';
 import { newUser } from '../../model/user';
-import { act } from 'react';
+import { phoneParts } from '../../phone/parts';
+import { createServices } from '../../services';
 import { mountPhone } from './mount';
 
 const user = newUser({
@@ -27,8 +28,10 @@ async function openBuilder(calls) {
     call: async (name, input) => (calls[name] ?? away)(input),
     records: new Proxy({}, { get: () => away }),
   };
-  const services = await mountPhone({ connect: async () => backend });
-  await act(() => services.session.signIn(async () => user.id));
+  const connect = async () => backend;
+  const earlierRun = createServices({ ...phoneParts(), connect });
+  await earlierRun.session.signIn(async () => user.id);
+  const services = await mountPhone({ connect });
   await press('Build with AI');
   return services;
 }

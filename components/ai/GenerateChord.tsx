@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The Widget Picker's row that unfolds into a chord job. */
-export default function GenerateChord({ inKey, onAdd, onClose }: Props) {
+export function GenerateChord({ inKey, onAdd, onClose }: Props) {
   const navigation = useNavigation();
   const allowed = allows(usePlan(), 'ai');
   const [open, setOpen] = useState(false);

@@ -5,7 +5,7 @@ import { Sheet } from '../../controls/Sheet';
 import { Body, Detail, Fill, Stack, Touch } from '../../Elements';
 import { kindOf, WIDGET_TYPES } from '../../widgets';
 import type { Seed } from '../../widgets/kind';
-import GenerateChord from '../ai/GenerateChord';
+import { GenerateChord } from '../ai/GenerateChord';
 import { Thumbnail } from '../painter/Thumbnail';
 
 const Row = styled(Touch)`
@@ -28,6 +28,7 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="Add a widget" onClose={onClose}>
       <Stack>
+        <GenerateChord inKey={key} onAdd={add} onClose={onClose} />
         {covers.map(cover => {
           const { name, summary } = kindOf(cover.type);
           return (
@@ -46,7 +47,6 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
             </Row>
           );
         })}
-        <GenerateChord inKey={key} onAdd={add} onClose={onClose} />
       </Stack>
     </Sheet>
   );

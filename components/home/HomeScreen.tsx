@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { lazy, Suspense, useDeferredValue, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { usePlan } from '../../contexts/session';
@@ -143,7 +144,9 @@ export function HomeScreen() {
 
   return (
     <Screen tab title="Dashboards" actions={<CloudButton />} filters={filters}>
-      <Suspense>{allows(plan, 'ai') && <BuildWatch />}</Suspense>
+      <ErrorBoundary fallback={null}>
+        <Suspense>{allows(plan, 'ai') && <BuildWatch />}</Suspense>
+      </ErrorBoundary>
       <TileList
         sections={own ? sections : []}
         tileWidth={380}
