@@ -1,12 +1,16 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Fill, Heading, Line } from '../Elements';
 import { Button } from './Button';
 import { Layer } from './Layer';
+import { onDemand } from './onDemand';
 import { SidePanel, type Side } from './sheet/SidePanel';
 import { useWide } from './useWide';
 
-const BottomPanel = lazy(() => import('./sheet/BottomPanel'));
+const BottomPanel = onDemand(() => import('./sheet/BottomPanel'), {
+  waiting: null,
+  likely: true,
+});
 
 const Scrim = styled.View<{ $clear?: boolean }>`
   position: absolute;
@@ -65,9 +69,7 @@ export function Sheet({ title, side = 'right', actions, ...panel }: Props) {
       {wide ? (
         <SidePanel header={header} side={side} {...panel} />
       ) : (
-        <Suspense>
-          <BottomPanel header={header} {...panel} />
-        </Suspense>
+        <BottomPanel header={header} {...panel} />
       )}
     </Layer>
   );

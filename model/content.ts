@@ -1,6 +1,5 @@
 import type { Key } from '../theory/types';
-import { isWidgetType, kindOf } from '../widgets';
-import type { Scene, WidgetKind } from '../widgets/kind';
+import type { Scene } from '../widgets/kind';
 import { LIMITS } from './limits';
 
 /** A place on the grid of twelve columns. */
@@ -33,29 +32,11 @@ export interface Content {
 /** The settings of whoever is looking. */
 export type Viewpoint = Omit<Scene, 'key'>;
 
-export interface OpenWidget {
-  kind: WidgetKind<object>;
-  config: object;
-}
-
 export const BLANK: Content = {
   title: 'Untitled dashboard',
   key: { root: 'C', scale: 'major' },
   widgets: [],
 };
-
-/** A widget's kind and validated config, or nothing if it cannot be read. */
-export function openWidget({
-  type,
-  config,
-}: Pick<Widget, 'type' | 'config'>): OpenWidget | undefined {
-  if (!isWidgetType(type)) {
-    return undefined;
-  }
-  const kind = kindOf(type);
-  const read = kind.schema.safeParse(config);
-  return read.success ? { kind, config: read.data } : undefined;
-}
 
 export const keyOf = (widget: Widget, globalKey: Key) =>
   widget.followGlobal ? globalKey : (widget.key ?? globalKey);
@@ -68,12 +49,13 @@ export interface Cover extends Pick<Widget, 'type' | 'config'> {
   key: Key;
 }
 
-/** The first diagram. Text, tab and video can be long, so they stand in by their type alone. */
+/** These can be long, so they stand in by their type alone. */
+const WRITTEN = ['text', 'tab', 'video'];
+
+/** The first diagram. It asks nothing of the widgets' code, which Home starts without. */
 export function coverOf({ widgets, key }: Content): Cover | undefined {
   const ordered = inReadingOrder(widgets);
-  const diagram = ordered.find(
-    ({ type }) => isWidgetType(type) && kindOf(type).keyed,
-  );
+  const diagram = ordered.find(({ type }) => !WRITTEN.includes(type));
   return diagram
     ? { type: diagram.type, config: diagram.config, key: keyOf(diagram, key) }
     : ordered[0] && { type: ordered[0].type, config: {}, key };

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { keySchema } from '../widgets/schemas';
 import { coverOf } from './content';
 import { deletedAtOf, type Held } from './held';
+import { fromJson } from './json';
 import { LIMITS } from './limits';
 import { setAsideSchema, standingSchema } from './records';
 import { contentOf, type Snapshot } from './snapshot';
@@ -32,6 +33,10 @@ export const entrySchema = z.object({
 });
 
 export type Entry = z.infer<typeof entrySchema>;
+
+/** The cover of someone else's dashboard, which comes as JSON. */
+export const readCover = ({ cover }: { cover: string | null }) =>
+  fromJson(entrySchema.shape.cover, cover);
 
 /** What a row in any list shows of a snapshot's widgets. It never throws. */
 export function outlineOf(

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import type { Key } from '../theory/types';
 import { oneOf, wholeNumber } from '../widgets/fields';
-import { keyOf, openWidget, type Viewpoint, type Widget } from './content';
+import { keyOf, type Viewpoint, type Widget } from './content';
 import { LIMITS } from './limits';
+import { openWidget } from './openWidget';
 import { prefsSchema } from './prefs';
 
 export const FORMS = {

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { openWidget } from './content';
 import {
   contentRefusal,
   DAMAGED,
@@ -7,6 +6,7 @@ import {
   TOO_NEW,
   writeLayout,
 } from './layout';
+import { openWidget } from './openWidget';
 
 const widget = (id, fields = {}) => ({
   id,

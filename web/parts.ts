@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { loadLikely } from '../controls/onDemand';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
 import { files } from './files';
@@ -7,6 +8,9 @@ import { onShortcut } from './shortcuts';
 import { soundParts } from './sound';
 import { createTabs } from './tabs';
 import { VideoFrame } from './VideoFrame';
+
+/** The first screen has the network to itself for this long. */
+const SETTLING_MS = 500;
 
 export function webParts(): Parts {
   const online = watchable(navigator.onLine);
@@ -29,6 +33,7 @@ export function webParts(): Parts {
     sharing,
     files,
     onShortcut,
+    onReady: () => setTimeout(loadLikely, SETTLING_MS, online),
     webOrigin: window.location.origin,
   };
 }

@@ -1,5 +1,5 @@
 // The samples are what released apps have stored. Add new ones beside them, and never change them.
-import { openWidget } from '../../model/content';
+import { openWidget } from '../../model/openWidget';
 import { dashboardSchema, versionSchema } from '../../model/records';
 import { contentOf } from '../../model/snapshot';
 import { closeShelves, makeDevice } from './device';

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 import type { SignInParams } from './SignInScreen';
 
@@ -16,31 +16,31 @@ export const accountRoutes: Routes<AccountRoutes> = {
   SignIn: {
     path: 'sign-in',
     title: 'Sign in',
-    screen: lazy(() => import('./SignInScreen')),
+    screen: onDemand(() => import('./SignInScreen')),
   },
   ProveEmail: {
     path: 'account/email',
     title: 'Confirm email',
-    screen: lazy(() => import('./ProveEmailScreen')),
+    screen: onDemand(() => import('./ProveEmailScreen')),
   },
   ChangePassword: {
     path: 'account/password',
     title: 'Change password',
-    screen: lazy(() => import('./ChangePasswordScreen')),
+    screen: onDemand(() => import('./ChangePasswordScreen')),
   },
   DeleteAccount: {
     path: 'account/delete',
     title: 'Delete account',
-    screen: lazy(() => import('./DeleteAccountScreen')),
+    screen: onDemand(() => import('./DeleteAccountScreen')),
   },
   Plans: {
     path: 'plans',
     title: 'Plans',
-    screen: lazy(() => import('../plans/PlansScreen')),
+    screen: onDemand(() => import('../plans/PlansScreen')),
   },
   Credits: {
     path: 'credits',
     title: 'Credits',
-    screen: lazy(() => import('../settings/CreditsScreen')),
+    screen: onDemand(() => import('../settings/CreditsScreen')),
   },
 };

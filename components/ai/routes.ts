@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type AiRoutes = { Builder: undefined };
@@ -7,6 +7,6 @@ export const aiRoutes: Routes<AiRoutes> = {
   Builder: {
     path: 'ai',
     title: 'AI Builder',
-    screen: lazy(() => import('./BuilderScreen')),
+    screen: onDemand(() => import('./BuilderScreen')),
   },
 };

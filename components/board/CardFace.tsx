@@ -1,14 +1,7 @@
-import {
-  Suspense,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-  useState,
-} from 'react';
+import { useLayoutEffect, useMemo, useReducer, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { Callout } from '../../controls/Callout';
-import { Loading } from '../../controls/States';
 import type { Size } from '../../drawing/types';
 import { Detail } from '../../Elements';
 import type { WidgetType } from '../../widgets';
@@ -107,14 +100,12 @@ export function CardFace(props: Props) {
           <DrawingWindow {...body} label={title} drawing={drawing} owner={id} />
         )}
         {NativeBody && (
-          <Suspense fallback={<Loading />}>
-            <NativeBody
-              {...body}
-              config={config}
-              scene={scene}
-              onHeight={setTextHeight}
-            />
-          </Suspense>
+          <NativeBody
+            {...body}
+            config={config}
+            scene={scene}
+            onHeight={setTextHeight}
+          />
         )}
         {helping && (
           <Help nestedScrollEnabled contentContainerStyle={HELP_MARGIN}>

@@ -6,13 +6,9 @@ import { useViewpoint } from '../../contexts/session';
 import { counted } from '../../controls/words';
 import type { Size } from '../../drawing/types';
 import { Card } from '../../Elements';
-import {
-  keyOf,
-  openWidget,
-  type Content,
-  type Widget,
-} from '../../model/content';
+import { keyOf, type Content, type Widget } from '../../model/content';
 import { boxOf, heightOf, show, viewOf } from '../../model/gridView';
+import { openWidget } from '../../model/openWidget';
 import type { Key } from '../../theory/types';
 import { Painting } from '../painter/Painting';
 import { BrokenCard } from './BrokenCard';

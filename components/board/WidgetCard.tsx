@@ -3,13 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useGlobalKey } from '../../contexts/draft';
 import type { Side } from '../../controls/sheet/SidePanel';
 import type { Size } from '../../drawing/types';
-import {
-  BLANK,
-  keyOf,
-  openWidget,
-  type OpenWidget,
-  type Widget,
-} from '../../model/content';
+import { BLANK, keyOf, type Widget } from '../../model/content';
+import { openWidget, type OpenWidget } from '../../model/openWidget';
 import type { Key } from '../../theory/types';
 import { BrokenCard } from './BrokenCard';
 import { CardFace } from './CardFace';

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
-import type { OpenWidget, Widget } from '../../model/content';
+import type { Widget } from '../../model/content';
 import type { Pull } from '../../model/gridView';
+import type { OpenWidget } from '../../model/openWidget';
 import type { Action, Scene } from '../../widgets/kind';
 
 /** What a card can open over the board. */

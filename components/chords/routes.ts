@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type ChordRoutes = {
@@ -11,11 +11,11 @@ export const chordRoutes: Routes<ChordRoutes> = {
   Chord: {
     path: 'chords/:instrument/:voicing',
     title: 'Chord',
-    screen: lazy(() => import('./ChordScreen')),
+    screen: onDemand(() => import('./ChordScreen'), { likely: true }),
   },
   NameShape: {
     path: 'name-a-shape/:instrument',
     title: 'Name this shape',
-    screen: lazy(() => import('./NameShapeScreen')),
+    screen: onDemand(() => import('./NameShapeScreen')),
   },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import { pathTo } from '../../model/community/links';
 import type { Routes } from '../navigation/routes';
 
@@ -13,21 +13,21 @@ export const communityRoutes: Routes<CommunityRoutes> = {
   Published: {
     path: pathTo({ id: ':id' }),
     title: 'Community',
-    screen: lazy(() => import('./ViewingScreen')),
+    screen: onDemand(() => import('./ViewingScreen')),
   },
   Shared: {
     path: pathTo({ token: ':token' }),
     title: 'Shared lesson',
-    screen: lazy(() => import('./SharedScreen')),
+    screen: onDemand(() => import('./SharedScreen')),
   },
   HiddenAuthors: {
     path: 'hidden-authors',
     title: 'Hidden authors',
-    screen: lazy(() => import('./HiddenAuthorsScreen')),
+    screen: onDemand(() => import('./HiddenAuthorsScreen')),
   },
   Reports: {
     path: 'reports',
     title: 'Reports',
-    screen: lazy(() => import('./ReportsScreen')),
+    screen: onDemand(() => import('./ReportsScreen')),
   },
 };

@@ -1,5 +1,6 @@
 import { counted } from '../../controls/words';
-import { readCover, type Card } from '../../model/community/card';
+import type { Card } from '../../model/community/card';
+import { readCover } from '../../model/entry';
 
 /** What every list shows of someone else's dashboard. */
 export const rowOf = (card: Card) => ({

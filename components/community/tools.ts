@@ -1,10 +1,12 @@
-import { lazy } from 'react';
 import { usePicked } from '../../contexts/services';
 import { useShelf } from '../../contexts/shelf';
+import { onDemand } from '../../controls/onDemand';
 import type { Tool } from '../editor/tool';
 
-const ShareSheet = lazy(() => import('./ShareSheet'));
-const PublishSheet = lazy(() => import('./PublishSheet'));
+const ShareSheet = onDemand(() => import('./ShareSheet'), { waiting: null });
+const PublishSheet = onDemand(() => import('./PublishSheet'), {
+  waiting: null,
+});
 
 /** What is already shared or published opens on any plan, so that it can be withdrawn. */
 export function useSharingTools(id: string): Tool[] {

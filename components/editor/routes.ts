@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type EditorRoutes = { Editor: { id: string } };
@@ -7,6 +7,6 @@ export const editorRoutes: Routes<EditorRoutes> = {
   Editor: {
     path: 'dashboards/:id',
     title: 'Dashboard',
-    screen: lazy(() => import('./EditorScreen')),
+    screen: onDemand(() => import('./EditorScreen'), { likely: true }),
   },
 };

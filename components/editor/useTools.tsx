@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
-  Suspense,
   use,
   useCallback,
   useState,
@@ -40,9 +39,7 @@ function ToolSheet({ Sheet, id, onClose }: SheetProps) {
   }
   return (
     <ErrorBoundary fallback={null} onError={fail}>
-      <Suspense>
-        <Sheet id={id} content={useDraft().content} onClose={onClose} />
-      </Suspense>
+      <Sheet id={id} content={useDraft().content} onClose={onClose} />
     </ErrorBoundary>
   );
 }

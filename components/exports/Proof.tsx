@@ -1,4 +1,4 @@
-import { Suspense, useReducer } from 'react';
+import { useReducer } from 'react';
 import styled from 'styled-components/native';
 import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
@@ -39,9 +39,7 @@ function FileView({ file, kind }: { file: LocalFile; kind: Kind }) {
   return kind === 'png' ? (
     <ImageView file={file} onError={fail} />
   ) : (
-    <Suspense fallback={<Loading />}>
-      <PdfView file={file} onError={fail} />
-    </Suspense>
+    <PdfView file={file} onError={fail} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Tool } from '../editor/tool';
 
 const PAID = { bar: 'icon', feature: 'export', needsConnection: true } as const;
@@ -8,12 +8,12 @@ export const exportTools: Tool[] = [
     ...PAID,
     label: 'Export screenshot',
     icon: 'image-outline',
-    Sheet: lazy(() => import('./Screenshot')),
+    Sheet: onDemand(() => import('./Screenshot'), { waiting: null }),
   },
   {
     ...PAID,
     label: 'Print worksheet',
     icon: 'printer',
-    Sheet: lazy(() => import('./Worksheet')),
+    Sheet: onDemand(() => import('./Worksheet'), { waiting: null }),
   },
 ];

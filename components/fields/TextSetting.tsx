@@ -1,6 +1,5 @@
-import { Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '../../contexts/services';
-import { Loading } from '../../controls/States';
 import { TextField } from '../../controls/TextField';
 import { useStable } from '../../controls/useStable';
 import { Detail, Fill, Line, Stack } from '../../Elements';
@@ -50,9 +49,7 @@ export function TextSetting(props: Props) {
   return (
     <Stack>
       {Input ? (
-        <Suspense fallback={<Loading />}>
-          <Input {...shared} onChange={type} />
-        </Suspense>
+        <Input {...shared} onChange={type} />
       ) : (
         <TextField
           {...shared}

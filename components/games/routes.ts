@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type GameRoutes = {
@@ -10,6 +10,6 @@ export const gameRoutes: Routes<GameRoutes> = {
   Game: {
     path: 'games/:game',
     title: 'Game',
-    screen: lazy(() => import('./GameScreen')),
+    screen: onDemand(() => import('./GameScreen')),
   },
 };

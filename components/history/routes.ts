@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type HistoryRoutes = { History: { id: string }; Deleted: undefined };
@@ -7,11 +7,11 @@ export const historyRoutes: Routes<HistoryRoutes> = {
   History: {
     path: 'dashboards/:id/history',
     title: 'History',
-    screen: lazy(() => import('./HistoryScreen')),
+    screen: onDemand(() => import('./HistoryScreen')),
   },
   Deleted: {
     path: 'deleted',
     title: 'Recently deleted',
-    screen: lazy(() => import('./DeletedScreen')),
+    screen: onDemand(() => import('./DeletedScreen')),
   },
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { lazy, Suspense, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -7,6 +7,7 @@ import { usePlan } from '../../contexts/session';
 import { useSummaries } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
+import { onDemand } from '../../controls/onDemand';
 import { Screen } from '../../controls/Screen';
 import { SearchField } from '../../controls/SearchField';
 import { Empty, Loading } from '../../controls/States';
@@ -25,7 +26,9 @@ import { DashboardRow } from './DashboardRow';
 import { useCreate } from './useCreate';
 import { useOwnRows, useStarterRows } from './useRows';
 
-const BuildWatch = lazy(() => import('../ai/BuildWatch'));
+const BuildWatch = onDemand(() => import('../ai/BuildWatch'), {
+  waiting: null,
+});
 
 /** The least width at which both ways to make a dashboard are named in one row. */
 const ROOM_FOR_NAMES = 390;
@@ -145,7 +148,7 @@ export function HomeScreen() {
   return (
     <Screen tab title="Dashboards" actions={<CloudButton />} filters={filters}>
       <ErrorBoundary fallback={null}>
-        <Suspense>{allows(plan, 'ai') && <BuildWatch />}</Suspense>
+        {allows(plan, 'ai') && <BuildWatch />}
       </ErrorBoundary>
       <TileList
         sections={own ? sections : []}

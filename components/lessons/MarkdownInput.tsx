@@ -98,7 +98,7 @@ function Preview({ markdown }: { markdown: string }) {
   );
 }
 
-export function MarkdownInput(props: InputProps) {
+export default function MarkdownInput(props: InputProps) {
   const [previewing, setPreviewing] = useState(false);
   return (
     <Labelled label={props.label}>

@@ -32,7 +32,12 @@ const Grid = styled(Entry)`
 const { filled } = StyleSheet.create({ filled: { flexGrow: 1 } });
 
 /** As wide as its longest line, since a stave that wraps cannot be read. */
-export function TabInput({ label, value, placeholder, onChange }: InputProps) {
+export default function TabInput({
+  label,
+  value,
+  placeholder,
+  onChange,
+}: InputProps) {
   const { fontScale } = useWindowDimensions();
   const longest = value
     .split('\n')

@@ -10,7 +10,7 @@ const Margins = styled.View`
   padding: 16px;
 `;
 
-export function TextBody({
+export default function TextBody({
   config,
   width,
   height,

@@ -59,7 +59,7 @@ function Player({ video: { host, embed } }: { video: Video }) {
   );
 }
 
-export function VideoBody({
+export default function VideoBody({
   config: { link },
   width,
   height,

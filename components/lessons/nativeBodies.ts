@@ -1,11 +1,10 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { WidgetType } from '../../widgets';
 import type { BodyProps } from './props';
 
 /** The views that a card shows in place of a widget's drawing. */
 export const nativeBodies = {
-  text: lazy(async () => ({ default: (await import('./TextBody')).TextBody })),
-  video: lazy(async () => ({
-    default: (await import('./VideoBody')).VideoBody,
-  })),
+  text: onDemand(() => import('./TextBody'), { likely: true }),
+  video: onDemand(() => import('./VideoBody')),
 } as Partial<Record<WidgetType, ComponentType<BodyProps>>>;

@@ -1,9 +1,7 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 
 /** The inputs of text fields that are more than one plain line, by format. */
 export const textInputs = {
-  tab: lazy(async () => ({ default: (await import('./TabInput')).TabInput })),
-  markdown: lazy(async () => ({
-    default: (await import('./MarkdownInput')).MarkdownInput,
-  })),
+  tab: onDemand(() => import('./TabInput')),
+  markdown: onDemand(() => import('./MarkdownInput')),
 };

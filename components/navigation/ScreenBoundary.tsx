@@ -1,9 +1,9 @@
-import { Suspense, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../controls/Button';
 import { Screen } from '../../controls/Screen';
-import { Empty, Loading } from '../../controls/States';
+import { Empty } from '../../controls/States';
 import { Page } from '../../Elements';
 
 function Failed({ resetErrorBoundary }: FallbackProps) {
@@ -29,9 +29,7 @@ function Margins({ children }: PropsWithChildren) {
 }
 
 export const tabLayout = ({ children }: PropsWithChildren) => (
-  <ErrorBoundary FallbackComponent={Failed}>
-    <Suspense fallback={<Loading />}>{children}</Suspense>
-  </ErrorBoundary>
+  <ErrorBoundary FallbackComponent={Failed}>{children}</ErrorBoundary>
 );
 
 export const stackLayout = (screen: PropsWithChildren) => (

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useServices } from '../../contexts/services';
 import { Icon, type IconName } from '../../controls/Icon';
+import { onDemand } from '../../controls/onDemand';
 import { useWide } from '../../controls/useWide';
 import { typefaces } from '../../Palette';
 import { HomeScreen } from '../home/HomeScreen';
 import { tabLayout } from './ScreenBoundary';
 
 const BAR_HEIGHT = 56;
+const LIKELY = { likely: true };
 
 const tab = (path: string, icon: IconName, screen: ComponentType) => ({
   path,
@@ -25,22 +27,22 @@ const TABS = {
   Community: tab(
     'community',
     'earth',
-    lazy(() => import('../community/CommunityScreen')),
+    onDemand(() => import('../community/CommunityScreen'), LIKELY),
   ),
   Chords: tab(
     'chords',
     'guitar-pick',
-    lazy(() => import('../chords/ChordLibraryScreen')),
+    onDemand(() => import('../chords/ChordLibraryScreen'), LIKELY),
   ),
   Games: tab(
     'games',
     'gamepad-variant',
-    lazy(() => import('../games/GamesScreen')),
+    onDemand(() => import('../games/GamesScreen'), LIKELY),
   ),
   Settings: tab(
     'settings',
     'cog',
-    lazy(() => import('../settings/SettingsScreen')),
+    onDemand(() => import('../settings/SettingsScreen'), LIKELY),
   ),
 };
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { STARTERS, starterContent } from '../../model/starters';
+import { STARTERS } from '../../model/starters';
+import { starterContent } from '../../model/starters/content';
 import { useCreate } from '../home/useCreate';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import type { ScreenProps } from '../navigation/routes';

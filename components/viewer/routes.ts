@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
 export type ViewerRoutes = { Starter: { name: string } };
@@ -7,6 +7,6 @@ export const viewerRoutes: Routes<ViewerRoutes> = {
   Starter: {
     path: 'starters/:name',
     title: 'Starter',
-    screen: lazy(() => import('./StarterScreen')),
+    screen: onDemand(() => import('./StarterScreen'), { likely: true }),
   },
 };

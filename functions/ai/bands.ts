@@ -1,7 +1,7 @@
-import { openWidget } from '../../model/content';
 import { MAX_ROWS, sizeOf } from '../../model/grid';
 import { boxOf, viewOf } from '../../model/gridView';
 import { COLUMNS } from '../../model/layout';
+import { openWidget } from '../../model/openWidget';
 import type { Key } from '../../theory/types';
 import type { Scene, Seed } from '../../widgets/kind';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { openWidget } from '../../model/content';
+import { openWidget } from '../../model/openWidget';
 import { contentOf, snapshotOf } from '../../model/snapshot';
 import { mod12, pitchClass } from '../../theory/notes';
 import { shownBy } from '../../widgets/chordDiagram/config';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { openWidget, type Cover } from '../content';
-import { entrySchema, outlineOf } from '../entry';
-import { fromJson } from '../json';
+import type { Cover } from '../content';
+import { outlineOf } from '../entry';
+import { openWidget } from '../openWidget';
 import { authorSchema, type Viewing } from './records';
 
 const COVER_LIMIT = 4000;
@@ -31,9 +31,6 @@ function writeCover(cover: Cover) {
   const text = JSON.stringify({ ...cover, config });
   return config && text.length <= COVER_LIMIT ? text : null;
 }
-
-export const readCover = ({ cover }: Card) =>
-  fromJson(entrySchema.shape.cover, cover);
 
 export function cardOf({ snapshot, ...facts }: Viewing): Card {
   const { cover, damaged = false } = outlineOf(snapshot);

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
-import { BLANK, coverOf, openWidget } from '../content';
-import { STARTERS, starterContent } from '../starters';
+import { BLANK, coverOf } from '../content';
+import { readCover } from '../entry';
+import { openWidget } from '../openWidget';
+import { STARTERS } from '../starters';
 import { snapshotOf } from '../snapshot';
-import { cardOf, readCover } from './card';
+import { starterContent } from '../starters/content';
+import { cardOf } from './card';
 import { linkTo } from './links';
 import {
   publishRefusal,

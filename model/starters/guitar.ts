@@ -1,20 +1,13 @@
 import { CAGED_SHAPES } from '../../theory/caged';
-import {
-  C_MAJOR,
-  diagrams,
-  G_MAJOR,
-  notes,
-  riff,
-  type Starter,
-} from './starter';
+import { C_MAJOR, G_MAJOR, notes, riff, type Starter } from './starter';
 
 export const firstChords: Starter = {
   title: 'First guitar chords',
   summary: 'Four open chords that play hundreds of songs',
   key: G_MAJOR,
   lead: { type: 'guitarChord' },
-  rest: key => [
-    ...diagrams('guitar', 'Em C D', key, 2),
+  rest: diagrams => [
+    ...diagrams('guitar', 'Em C D', 2),
     {
       type: 'circleOfFifths',
       h: 17,
@@ -98,7 +91,7 @@ export const blues: Starter = {
     type: 'fretboard',
     config: { pattern: 'box', box: 1, labels: 'degree' },
   },
-  rest: key => [
+  rest: diagrams => [
     {
       type: 'circleOfFifths',
       h: 23,
@@ -111,7 +104,7 @@ export const blues: Starter = {
         instrument: 'guitar',
       },
     },
-    ...diagrams('guitar', 'A7 D7 E7', key, 2),
+    ...diagrams('guitar', 'A7 D7 E7', 2),
     notes('The form', 2, 8, [
       'Four bars of **I**.',
       '',

@@ -1,4 +1,4 @@
-import { C_MAJOR, diagrams, G_MAJOR, notes, type Starter } from './starter';
+import { C_MAJOR, G_MAJOR, notes, type Starter } from './starter';
 
 export const firstScale: Starter = {
   title: 'First piano scale',
@@ -45,7 +45,7 @@ export const twoFiveOne: Starter = {
       voicing: 'smooth',
     },
   },
-  rest: key => [
+  rest: diagrams => [
     notes('Why it works', 2, 8, [
       'Each root falls a fifth.',
       '',
@@ -53,12 +53,17 @@ export const twoFiveOne: Starter = {
       '',
       'Loop it, and sing that line.',
     ]),
-    ...diagrams('guitar', 'Dm7 G7 Cmaj7', key, 2),
+    ...diagrams('guitar', 'Dm7 G7 Cmaj7', 2),
     {
       type: 'fretboard',
-      config: { show: 'both', chord: 'G7', chosenIn: key, labels: 'degree' },
+      config: {
+        show: 'both',
+        chord: 'G7',
+        chosenIn: C_MAJOR,
+        labels: 'degree',
+      },
     },
-    ...diagrams('piano', 'Dm7 G7 Cmaj7', key, 4),
+    ...diagrams('piano', 'Dm7 G7 Cmaj7', 4),
   ],
 };
 

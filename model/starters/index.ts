@@ -1,5 +1,4 @@
-import type { Content, Cover } from '../content';
-import { placeSeeds } from '../grid';
+import type { Cover } from '../content';
 import { blues, caged, firstChords, minorPentatonic } from './guitar';
 import { firstScale, keysAndFifths, modes, twoFiveOne } from './harmony';
 import type { Starter } from './starter';
@@ -21,9 +20,3 @@ export const starterCover = ({ lead, key }: Starter): Cover => ({
   config: lead.config ?? {},
   key,
 });
-
-export function starterContent({ title, key, lead, rest }: Starter): Content {
-  let count = 0;
-  const widgets = placeSeeds([], [lead, ...rest(key)], () => `w${++count}`);
-  return { title, key, widgets };
-}

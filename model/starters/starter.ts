@@ -1,6 +1,12 @@
 import type { Instrument, Key } from '../../theory/types';
-import { chordSeed } from '../../widgets/chordSeed';
 import type { Seed } from '../../widgets/kind';
+
+/** A chord diagram for each symbol, `w` columns wide. */
+export type Diagrams = (
+  instrument: Instrument,
+  symbols: string,
+  w: number,
+) => Seed[];
 
 /** A lesson that comes with the app. Its text names degrees where it can, so that it stays true in another key. */
 export interface Starter {
@@ -9,7 +15,8 @@ export interface Starter {
   key: Key;
   /** Its first widget, which is also its thumbnail. */
   lead: Seed;
-  rest: (key: Key) => Seed[];
+  /** It is handed `diagrams`, so that Home lists lessons without the chord code. */
+  rest: (diagrams: Diagrams) => Seed[];
 }
 
 export const notes = (
@@ -36,16 +43,6 @@ export const riff = (
   h: 7,
   config: { text: lines.join('\n'), tempo },
 });
-
-export const diagrams = (
-  instrument: Instrument,
-  symbols: string,
-  key: Key,
-  w: number,
-) =>
-  symbols
-    .split(' ')
-    .map(symbol => ({ ...chordSeed(instrument, symbol, key), w }));
 
 export const C_MAJOR = { root: 'C', scale: 'major' };
 export const G_MAJOR = { root: 'G', scale: 'major' };

@@ -1,5 +1,6 @@
-import { STARTERS, starterContent } from '.';
-import { openWidget } from '../content';
+import { STARTERS } from '.';
+import { openWidget } from '../openWidget';
+import { starterContent } from './content';
 
 const viewpoint = { accidentals: 'sharps', leftHanded: false };
 

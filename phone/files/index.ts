@@ -1,7 +1,7 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Files } from '../../services/files';
 
 export const files: Files = {
   download: async (...args) => (await import('./download')).download(...args),
-  PdfView: lazy(() => import('./PdfView')),
+  PdfView: onDemand(() => import('./PdfView')),
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../controls/onDemand';
 import type { Files } from '../../services/files';
 
 /** Android's browsers have no viewer, and those of iOS show only the first page in a frame. */
@@ -7,7 +7,7 @@ const framesPdfs = () =>
 
 export const files: Files = {
   download: async (...args) => (await import('./download')).download(...args),
-  PdfView: lazy(() =>
+  PdfView: onDemand(() =>
     framesPdfs() ? import('./PdfFrame') : import('./PdfPages'),
   ),
 };

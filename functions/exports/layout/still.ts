@@ -1,11 +1,7 @@
 import { gap, stack, textStrips } from '../../../drawing/flow';
 import type { Picture, Shape } from '../../../drawing/types';
-import {
-  keyOf,
-  openWidget,
-  type Viewpoint,
-  type Widget,
-} from '../../../model/content';
+import { keyOf, type Viewpoint, type Widget } from '../../../model/content';
+import { openWidget } from '../../../model/openWidget';
 import type { Key } from '../../../theory/types';
 import type { Frame } from '../../../widgets/kind';
 import { drawStill } from '../../../widgets/stills';

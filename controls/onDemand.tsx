@@ -1,0 +1,49 @@
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useWatch } from '../contexts/services';
+import { watchable, type Watchable } from '../services/watchable';
+import { Loading } from './States';
+
+interface Options {
+  /** Shown until its code has come. */
+  waiting?: ReactNode;
+  /** Most visits need it, so `loadLikely` fetches it beforehand. */
+  likely?: boolean;
+}
+
+const likelyLoads: (() => Promise<void>)[] = [];
+
+/**
+ * A component whose code is fetched when it is first shown. React's `lazy` would
+ * hold it behind its fallback for 300 ms, and never try again after a failure.
+ */
+export function onDemand<Props extends object>(
+  importIt: () => Promise<{ default: ComponentType<Props> }>,
+  { waiting = <Loading />, likely }: Options = {},
+) {
+  const loaded = watchable<ComponentType<Props> | undefined>(undefined);
+  const load = async () => loaded.set((await importIt()).default);
+  if (likely) {
+    likelyLoads.push(load);
+  }
+  return function OnDemand(props: Props) {
+    const Loaded = useWatch(loaded);
+    const [failure, setFailure] = useState<unknown>();
+    useEffect(() => {
+      load().catch(setFailure);
+    }, []);
+    if (failure) {
+      throw failure;
+    }
+    return Loaded ? <Loaded {...props} /> : waiting;
+  };
+}
+
+/** One at a time, so that a tap never waits long. A failure shows when the component is wanted. */
+export async function loadLikely(online: Watchable<boolean>) {
+  // The list grows as loaded code declares components of its own.
+  for (const load of likelyLoads) {
+    if (online.get()) {
+      await load().catch(() => {});
+    }
+  }
+}
