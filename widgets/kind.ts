@@ -25,6 +25,8 @@ export interface Frame extends Size {
   use: 'screen' | 'still' | 'question' | 'thumbnail';
   /** Turns a `question` round: marked but unlabelled where it was blank, or the other way. */
   reversed?: boolean;
+  /** Makes a `still` an answer key's, which shows what was asked even if the widget hides it. */
+  answers?: boolean;
 }
 
 /** A widget that has no place on a dashboard yet. What is left out takes its default. */

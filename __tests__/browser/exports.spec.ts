@@ -61,7 +61,11 @@ test('check 11: Print worksheet opens a PDF with each widget', async ({
   expect((await pagesOf(bytes)).join(' ')).toMatch(
     /^R&B <week 4>.*whole neck.*Middle C.*open.*G♯4.*Scale wheel.*vii° D♯°.*4 sharps.*Lydian.*17 19.*Practise slowly.*youtu\.be/,
   );
-  await expect(button(page, 'Print')).toBeEnabled();
+  const [tab] = await Promise.all([
+    page.waitForEvent('popup'),
+    button(page, 'Print').click(),
+  ]);
+  await expect.poll(() => tab.url()).toMatch(/^blob:/);
 });
 
 test('options change this print and not the dashboard', async ({ page }) => {

@@ -4,8 +4,6 @@ import { getDocument, type PDFPageProxy } from 'unpdf/pdfjs';
 import { Loading } from '../../controls/States';
 import type { FileViewProps } from '../../services/files';
 
-/** Pixels to a point: sharp when pinched to twice a phone's width. */
-const SCALE = 2.5;
 const TRAY = { gap: 8, padding: 8 };
 const PAPER = { width: '100%', background: 'white' };
 
@@ -16,7 +14,10 @@ interface PageProps extends Pick<FileViewProps, 'onError'> {
 
 function PdfPage({ page, count, onError }: PageProps) {
   const canvas = useRef<HTMLCanvasElement>(null);
-  const [viewport] = useState(() => page.getViewport({ scale: SCALE }));
+  // A page has more points across than a phone, so this leaves room to zoom in.
+  const [viewport] = useState(() =>
+    page.getViewport({ scale: 1.25 * devicePixelRatio }),
+  );
   useEffect(() => {
     const task = page.render({ canvas: canvas.current, viewport });
     task.promise.catch(

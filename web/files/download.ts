@@ -16,15 +16,9 @@ export const download: Files['download'] = async (url, name, type) => {
   return {
     name,
     uri,
+    // Every browser prints a PDF from a tab of its own, but not every one from a frame.
     async print() {
-      const viewer = document.querySelector<HTMLIFrameElement>(
-        `iframe[src^="${uri}"]`,
-      );
-      if (viewer) {
-        viewer.contentWindow?.print();
-      } else {
-        window.open(uri);
-      }
+      window.open(uri);
     },
     async save() {
       const link = document.createElement('a');

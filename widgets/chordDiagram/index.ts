@@ -35,7 +35,8 @@ export const chordDiagram = (
     const { chord, voicing } = shownBy(parts.instrument, config, key);
     const symbol = voicing && soundingSymbol(chord, voicing);
     return (
-      symbol && `Mark ${withSigns(symbol)} (${traitsOf(voicing).join(', ')})`
+      symbol &&
+      `Mark the ${withSigns(symbol)} chord (${traitsOf(voicing).join(', ')})`
     );
   },
 });

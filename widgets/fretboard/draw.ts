@@ -76,7 +76,8 @@ export function draw(
   // Nobody could guess a teacher's own dots, so those are given, to be named.
   const given = own || frame.reversed ? chart.marks : [];
   const marks = asking ? given.map(uncoloured) : chart.marks;
-  const labels = asking ? 'none' : config.labels;
+  const shown = frame.answers && own ? 'note' : config.labels;
+  const labels = asking ? 'none' : shown;
   const notice = asking || use === 'thumbnail' ? '' : noticeOf(config, chart);
   const foot = notice ? NOTICE_HEIGHT : 0;
   const frets =

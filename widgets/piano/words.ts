@@ -42,7 +42,7 @@ export function task(config: Config, scene: Scene) {
   return {
     scale: `${verb} ${title} (${detail})`,
     chord: `${verb} the ${title} (${detail})`,
-    keys: 'Name the white keys',
+    keys: 'Mark every C',
   }[config.show];
 }
 

@@ -1,3 +1,4 @@
+import type { Size } from '../../../drawing/types';
 import { inReadingOrder, type Content } from '../../../model/content';
 import {
   taskOf,
@@ -6,6 +7,7 @@ import {
   type WorksheetOptions,
 } from '../../../model/exports';
 import { Refusal } from '../../../model/Refusal';
+import type { Frame } from '../../../widgets/kind';
 import { footer, masthead } from './furniture';
 import { paginate } from './pages';
 import { rowsOf, type Item } from './rows';
@@ -30,16 +32,13 @@ function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
       continue;
     }
     const { title, detail, tasks } = wordsFor(widget, key, options);
-    const reversed = treatment.as === 'reversed';
-    const drawing =
-      (use: 'still' | 'question'): Item['draw'] =>
-      room =>
-        stillOf(widget, key, options, { ...room, use, reversed });
+    const drawing = (how: Omit<Frame, keyof Size>) => (room: Size) =>
+      stillOf(widget, key, options, { ...room, ...how });
     const shown = (number = ''): Item => ({
       type,
       caption,
       heading: type === 'text' ? [] : titled(number + title, detail),
-      draw: drawing('still'),
+      draw: drawing({ use: 'still', answers: Boolean(number) }),
     });
     const task = options.form !== 'handout' && taskOf(treatment, tasks);
     if (!task) {
@@ -54,7 +53,7 @@ function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
         { text: number, weight: 'bold' },
         { text: treatment.task?.replace(/\s+/g, ' ').trim() || task },
       ],
-      draw: drawing('question'),
+      draw: drawing({ use: 'question', reversed: treatment.as === 'reversed' }),
     });
     answers.push(shown(number));
   }

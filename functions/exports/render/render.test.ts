@@ -47,8 +47,12 @@ test.each([
   ['piano', 'reversed', 'Name the marked notes'],
   ['guitarChord', 'question', 'Name this chord'],
   ['pianoChord', 'question', 'Name this chord'],
-  ['guitarChord', 'reversed', 'Mark E (open) Week 3'],
-  ['pianoChord', 'reversed', 'Mark E (root position) right hand Week 3'],
+  ['guitarChord', 'reversed', 'Mark the E chord (open) Week 3'],
+  [
+    'pianoChord',
+    'reversed',
+    'Mark the E chord (root position) right hand Week 3',
+  ],
   ['scaleWheel', 'question', 'Name each note of E major'],
   ['circleOfFifths', 'question', 'Complete the circle'],
   ['keySignature', 'question', 'Write the key signature'],
@@ -72,6 +76,17 @@ test('a chord to be named shows nothing but its fingers', async () => {
   expect(
     await print(lesson([{ type: 'guitarChord' }]), { form: 'questions' }),
   ).toEqual(['Week 3 Name Date 1. Name this chord 2 3 1 Week 3 Page 1 of 1']);
+});
+
+test("the key names a teacher's unlabelled dots", async () => {
+  const own = { key: lesson([]).key, dots: [{ string: 6, fret: 4 }] };
+  const config = { show: 'dots', labels: 'none', own };
+  const content = lesson([{ type: 'fretboard', config }]);
+  const pages = [
+    ...(await print(content)),
+    ...(await print(content, { form: 'answered' })),
+  ];
+  expect(pages.map(page => page.includes('G♯'))).toEqual([false, false, true]);
 });
 
 test('a teacher rewords, shows or omits each widget', async () => {
