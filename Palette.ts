@@ -67,8 +67,6 @@ const light: Palette = {
 
 export const palettes = { dark, light };
 
-export type ThemeName = keyof typeof palettes;
-
 /** Each weight is its own family, named as its file, which is how phones find it. */
 export const typefaces = {
   regular: 'TonequiltSans-Regular',

@@ -1,3 +1,4 @@
+import { hasDegree, PLAIN_INTERVALS } from './chords/tones';
 import { chordKey, isBlues, stackedChords } from './diatonic';
 import { isMinor } from './keys';
 import { mod12, pitchClass, toneOf } from './notes';
@@ -8,12 +9,11 @@ import type { Chord, Key } from './types';
 /** Where a chord comes from: the key, the dominant of one of its chords, the parallel key, or none of them. */
 export type Origin = 'diatonic' | 'secondary' | 'borrowed' | 'chromatic';
 
-/** The usual spelling of each semitone above a tonic, for a root that rises and for any other. */
+/** The spelling of each semitone above a tonic, for a root that rises. */
 const RISING = '1P 1A 2M 2A 3M 4P 4A 5P 5A 6M 6A 7M'.split(' ');
-const USUAL = '1P 2m 2M 3m 3M 4P 5d 5P 6m 6M 7m 7M'.split(' ');
 
 const has = (chord: Chord, ...degrees: string[]) =>
-  degrees.every(degree => chord.tones.some(tone => tone.degree === degree));
+  degrees.every(degree => hasDegree(chord, degree));
 
 const semitonesUp = (from: string, to: string) =>
   mod12(pitchClass(to) - pitchClass(from));
@@ -27,7 +27,7 @@ const fits = (chord: Chord, key: Key) =>
 
 /** A chord's root as the key spells it: the A# of a guitar chart is Bb in F major and in C. */
 export function rootInKey(chord: Chord, key: Key) {
-  const [rising, usual] = [RISING, USUAL].map(
+  const [rising, usual] = [RISING, PLAIN_INTERVALS].map(
     names => toneOf(key.root, names[semitonesUp(key.root, chord.root)]).note,
   );
   const rises = has(chord, 'b3', 'b5') && chord.root !== usual;

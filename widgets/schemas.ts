@@ -4,7 +4,7 @@ import { wholeNumber } from './fields';
 
 export const noteSchema = z.string().check(z.regex(/^[A-G][#b]?$/));
 
-export const scaleSchema = z.string().check(z.maxLength(40), z.refine(isScale));
+const scaleSchema = z.string().check(z.maxLength(40), z.refine(isScale));
 
 export const keySchema = z.object({ root: noteSchema, scale: scaleSchema });
 

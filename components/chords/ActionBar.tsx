@@ -1,16 +1,7 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
-import { Line } from '../../Elements';
+import { FootBar } from '../../controls/FootBar';
 import type { Voicing } from '../../theory/voicings';
 import { AddToDashboard } from './AddToDashboard';
-
-const Bar = styled(Line)<{ $bottom: number }>`
-  align-self: center;
-  width: 100%;
-  max-width: 560px;
-  padding: 8px 16px ${({ $bottom }) => 16 + $bottom}px;
-`;
 
 interface Props {
   /** Nothing disables both buttons. */
@@ -20,7 +11,7 @@ interface Props {
 
 export function ActionBar({ voicing, onPlay }: Props) {
   return (
-    <Bar $bottom={useSafeAreaInsets().bottom}>
+    <FootBar>
       <Button
         label="Play"
         icon="play"
@@ -29,6 +20,6 @@ export function ActionBar({ voicing, onPlay }: Props) {
         onPress={onPlay}
       />
       <AddToDashboard voicings={voicing ? [voicing] : []} />
-    </Bar>
+    </FootBar>
   );
 }

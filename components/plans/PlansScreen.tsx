@@ -10,6 +10,7 @@ import { Icon } from '../../controls/Icon';
 import { Column, Screen } from '../../controls/Screen';
 import { useWide } from '../../controls/useWide';
 import { Body, Detail, Line, Stack, TOUCH_SIZE } from '../../Elements';
+import { AI_UNAVAILABLE } from '../../model/ai';
 import {
   allows,
   FEATURES,
@@ -103,10 +104,7 @@ export default function PlansScreen({
                 marked={plan === (wanted ?? current)}
               >
                 {plan === FEATURES.ai && status && !status.ai && (
-                  <Callout
-                    tone="caution"
-                    text="AI is unavailable at the moment."
-                  />
+                  <Callout tone="caution" text={AI_UNAVAILABLE} />
                 )}
                 {plan === current && (
                   <Current>

@@ -1,19 +1,17 @@
 import { parseChord } from '../../theory/chords';
+import { hasDegree } from '../../theory/chords/tones';
 import { isBlues } from '../../theory/diatonic';
 import { choosable, isMinor, relativeKey } from '../../theory/keys';
 import { namedKeys, type NamedKey } from '../../theory/namedKeys';
 import { originIn, rootInKey } from '../../theory/numerals';
 import { followKey, transposeChord } from '../../theory/transpose';
-import type { Chord, Key } from '../../theory/types';
+import type { Key } from '../../theory/types';
 import { chordsOf, sameRoot, type Brief } from './tasks';
 
 const NAMES_A_NOTE = /\b[A-G]b?(m|maj|min|dim|aug|sus|add)?(\d|\b)/;
 
 /** The blues scale has a minor third, but its chords are major. */
 const hasMinorTonic = (scale: string) => isMinor(scale) && !isBlues(scale);
-
-const hasDegree = ({ tones }: Chord, wanted: string) =>
-  tones.some(({ degree }) => degree === wanted);
 
 /** The brief's key, with another scale if the tonic chord belies the model's. */
 function heardKey(brief: Brief): Key {

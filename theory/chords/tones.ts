@@ -2,7 +2,8 @@ import { Note } from 'tonal';
 import { mod12, pitchClass, toneOf } from '../notes';
 import type { Chord, Tone } from '../types';
 
-const PLAIN_INTERVALS = '1P 2m 2M 3m 3M 4P 5d 5P 6m 6M 7m 7M'.split(' ');
+/** The usual spelling of each semitone above a root. */
+export const PLAIN_INTERVALS = '1P 2m 2M 3m 3M 4P 5d 5P 6m 6M 7m 7M'.split(' ');
 
 export const hasDegree = ({ tones }: Chord, ...degrees: string[]) =>
   tones.some(({ degree }) => degrees.includes(degree));
