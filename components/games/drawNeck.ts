@@ -1,8 +1,8 @@
 import { glow } from '../../drawing/markers';
-import { neck, NECK_MARGINS } from '../../drawing/neck';
+import { neck, NECK_MARGINS, type NeckCell } from '../../drawing/neck';
 import { circle } from '../../drawing/paths';
 import { pin, type PinLook } from '../../drawing/pins';
-import type { Drawing, Size } from '../../drawing/types';
+import type { Drawing, Shape, Size } from '../../drawing/types';
 import type { Viewpoint } from '../../model/content';
 import { STRINGS, type Span } from '../../theory/neck';
 import { spoken, withSigns } from '../../theory/notes';
@@ -10,7 +10,7 @@ import { placeOf, positionOf, type Place } from '../../theory/places';
 import { midiIn, nameIn, type Drill } from '../../widgets/drill';
 import { PIN_WORDS, placeName } from './words';
 
-const LARGEST_GAP = { fret: 104, string: 60 };
+const LARGEST_GAP = { fret: 92, string: 60 };
 
 export type Pins = ReadonlyMap<Place, PinLook>;
 
@@ -47,6 +47,18 @@ function fitNeck([from, to]: Span, room: Size) {
     : { upright: false, width: flat.length, height: flat.breadth };
 }
 
+/** An open string has no fret to aim at, so it has a chord box's ring. */
+const openRing = ({ fret, centre }: NeckCell, radius: number): Shape[] =>
+  fret === 0
+    ? [
+        {
+          d: circle(centre.x, centre.y, radius / 2),
+          stroke: 'line',
+          width: 1.5,
+        },
+      ]
+    : [];
+
 /** A note is named, to the eye and to a screen reader, only where a pin has revealed it. */
 export function drawNeck(
   drill: Drill,
@@ -63,16 +75,18 @@ export function drawNeck(
     const midi = midiIn(drill, place);
     const look = pins.get(place);
     const note = look && look !== 'asked' && nameIn(drill, midi, accidentals);
-    return { ...cell, place, midi, look, note };
+    const shapes = look
+      ? pin(cell.centre, bare.radius, look, withSigns(note || '?'))
+      : openRing(cell, bare.radius);
+    return { ...cell, place, midi, look, note, shapes };
   });
+  // While a round is played, a mint ring around a wrong answer would read as praise.
+  const lit = cells.filter(({ look }) =>
+    type === 'play' ? look === 'asked' : look,
+  );
   return {
     ...size,
-    shapes: [
-      ...bare.shapes,
-      ...cells.flatMap(({ centre, look, note }) =>
-        look ? pin(centre, bare.radius, look, withSigns(note || '?')) : [],
-      ),
-    ],
+    shapes: [...bare.shapes, ...cells.flatMap(({ shapes }) => shapes)],
     spots: cells.map(({ box, place, look, note }) => ({
       ...box,
       name: [
@@ -85,12 +99,11 @@ export function drawNeck(
       actions: [{ type, place }],
     })),
     overlay: ({ notes }) =>
-      cells
-        .filter(({ look, midi }) => look && notes.includes(midi))
-        .flatMap(({ centre }) =>
-          glow(circle(centre.x, centre.y, bare.radius + 4)),
-        )
-        // The ring alone, since a tint would muddy right and wrong.
-        .filter(({ stroke }) => stroke),
+      lit
+        .filter(({ midi }) => notes.includes(midi))
+        .flatMap(({ centre, shapes }) => [
+          ...glow(circle(centre.x, centre.y, bare.radius + 4)),
+          ...shapes,
+        ]),
   };
 }

@@ -1,3 +1,4 @@
+import styled from 'styled-components/native';
 import { Labelled } from '../../../controls/Labelled';
 import { Range } from '../../../controls/Range';
 import { SwitchRow } from '../../../controls/SwitchRow';
@@ -6,6 +7,11 @@ import { Line, Stack } from '../../../Elements';
 import { STRINGS } from '../../../theory/neck';
 import { FRET_RANGE } from '../../../widgets/fretboard/config';
 import type { Choices } from './useChoices';
+
+/** The bass and treble strings wrap as two groups. */
+const Half = styled(Line)`
+  flex-grow: 1;
+`;
 
 export function PracticeFields({ choices }: { choices: Choices }) {
   const { strings, frets, naturalsOnly, choose } = choices;
@@ -16,20 +22,22 @@ export function PracticeFields({ choices }: { choices: Choices }) {
         ? [...strings, string]
         : strings.filter(other => other !== string),
     });
+  const toggles = STRINGS.map(string => (
+    <Toggle
+      key={string}
+      label={String(string)}
+      aria-label={`String ${string}`}
+      grow
+      on={strings.includes(string)}
+      onChange={on => setString(string, on)}
+    />
+  ));
   return (
     <>
       <Labelled label="Strings">
         <Line $wrap>
-          {STRINGS.map(string => (
-            <Toggle
-              key={string}
-              label={String(string)}
-              aria-label={`String ${string}`}
-              grow
-              on={strings.includes(string)}
-              onChange={on => setString(string, on)}
-            />
-          ))}
+          <Half>{toggles.slice(0, 3)}</Half>
+          <Half>{toggles.slice(3)}</Half>
         </Line>
       </Labelled>
       <Stack $gap={0}>

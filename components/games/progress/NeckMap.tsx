@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import styled from 'styled-components/native';
 import { Choice } from '../../../controls/Choice';
+import { useWide } from '../../../controls/useWide';
 import { whenText } from '../../../controls/words';
 import { Detail, Heading, Line, Stack } from '../../../Elements';
 import {
@@ -41,6 +42,7 @@ function mapOf(results: GameResult[], days: number) {
 
 /** How well each position and each string is known. */
 export function NeckMap({ results }: { results: GameResult[] }) {
+  const wide = useWide();
   const [days, setDays] = useState(Infinity);
   const [chosen, setChosen] = useState<Place>();
   const { knowledge, drill, pins } = useMemo(
@@ -85,7 +87,7 @@ export function NeckMap({ results }: { results: GameResult[] }) {
       <Neck
         label="Map of the neck"
         {...{ drill, pins }}
-        height={560}
+        height={wide ? 330 : 560}
         onTouch={setChosen}
       />
       {knowledge.size > 0 && <StringStrips knowledge={knowledge} />}

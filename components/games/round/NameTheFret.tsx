@@ -62,10 +62,12 @@ export function NameTheFret({ round, send }: LiveRound) {
       <Stage
         {...{ round, send }}
         prompt={
-          <Heading>{letter ? `${letter}… now Enter, # or b` : where}</Heading>
+          <Heading>
+            {letter ? `${letter}… now Enter, # or b` : 'Which note is this?'}
+          </Heading>
         }
         aloud={`${where}: which note?`}
-        hint="Which note is it?"
+        hint="Tap the fret to hear it again"
         answers={grid}
       >
         <Neck label="Neck" drill={drill} pins={pins} />

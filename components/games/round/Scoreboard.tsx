@@ -1,6 +1,6 @@
 import { Button } from '../../../controls/Button';
 import { HeaderPanel } from '../../../controls/Screen';
-import { Fill, Heading, Line } from '../../../Elements';
+import { Body, Fill, Line } from '../../../Elements';
 import { GAMES, ROUND_MS } from '../../../model/games/catalogue';
 import { resultOf } from '../../../reducers/round';
 import { Figure } from '../Figure';
@@ -29,9 +29,9 @@ export function Scoreboard({ round, send }: LiveRound) {
             <Button label="Finish" onPress={() => send({ type: 'finish' })} />
           )}
           <Fill>
-            <Heading role="heading" numberOfLines={1}>
+            <Body $bold role="heading" numberOfLines={1}>
               {GAMES[game].name}
-            </Heading>
+            </Body>
           </Fill>
           <Figure label="Score" value={scoreText(resultOf(round).score)} />
           {timed && (

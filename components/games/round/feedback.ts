@@ -15,18 +15,18 @@ export function feedbackOn(
   nameOf: (pitch: number) => string,
 ): Feedback {
   const note = nameOf(pitchIn(round.drill, place));
+  const finding = round.game === 'find-the-note';
   const aside = { icon: 'information-outline', tone: 'inkMuted' } as const;
   switch (verdict) {
     case 'right': {
-      const cleared =
-        round.game === 'find-the-note' && triesOf(round).length === 0;
+      const cleared = finding && triesOf(round).length === 0;
       const text = cleared
         ? `Every ${note} found. Next note!`
         : `Right, that was ${note}`;
       return { icon: 'check-circle', tone: 'success', text };
     }
     case 'wrong': {
-      const text = `That was ${note}, not ${nameOf(pitch)}`;
+      const text = `${finding ? 'That' : 'The last one'} was ${note}, not ${nameOf(pitch)}`;
       return { icon: 'close-circle', tone: 'danger', text };
     }
     case 'again':
