@@ -1,9 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
+import { createDashboard } from '../../functions/dashboards/create';
+import { BLANK } from '../../model/content';
+import { placeSeeds } from '../../model/grid';
 import { DEFAULT_PREFS } from '../../model/prefs';
-import { makeAccount } from '../stack';
+import { callAs, makeAccount, serverWith } from '../stack';
 import { openAs, signIn } from './accounts';
 import { card, choose, openSettings, openWith } from './editor';
-import { button, expect, openAsGuest, test } from './fixtures';
+import { button, expect, test } from './fixtures';
 import {
   askedNote,
   askedPlace,
@@ -233,4 +236,33 @@ test('a guest drills a widget in its own tuning, hears the misses, and keeps the
   await onServer(user).toMatchObject([
     { score: 0, correct: 1, wrong: 1, hits: [], misses: [] },
   ]);
+});
+
+test("a student practises a shared lesson's box in either game @phone", async ({
+  page,
+}) => {
+  const teacher = await makeAccount('plus');
+  const { id } = teacher;
+  const box = {
+    type: 'fretboard',
+    config: { pattern: 'box' },
+    key: { root: 'G', scale: 'minor' },
+  };
+  const content = { ...BLANK, widgets: placeSeeds([], [box], () => 'box') };
+  await createDashboard(serverWith(), { ownerId: id, id, content });
+  const { token } = await callAs(teacher)('share', { id });
+
+  await openAs(page, 'plus');
+  await page.goto(`/shared/${token}`);
+  await button(await openSettings(card(page)), 'Practise this').click();
+  await expect(
+    page.getByRole('button', { name: /will be asked$/ }),
+  ).toHaveCount(12);
+  await choose(page, 'Game', 'Name the fret');
+  await button(page, 'Start').click();
+  await expect(figure(page, 'Neck').getByRole('button')).toHaveCount(6 * 4);
+  expect(['G', 'A sharp', 'C', 'D', 'F']).toContain(
+    noteAt(await askedPlace(page)),
+  );
+  await expect(button(page, 'B flat')).toBeInViewport();
 });

@@ -3,7 +3,7 @@ import { Icon } from '../../controls/Icon';
 import { Column, Screen } from '../../controls/Screen';
 import { Loading } from '../../controls/States';
 import { counted } from '../../controls/words';
-import { Body, Line } from '../../Elements';
+import { Body } from '../../Elements';
 import { GAME_IDS } from '../../model/games/catalogue';
 import { daysInARow } from '../../model/games/results';
 import { SoundBanner } from '../sound/SoundBanner';
@@ -17,14 +17,18 @@ const Cards = styled.View`
   gap: 16px;
 `;
 
+const Days = styled(Body)`
+  max-width: 45%;
+`;
+
 export default function GamesScreen() {
   const results = useResults();
   const days = daysInARow(results ?? [], Date.now());
   const streak = days > 0 && (
-    <Line $gap={4}>
+    <>
       <Icon name="fire" tone="caution" />
-      <Body>{counted(days, 'day')} in a row</Body>
-    </Line>
+      <Days>{counted(days, 'day')} in a row</Days>
+    </>
   );
   return (
     <Screen tab title="Games" actions={streak}>

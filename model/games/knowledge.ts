@@ -8,7 +8,7 @@ const DOUBT_WEIGHT = 19;
 const UNSEEN_WEIGHT = 3;
 const FORGOTTEN_AFTER_MS = 14 * DAY_MS;
 
-export interface Tally {
+interface Tally {
   right: number;
   asked: number;
 }

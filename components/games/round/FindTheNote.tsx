@@ -19,6 +19,10 @@ const Badge = styled.View`
   background-color: ${({ theme }) => theme.root};
 `;
 
+const Task = styled(Heading)`
+  flex-shrink: 1;
+`;
+
 const Count = styled(Heading)`
   min-width: 4rem;
 `;
@@ -42,7 +46,7 @@ export function FindTheNote({ round, send }: LiveRound) {
   );
   const prompt = (
     <Line>
-      <Heading>Find every</Heading>
+      <Task>Find every</Task>
       <Animated.View key={askedAfter} entering={ZoomIn.duration(180)}>
         <Badge>
           <Display $bold $centred $tone="onRoot">

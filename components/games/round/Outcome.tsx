@@ -30,8 +30,14 @@ export function Outcome({ result }: { result: GameResult }) {
           </Body>
         </Line>
       </Lead>
-      <Figure label="Correct" value={correct} tone="success" />
-      <Figure label="Wrong" value={wrong} tone={wrong > 0 ? 'danger' : 'ink'} />
+      <Line>
+        <Figure label="Correct" value={correct} tone="success" />
+        <Figure
+          label="Wrong"
+          value={wrong}
+          tone={wrong > 0 ? 'danger' : 'ink'}
+        />
+      </Line>
     </Line>
   );
 }
