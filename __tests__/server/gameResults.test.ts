@@ -17,6 +17,7 @@ test("a paid game's result after a downgrade holds nothing up, and goes once the
   expect([await arrived(paid), await arrived(free)]).toEqual([false, true]);
 
   await db.doc(`users/${user.id}`).update({ plan: 'plus' });
+  shelf.device.plan.set('plus');
   await shelf.sync();
   expect(await arrived(paid)).toBe(true);
 });
