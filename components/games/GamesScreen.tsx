@@ -3,7 +3,7 @@ import { Icon } from '../../controls/Icon';
 import { Column, Screen } from '../../controls/Screen';
 import { Loading } from '../../controls/States';
 import { counted } from '../../controls/words';
-import { Body } from '../../Elements';
+import { Body, Line } from '../../Elements';
 import { GAME_IDS } from '../../model/games/catalogue';
 import { daysInARow } from '../../model/games/results';
 import { SoundBanner } from '../sound/SoundBanner';
@@ -17,18 +17,22 @@ const Cards = styled.View`
   gap: 16px;
 `;
 
+const Streak = styled(Line)`
+  max-width: 54%;
+`;
+
 const Days = styled(Body)`
-  max-width: 45%;
+  flex-shrink: 1;
 `;
 
 export default function GamesScreen() {
   const results = useResults();
   const days = daysInARow(results ?? [], Date.now());
   const streak = days > 0 && (
-    <>
+    <Streak $gap={4}>
       <Icon name="fire" tone="caution" />
       <Days>{counted(days, 'day')} in a row</Days>
-    </>
+    </Streak>
   );
   return (
     <Screen tab title="Games" actions={streak}>

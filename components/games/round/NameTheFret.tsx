@@ -5,7 +5,7 @@ import { useServices } from '../../../contexts/services';
 import { useViewpoint } from '../../../contexts/session';
 import { NoteGrid } from '../../../controls/NoteGrid';
 import { useWide } from '../../../controls/useWide';
-import { Detail, Heading } from '../../../Elements';
+import { Detail, Heading, Stack } from '../../../Elements';
 import { everyIn } from '../../../theory/neck';
 import { pitchClass } from '../../../theory/notes';
 import { strike } from '../../../theory/phrase';
@@ -46,7 +46,7 @@ export function NameTheFret({ round, send }: LiveRound) {
 
   const where = placeName(question.places[0]);
   const grid = (
-    <>
+    <Stack>
       <NoteGrid
         label="Your answer"
         names={everyIn([0, 11]).map(pitch => nameIn(drill, pitch, accidentals))}
@@ -55,7 +55,7 @@ export function NameTheFret({ round, send }: LiveRound) {
       {hasKeyboard && (
         <Detail $centred>Or type it: C then Enter, C# or Db.</Detail>
       )}
-    </>
+    </Stack>
   );
   return (
     <Listener {...listener}>

@@ -39,7 +39,6 @@ const Words = styled.View<{ $short: boolean }>`
 
 const Answers = styled.View<{ $short: boolean }>`
   align-self: center;
-  gap: 8px;
   width: 100%;
   max-width: ${({ $short }) => ($short ? 264 : 480)}px;
   padding: 0 8px 8px;
