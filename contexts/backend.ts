@@ -25,6 +25,8 @@ export function useRemote<Data>(
   return useQuery({
     queryKey: [...key, useAccount()?.id] as readonly unknown[],
     queryFn: () => backend().then(read),
+    // A sheet's content mounts late, so it may read an error only after that has come.
+    notifyOnChangeProps: 'all',
     ...options,
   });
 }

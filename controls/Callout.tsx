@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Body } from '../Elements';
+import { useAnnouncement } from './useAnnouncement';
 
 type Tone = 'accent' | 'success' | 'caution' | 'danger';
 
@@ -20,6 +21,7 @@ interface Props {
 
 /** An outlined box for a result, a problem or an explanation. */
 export function Callout({ tone = 'accent', text, children }: Props) {
+  useAnnouncement(tone === 'danger' && text);
   return (
     <Frame role={tone === 'danger' ? 'alert' : 'status'} $tone={tone}>
       <Body>{text}</Body>

@@ -57,6 +57,7 @@ export function Range(props: Props) {
       {(max - min) / step >= SLIDER_STOPS && (
         <Slider
           aria-label={label}
+          accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

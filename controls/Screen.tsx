@@ -14,6 +14,7 @@ import {
 } from '../Elements';
 import { Button } from './Button';
 import { AboveKeyboard } from './Layer';
+import { useFormScroll } from './useFormScroll';
 
 const Panel = styled.View<{ $top: number }>`
   gap: 8px;
@@ -88,7 +89,7 @@ export function Screen({ title, tab, actions, filters, children }: Props) {
 export function Column(props: { width?: number; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView {...useFormScroll()}>
       <Measure $width={props.width ?? 560} $bottom={bottom}>
         {props.children}
       </Measure>

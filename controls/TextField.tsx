@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Detail, Fill, Line, TOUCH_SIZE } from '../Elements';
 import { typefaces } from '../Palette';
 import { Labelled } from './Labelled';
+import { useAnnouncement } from './useAnnouncement';
 
 export const Entry = styled.TextInput.attrs(({ theme }) => ({
   placeholderTextColor: theme.inkMuted,
@@ -32,6 +33,7 @@ interface Props extends ComponentProps<typeof Entry> {
 }
 
 export function TextField({ label, hint, error, beside, ...entry }: Props) {
+  useAnnouncement(error);
   return (
     <Labelled label={label} hint={hint}>
       <Line>

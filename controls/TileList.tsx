@@ -11,6 +11,7 @@ import {
   View,
   type SectionListProps,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Detail, Fill } from '../Elements';
 
@@ -52,6 +53,7 @@ export function TileList<Item>(props: Props<Item>) {
   const { sections, tileWidth, subject, keyOf, renderTile, ...parts } = props;
   const frame = useRef<View>(null);
   const list = useRef<SectionList<Item[], { title?: string }>>(null);
+  const paddingBottom = useSafeAreaInsets().bottom;
   const guess = useWindowDimensions().width;
   const [room, setRoom] = useState(0);
   // Measured before the first paint, so that no tile is drawn twice.
@@ -78,6 +80,7 @@ export function TileList<Item>(props: Props<Item>) {
   return (
     // A hidden screen measures no width, and keeps the one that it had.
     <Fill
+      ref={frame}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
     >
       {room > 0 && (
@@ -85,7 +88,7 @@ export function TileList<Item>(props: Props<Item>) {
           ref={list}
           sections={rows}
           keyExtractor={(row, place) => keyOf(row[0], place)}
-          contentContainerStyle={GROW}
+          contentContainerStyle={[GROW, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
           windowSize={5}

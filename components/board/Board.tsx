@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useDraft } from '../../contexts/draft';
+import { useAnnouncement } from '../../controls/useAnnouncement';
 import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
 import { inReadingOrder, type Cell, type Widget } from '../../model/content';
@@ -72,6 +73,8 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
     () => soughtCell && viewport.reveal(boxOf(soughtCell, view), covered),
   );
   useEffect(reveal, [reveal, sought]);
+  const nudgedTo = sought?.nudged && soughtCell && placeInWords(soughtCell);
+  useAnnouncement(nudgedTo);
 
   // The held card keeps its first place, from which it follows the pointer.
   const boxes = atRest.map(cell =>
@@ -127,9 +130,7 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
           </Canvas>
         </Animated.ScrollView>
       </BoardContext>
-      <Unseen aria-live="polite">
-        {sought?.nudged && soughtCell && placeInWords(soughtCell)}
-      </Unseen>
+      <Unseen aria-live="polite">{nudgedTo}</Unseen>
     </GestureHandlerRootView>
   );
 });

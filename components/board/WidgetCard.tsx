@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useGlobalKey } from '../../contexts/draft';
 import type { Side } from '../../controls/sheet/SidePanel';
@@ -26,15 +26,11 @@ function ReadableCard(props: CardProps & { open: OpenWidget; inKey: Key }) {
   const { widget, open, inKey, panel, sheetSide, ...face } = props;
   // A widget without a key is not drawn again for a new one.
   const live = useLiveWidget(widget, open, open.kind.keyed ? inKey : BLANK.key);
-  // iOS presents one modal at a time, so one panel goes before the other comes.
-  const fullScreen = useDeferredValue(panel) === 'fullScreen';
   return (
     <>
       <CardFace live={live} {...face} />
-      {panel === 'sheet' && !fullScreen && (
-        <CardSheet live={live} side={sheetSide} />
-      )}
-      {panel === 'fullScreen' && fullScreen && <FullScreen live={live} />}
+      {panel === 'sheet' && <CardSheet live={live} side={sheetSide} />}
+      {panel === 'fullScreen' && <FullScreen live={live} />}
     </>
   );
 }

@@ -56,6 +56,9 @@ const routes = Object.entries({
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere would go back, also one across a chord or a neck.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const linkingFor = (
   webOrigin?: string,
 ): LinkingOptions<ReactNavigation.RootParamList> => ({
@@ -101,7 +104,7 @@ export function Navigator() {
       onReady={onReady}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={stackLayout}
         screenListeners={{ blur: sound.stop, beforeRemove: sound.stop }}
       >

@@ -1,9 +1,13 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import {
+  GestureStateManager,
   PointerType,
   useManualGesture,
+  type ManualGestureConfig,
   type TouchData,
 } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStable } from '../../controls/useStable';
 import type { Point } from '../../drawing/types';
 
 const TAP_SLOP = 10;
@@ -18,7 +22,11 @@ interface Listeners {
 /** Follows every finger without claiming it, so that the page can still scroll. */
 export function useTouches({ onLand, onTap, onSwipe }: Listeners) {
   const landings = useRef(new Map<number, TouchData>()).current;
-  function lift(touch: TouchData) {
+  const land = useStable((touch: TouchData) => {
+    landings.set(touch.id, touch);
+    onLand(touch);
+  });
+  const lift = useStable((touch: TouchData) => {
     const start = landings.get(touch.id);
     if (!start) {
       return;
@@ -31,19 +39,33 @@ export function useTouches({ onLand, onTap, onSwipe }: Listeners) {
     } else if (Math.abs(dx) > Math.max(SWIPE_LENGTH, 1.5 * Math.abs(dy))) {
       onSwipe(dx < 0 ? 'next' : 'previous');
     }
-  }
-  return useManualGesture({
-    disableReanimated: true,
-    onTouchesDown({ changedTouches, pointerType }) {
-      // A key arrives as a touch in the middle, but belongs to the spot that has the focus.
-      for (const touch of pointerType === PointerType.KEY
-        ? []
-        : changedTouches) {
-        landings.set(touch.id, touch);
-        onLand(touch);
-      }
-    },
-    onTouchesUp: ({ changedTouches }) => changedTouches.forEach(lift),
-    onTouchesCancel: () => landings.clear(),
   });
+  const forget = useStable(() => landings.clear());
+
+  const config = useMemo(
+    (): ManualGestureConfig => ({
+      testID: 'drawing',
+      onTouchesDown: ({ changedTouches, pointerType }) => {
+        'worklet';
+        // A key arrives as a touch in the middle, but belongs to the spot that has the focus.
+        if (pointerType !== PointerType.KEY) {
+          changedTouches.forEach(touch => scheduleOnRN(land, touch));
+        }
+      },
+      onTouchesUp: ({ changedTouches, numberOfTouches, handlerTag }) => {
+        'worklet';
+        changedTouches.forEach(touch => scheduleOnRN(lift, touch));
+        // A manual gesture never ends by itself, and must do so before the next finger lands.
+        if (numberOfTouches === 0) {
+          GestureStateManager.fail(handlerTag);
+        }
+      },
+      onTouchesCancel: () => {
+        'worklet';
+        scheduleOnRN(forget);
+      },
+    }),
+    [land, lift, forget],
+  );
+  return useManualGesture(config);
 }

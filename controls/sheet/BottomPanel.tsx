@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useFormScroll } from '../useFormScroll';
 import { PanelBody, type PanelProps } from './panel';
 
 const SLIDE = { duration: 180 };
@@ -50,7 +51,9 @@ export default function BottomPanel(props: PanelProps) {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={root}>
+    <GestureHandlerRootView
+      style={[root, { marginLeft: insets.left, marginRight: insets.right }]}
+    >
       <HeaderContext value={header}>
         <BottomSheet
           accessible={false}
@@ -68,7 +71,7 @@ export default function BottomPanel(props: PanelProps) {
           handleComponent={Handle}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView {...useFormScroll()}>
             <PanelBody $inset={insets.bottom}>{children}</PanelBody>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useFormScroll } from '../useFormScroll';
 import { PanelBody, type PanelProps } from './panel';
 
 export type Side = 'left' | 'right';
@@ -22,7 +23,7 @@ export function SidePanel(props: PanelProps & { side: Side }) {
   return (
     <Paper $side={side} $top={insets.top} $edge={insets[side]}>
       {header}
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView {...useFormScroll()}>
         <PanelBody $inset={insets.bottom}>{children}</PanelBody>
       </ScrollView>
     </Paper>

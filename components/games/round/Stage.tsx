@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useViewpoint } from '../../../contexts/session';
 import { Icon } from '../../../controls/Icon';
+import { useAnnouncement } from '../../../controls/useAnnouncement';
 import { useWide } from '../../../controls/useWide';
 import { Body, Line, Page } from '../../../Elements';
 import { spoken, withSigns } from '../../../theory/notes';
@@ -85,10 +86,7 @@ export function Stage({
   );
 
   const announcement = heard ? `${heard.text}. ${aloud}` : aloud;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(announcement),
-    [announcement],
-  );
+  useAnnouncement(announcement);
 
   return (
     <Page>
