@@ -1,31 +1,18 @@
-const phone = platform => ({
-  displayName: platform,
-  preset: '@react-native/jest-preset',
-  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/**/*.test.tsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/phone/nativeModules.tsx'],
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-  },
-  transform: {
-    '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-  },
-  transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|uuid)',
-  ],
-});
+const phoneProject = require('./__tests__/phone/project');
 
 module.exports = {
   testTimeout: 300_000,
   projects: [
     {
       displayName: 'unit',
+      transform: { '\\.(js|tsx?)$': '<rootDir>/__tests__/compile.js' },
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/__tests__/(server|rules)/'],
     },
-    phone('ios'),
-    phone('android'),
+    ...['ios', 'android'].map(platform => ({
+      ...phoneProject(platform),
+      testMatch: ['<rootDir>/__tests__/phone/*.test.tsx'],
+      fakeTimers: { enableGlobally: true },
+    })),
   ],
 };

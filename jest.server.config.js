@@ -1,10 +1,22 @@
+const phoneProject = require('./__tests__/phone/project');
+
 module.exports = {
-  testMatch: ['<rootDir>/__tests__/{server,rules}/**/*.test.ts'],
-  modulePathIgnorePatterns: ['<rootDir>/dist/'],
   globalSetup: '<rootDir>/__tests__/server/startStack.ts',
   globalTeardown: '<rootDir>/__tests__/server/stopStack.ts',
-  setupFiles: ['<rootDir>/dev/stayLocal.ts'],
   // The nightly job works on every account, so no two files run at once.
   maxWorkers: 1,
-  testTimeout: 90_000,
+  testTimeout: 300_000,
+  projects: [
+    {
+      displayName: 'server',
+      transform: { '\\.(js|tsx?)$': '<rootDir>/__tests__/compile.js' },
+      testMatch: ['<rootDir>/__tests__/{server,rules}/**/*.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/dist/'],
+      setupFiles: ['<rootDir>/dev/stayLocal.ts'],
+    },
+    ...['ios', 'android'].map(platform => ({
+      ...phoneProject(platform),
+      testMatch: ['<rootDir>/__tests__/server/*.test.tsx'],
+    })),
+  ],
 };

@@ -1,42 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AI_FAILED, AI_UNAVAILABLE } from '../../model/ai';
 import { BLANK } from '../../model/content';
-import { OFFLINE, Refusal } from '../../model/Refusal';
-import { newUser } from '../../model/user';
-import { phoneParts } from '../../phone/parts';
-import { createServices } from '../../services';
-import { mountPhone } from './mount';
+import { OFFLINE } from '../../model/Refusal';
+import { away, backendOn, mountMember } from './member';
+import { fill, press } from './mount';
 
-const user = newUser({
-  id: 'one',
-  email: 'one@example.com',
-  displayName: 'One',
-  plan: 'premium',
-  createdAt: 0,
-});
-
-const away = () => Promise.reject(new Refusal(OFFLINE));
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-/** The server has only these calls. The real one is tested against the emulators. */
 async function openBuilder(calls) {
-  const backend = {
-    auth: { userId: async () => user.id, onChange: () => {} },
-    profile: { read: async () => user },
-    call: async (name, input) => (calls[name] ?? away)(input),
-    records: new Proxy({}, { get: () => away }),
-  };
-  const connect = async () => backend;
-  const earlierRun = createServices({ ...phoneParts(), connect });
-  await earlierRun.session.signIn(async () => user.id);
-  const services = await mountPhone({ connect });
+  const services = await mountMember(backendOn('premium', calls));
   await press('Build with AI');
   return services;
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 test('a failed job keeps its words, and a retry outlasts a lost answer and opens the Editor', async () => {
   const buildDashboard = jest.fn();
@@ -52,7 +25,7 @@ test('a failed job keeps its words, and a retry outlasts a lost answer and opens
 
   await screen.findByText(/7 of 50 jobs left today/);
   await press('Slow blues in A');
-  fireEvent.changeText(screen.getByLabelText('Song (optional)'), 'red hous');
+  await fill('Song (optional)', 'red hous');
   await press(/Red House/);
   await press('Build dashboard');
   await screen.findByText(AI_FAILED);

@@ -1,21 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { act } from 'react';
+import { act, screen } from '@testing-library/react-native';
 import { BLANK } from '../../model/content';
-import { mountPhone } from './mount';
-
-const press = async label =>
-  fireEvent.press(await screen.findByLabelText(label));
+import { fill, mountPhone, press } from './mount';
 
 test('a chord from the library goes on a dashboard with its shape', async () => {
   const shelf = (await mountPhone()).shelves.get();
   const id = await act(() => shelf.create({ ...BLANK, title: 'Week 1' }));
 
-  fireEvent.press(screen.getByText('Chords'));
-  fireEvent.changeText(await screen.findByLabelText('Search chords'), 'hm');
+  await press('Chords');
+  await fill('Search chords', 'hm');
   await press('Bm, barre, frets x 2 4 4 3 2');
   expect(await screen.findByText('B minor')).toBeOnTheScreen();
   await press('Add to dashboard');
-  fireEvent.press(await screen.findByText('Week 1'));
+  await press('Week 1');
 
   expect(await screen.findByText('Added Bm to “Week 1”')).toBeOnTheScreen();
   expect((await shelf.read(id)).widgets).toMatchObject([

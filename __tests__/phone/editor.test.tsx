@@ -5,20 +5,14 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-// Compiled now, and not while a test waits for it.
-import '../../components/editor/EditorScreen';
 import { BLANK } from '../../model/content';
 import { placeSeeds } from '../../model/grid';
 import { kindOf } from '../../widgets';
-import { mountPhone } from './mount';
-
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
-beforeAll(() => Dimensions.set({ window: PHONE, screen: PHONE }));
+import { fill, mountPhone, press } from './mount';
 
 const spies = [];
 function spyOn(object, method) {
@@ -26,11 +20,6 @@ function spyOn(object, method) {
   return spies.at(-1);
 }
 afterEach(() => spies.splice(0).forEach(spy => spy.mockRestore()));
-
-async function press(label) {
-  const target = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(target));
-}
 
 async function chooseKey(root) {
   await press(/^Key: /);
@@ -47,7 +36,7 @@ async function openWith(...types) {
   const seeds = types.map(type => ({ type }));
   const widgets = placeSeeds([], seeds, () => types.shift());
   const id = await act(() => shelf.create({ ...BLANK, widgets }));
-  fireEvent.press(await screen.findByText(BLANK.title));
+  await press(BLANK.title);
   await screen.findByLabelText('Title');
   async function leave() {
     await press('Back');
@@ -61,7 +50,7 @@ test('a guest builds a dashboard, changes its key, and finds it as it was', asyn
   await mountPhone();
   await screen.findByText('No dashboards yet');
   await press('New dashboard');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'First songs');
+  await fill('Title', 'First songs');
   await press('Add widget');
   await press('Fretboard');
   await chooseKey('G');
@@ -69,14 +58,14 @@ test('a guest builds a dashboard, changes its key, and finds it as it was', asyn
     await screen.findByLabelText(/^String 6, fret 3, G.*root/),
   ).toBeOnTheScreen();
   await press('Settings');
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Every G');
+  await fill('Caption', 'Every G');
   await press('Close');
   await press('Back');
   await screen.findByText(/^1 widget/);
 
   screen.unmount();
   await mountPhone();
-  fireEvent.press(await screen.findByText('First songs'));
+  await press('First songs');
   expect(
     await screen.findByLabelText(/^G major.*: settings/),
   ).toBeOnTheScreen();
@@ -93,7 +82,7 @@ test('typing a title, dragging and a screen reader’s move draw no widget', asy
     );
   const first = () => screen.getAllByLabelText(/^Move /)[0];
 
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Scales');
+  await fill('Title', 'Scales');
   await act(async () =>
     fireGestureHandler(getByGestureTestId('Move Fretboard'), [
       { translationY: 0 },

@@ -1,60 +1,37 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-// Compiled now, and not while a test waits for them.
-import '../../components/editor/EditorScreen';
-import '../../components/exports/Worksheet';
 import { BLANK } from '../../model/content';
 import { placeSeeds } from '../../model/grid';
-import { newUser } from '../../model/user';
-import { phoneParts } from '../../phone/parts';
 import { memoryWorld } from '../sync/memoryWorld';
-import { mountPhone } from './mount';
+import { backendOn, mountMember } from './member';
+import { press } from './mount';
 
-const user = newUser({
-  id: 'owner',
-  email: 'one@example.com',
-  displayName: 'One',
-  plan: 'plus',
-  createdAt: 0,
-});
 const URL = 'https://example.com/download?token=abc';
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const android = Platform.OS === 'android';
-
-async function press(label) {
-  const target = (await screen.findAllByLabelText(label)).at(-1);
-  await act(async () => fireEvent.press(target));
-}
 
 /** Exporting itself is tested against the emulators. */
 async function openTool(label) {
   const [synced] = memoryWorld('plus').backends;
-  const backend = {
-    ...synced,
-    auth: { userId: async () => user.id, onChange() {} },
-    profile: { read: async () => user },
+  const { shelves } = await mountMember({
+    ...backendOn('plus'),
+    records: synced.records,
     call: async (name, input) =>
       name === 'exportDashboard'
         ? { url: URL, missing: [] }
         : synced.call(name, input),
-  };
-  await phoneParts().storage.setItem('session/account', JSON.stringify(user));
-  const { shelves } = await mountPhone({ connect: async () => backend });
+  });
   const widgets = placeSeeds([], [{ type: 'scaleWheel' }], () => 'w0');
   await act(() =>
     shelves.get().create({ ...BLANK, title: 'C# 100%', widgets }),
   );
-  fireEvent.press(await screen.findByText('C# 100%'));
+  await press('C# 100%');
   await press('More');
-  fireEvent.press(await screen.findByText(label));
+  await press(label);
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  Dimensions.set({ window: PHONE, screen: PHONE });
-  jest.clearAllMocks();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(android ? 35 : '18.0');
 });
 

@@ -1,21 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 import { titled } from '../sync/device';
-import { mountPhone } from './mount';
-
-const press = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
+import { fill, mountPhone, press, sendToBackground } from './mount';
 
 test('going to the background saves an edit for the next start', async () => {
   await mountPhone();
   await screen.findByText('No dashboards yet');
   await press('New dashboard');
-  await userEvent.paste(await screen.findByLabelText('Title'), 'On the bus');
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, tell]) =>
-      tell('background'),
-    ),
-  );
+  await fill('Title', 'On the bus');
+  await sendToBackground();
   expect(
     screen.getByRole('button', { name: 'Saved on this device' }),
   ).toBeVisible();

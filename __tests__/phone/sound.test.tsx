@@ -12,10 +12,9 @@ import { watchable } from '../../services/watchable';
 import { melody, strike } from '../../theory/phrase';
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.clearAllTimers();
   jest.clearAllMocks();
 });
-afterEach(() => jest.useRealTimers());
 
 const range = (from, length) => Array.from({ length }, (_, n) => from + n);
 const players = () =>
