@@ -33,7 +33,6 @@ type ListParts = Pick<
   | 'ListEmptyComponent'
   | 'onEndReached'
   | 'initialNumToRender'
-  | 'maxToRenderPerBatch'
 >;
 
 interface Props<Item> extends ListParts {
@@ -88,10 +87,11 @@ export function TileList<Item>(props: Props<Item>) {
           ref={list}
           sections={rows}
           keyExtractor={(row, place) => keyOf(row[0], place)}
-          contentContainerStyle={[GROW, { paddingBottom }]}
+          contentContainerStyle={[rows.length === 0 && GROW, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
           stickySectionHeadersEnabled={false}
           windowSize={5}
+          maxToRenderPerBatch={2}
           renderSectionHeader={({ section }) =>
             section.title ? (
               <SectionName role="heading" aria-level={2}>

@@ -1,19 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Dimensions, StyleSheet } from 'react-native';
-// Compiled now, and not while a test waits for them.
-import '../../components/games/GameScreen';
-import '../../components/games/GamesScreen';
+import { StyleSheet } from 'react-native';
 import { midiAt, positionsIn } from '../../theory/neck';
 import { plainName, spoken } from '../../theory/notes';
-import { mountPhone } from './mount';
+import { mountPhone, press, sendToBackground } from './mount';
 
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const ROOM = { width: 374, height: 600 };
-beforeAll(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 
-async function send(label, ...event) {
+async function activate(label) {
   const target = await screen.findByLabelText(label);
-  await act(async () => fireEvent(target, ...event));
+  await act(async () => fireEvent(target, 'accessibilityAction'));
 }
 
 const nameOf = ({ string, fret }) => `String ${string}, fret ${fret}`;
@@ -21,9 +16,9 @@ const nameOf = ({ string, fret }) => `String ${string}, fret ${fret}`;
 test('a guest plays on an upright neck, is interrupted, and finds the round kept', async () => {
   const { sound } = await mountPhone();
   const play = jest.spyOn(sound, 'play');
-  fireEvent.press(screen.getByText('Games'));
-  await send('Play Find the note', 'press');
-  await send('Start', 'press');
+  await press('Games');
+  await press('Play Find the note');
+  await press('Start');
   fireEvent(screen.getByTestId('neck'), 'layout', {
     nativeEvent: { layout: ROOM },
   });
@@ -38,24 +33,20 @@ test('a guest plays on an upright neck, is interrupted, and finds the round kept
   const right = positionsIn([1, 12]).find(position =>
     question.includes(` ${spoken(plainName(midiAt(position), 'sharps'))},`),
   );
-  await send(nameOf(right), 'accessibilityAction');
+  await activate(nameOf(right));
   expect(play.mock.lastCall[0].steps[0].notes).toEqual([midiAt(right)]);
   expect(screen.getByLabelText('Score: 1')).toBeOnTheScreen();
-  await send(nameOf({ ...right, fret: right.fret - 1 }), 'accessibilityAction');
+  await activate(nameOf({ ...right, fret: right.fret - 1 }));
   expect(screen.getByText(/^That was .+, not /)).toBeOnTheScreen();
 
-  await act(async () =>
-    AppState.addEventListener.mock.calls
-      .filter(([event]) => event === 'change')
-      .forEach(([, listener]) => listener('background')),
-  );
+  await sendToBackground();
   expect(screen.getByText('Paused')).toBeOnTheScreen();
-  await send('Finish', 'press');
+  await press('Finish');
   expect(screen.getByText('Score 0')).toBeOnTheScreen();
 
   screen.unmount();
   await mountPhone();
-  fireEvent.press(screen.getByText('Games'));
+  await press('Games');
   expect(
     await screen.findByLabelText('Recent rounds: 0 in practice'),
   ).toBeOnTheScreen();

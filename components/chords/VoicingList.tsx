@@ -42,7 +42,6 @@ export function VoicingList({
       <TileList
         tileWidth={TILE_SIZES[instrument].width * (useWide() ? 1.3 : 1)}
         initialNumToRender={3}
-        maxToRenderPerBatch={2}
         keyOf={(_, place) => String(place)}
         renderTile={(voicing, width) => (
           <ChordTile
