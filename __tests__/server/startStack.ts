@@ -3,13 +3,13 @@ import { TEST_PORTS } from '../../dev/ports';
 import { isBusy } from '../../dev/stack/preflight';
 
 /** Starts the test stack, unless one is running. */
-export default async function startStack() {
+export async function startStack(...flags: string[]) {
   if (await isBusy(TEST_PORTS.hub)) {
     return;
   }
   const stack = spawn(
     process.execPath,
-    ['--import=tsx', 'dev/testStack.ts', '--no-web'],
+    ['--import=tsx', 'dev/testStack.ts', ...flags],
     { stdio: ['ignore', 'pipe', 'inherit'] },
   );
   globalThis.testStack = stack;
@@ -18,3 +18,5 @@ export default async function startStack() {
     stack.once('exit', () => fail(new Error('The test stack did not start.')));
   });
 }
+
+export default () => startStack('--no-web');
