@@ -11,6 +11,7 @@ interface Options {
 }
 
 const likelyLoads: (() => Promise<void>)[] = [];
+let lastWanted: Promise<void> | undefined;
 
 /**
  * A component whose code is fetched when it is first shown. React's `lazy` would
@@ -29,7 +30,7 @@ export function onDemand<Props extends object>(
     const Loaded = useWatch(loaded);
     const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
-      load().catch(setFailure);
+      lastWanted = load().catch(setFailure);
     }, []);
     if (failure) {
       throw failure;
@@ -38,10 +39,11 @@ export function onDemand<Props extends object>(
   };
 }
 
-/** One at a time, so that a tap never waits long. A failure shows when the component is wanted. */
+/** One at a time, and after what the screen waits for. A failure shows when the component is wanted. */
 export async function loadLikely(online: Watchable<boolean>) {
   // The list grows as loaded code declares components of its own.
   for (const load of likelyLoads) {
+    await lastWanted;
     if (online.get()) {
       await load().catch(() => {});
     }

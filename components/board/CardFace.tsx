@@ -1,4 +1,10 @@
-import { useLayoutEffect, useMemo, useReducer, useState } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { Callout } from '../../controls/Callout';
@@ -51,7 +57,10 @@ interface Props extends Size {
 /** A widget's header, body and caption, in a card or on the whole screen. */
 export function CardFace(props: Props) {
   const { live, width, grown = 0, onScreen, fullScreen } = props;
-  const { widget, kind, config, scene, act } = live;
+  const { widget, kind, scene, act } = live;
+  // Text and tab can be long, so their cards follow the typing and never hold it up.
+  const config =
+    useDeferredValue(kind.keyed ? undefined : live.config) ?? live.config;
   const { id, caption } = widget;
   const { need } = useBoard();
   const [helping, toggleHelp] = useReducer(shown => !shown, false);

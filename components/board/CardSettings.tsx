@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { duplicating, useDispatch, useDraft } from '../../contexts/draft';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
@@ -14,7 +14,7 @@ import { useBoard, type LiveWidget } from './context';
 import { RemoveButton } from './RemoveButton';
 import { STEPS } from './steps';
 
-function Nudges({ id, handle }: Pick<Pull, 'id' | 'handle'>) {
+const Nudges = memo(({ id, handle }: Pick<Pull, 'id' | 'handle'>) => {
   const { nudge } = useBoard();
   return (
     <Line>
@@ -32,7 +32,7 @@ function Nudges({ id, handle }: Pick<Pull, 'id' | 'handle'>) {
       ))}
     </Line>
   );
-}
+});
 
 interface Props {
   live: LiveWidget;

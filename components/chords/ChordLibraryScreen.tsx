@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
@@ -16,7 +16,7 @@ import { Results } from './Results';
 
 const FULL_TITLE_WIDTH = 340;
 
-export default function ChordLibraryScreen() {
+function Library() {
   const navigation = useNavigation();
   const wide = useWide();
   const { width, fontScale } = useWindowDimensions();
@@ -88,4 +88,9 @@ export default function ChordLibraryScreen() {
       )}
     </Screen>
   );
+}
+
+/** Made ready behind Home, it is drawn in slices that give way to a tap. */
+export default function ChordLibraryScreen() {
+  return useDeferredValue(true, useNavigation().isFocused()) && <Library />;
 }

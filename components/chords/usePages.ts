@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useReducer } from 'react';
 import { useStable } from '../../controls/useStable';
 
-/** Work stops at either limit, so that a frame can be drawn. */
-const SLICE = { ms: 12, items: 6 };
+/** Work stops after this long, and after the first few items, so that a frame can be drawn. */
+const SLICE = { ms: 8, firstItems: 6 };
 
 function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
   const pager = {
@@ -12,7 +12,7 @@ function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
     isShort: () => !pager.done && pager.items.length < pager.wanted,
     work() {
       const until = performance.now() + SLICE.ms;
-      const enough = pager.items.length + SLICE.items;
+      const enough = pager.items.length > 0 ? pager.wanted : SLICE.firstItems;
       while (
         !pager.done &&
         pager.items.length < enough &&

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
@@ -6,6 +6,7 @@ import { Choice } from '../../controls/Choice';
 import type { IconName } from '../../controls/Icon';
 import { Labelled } from '../../controls/Labelled';
 import { Entry } from '../../controls/TextField';
+import { useStable } from '../../controls/useStable';
 import { Card, Detail, Line } from '../../Elements';
 import { TEXT_LIMIT } from '../../widgets/text';
 import { FORMATS, type Edit, type Format } from '../../widgets/text/formats';
@@ -38,34 +39,38 @@ const Proof = styled(Card)`
   padding: 16px;
 `;
 
+const Toolbar = memo(({ onPress }: { onPress: (format: Format) => void }) => (
+  <Line role="toolbar" aria-label="Formatting" $gap={0} $wrap>
+    {TOOLS.map(([name, icon, format]) => (
+      <Button
+        key={name}
+        label={name}
+        icon={icon}
+        iconOnly
+        look="bare"
+        tone="ink"
+        onPress={() => onPress(format)}
+      />
+    ))}
+  </Line>
+));
+
 function Writer({ label, value, placeholder, onChange }: InputProps) {
   const entry = useRef<TextInput>(null);
   const selected = useRef({ start: value.length, end: value.length });
   // The selection is ours only from a tool's press until the field reports it.
   const [placed, setPlaced] = useState<Selection>();
 
-  function apply(format: Format) {
+  const apply = useStable((format: Format) => {
     const { text, ...selection } = format({ text: value, ...selected.current });
     selected.current = selection;
     onChange(text);
     setPlaced(selection);
     entry.current?.focus();
-  }
+  });
   return (
     <>
-      <Line role="toolbar" aria-label="Formatting" $gap={0} $wrap>
-        {TOOLS.map(([name, icon, format]) => (
-          <Button
-            key={name}
-            label={name}
-            icon={icon}
-            iconOnly
-            look="bare"
-            tone="ink"
-            onPress={() => apply(format)}
-          />
-        ))}
-      </Line>
+      <Toolbar onPress={apply} />
       <Paper
         ref={entry}
         aria-label={label}

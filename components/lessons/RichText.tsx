@@ -78,9 +78,15 @@ function Block({ passage }: { passage: Passage }) {
   }
 }
 
+/** A key changes one passage, and the others are not drawn again. */
+const SteadyBlock = memo(
+  Block,
+  (before, now) => JSON.stringify(before) === JSON.stringify(now),
+);
+
 function blocksOf(passages: Passage[]) {
   return passages.map((passage, index) => (
-    <Block key={index} passage={passage} />
+    <SteadyBlock key={index} passage={passage} />
   ));
 }
 

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
 import { Fill } from '../../Elements';
@@ -16,17 +15,16 @@ export default function TextBody({
   height,
   onHeight,
 }: BodyProps<{ text: string }>) {
-  const markdown = useDeferredValue(config.text);
   return (
     <View style={{ width, height }}>
-      {markdown.trim() ? (
+      {config.text.trim() ? (
         <ScrollView nestedScrollEnabled tabIndex={0}>
           <Margins
             onLayout={({ nativeEvent }) =>
               onHeight?.(nativeEvent.layout.height)
             }
           >
-            <RichText markdown={markdown} />
+            <RichText markdown={config.text} />
           </Margins>
         </ScrollView>
       ) : (

@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../controls/Button';
 import { Screen } from '../../controls/Screen';
 import { Empty } from '../../controls/States';
-import { Page } from '../../Elements';
+import { Fill, Page } from '../../Elements';
 
 function Failed({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -28,10 +29,19 @@ function Margins({ children }: PropsWithChildren) {
   );
 }
 
-export const tabLayout = ({ children }: PropsWithChildren) => (
+/** On the web a tab stays behind the one in front, where the keyboard must not reach it. */
+function Tab({ children }: PropsWithChildren) {
+  return <Fill {...{ inert: !useIsFocused() }}>{children}</Fill>;
+}
+
+const guarded = ({ children }: PropsWithChildren) => (
   <ErrorBoundary FallbackComponent={Failed}>{children}</ErrorBoundary>
 );
 
+export const tabLayout = (screen: PropsWithChildren) => (
+  <Tab>{guarded(screen)}</Tab>
+);
+
 export const stackLayout = (screen: PropsWithChildren) => (
-  <Margins>{tabLayout(screen)}</Margins>
+  <Margins>{guarded(screen)}</Margins>
 );

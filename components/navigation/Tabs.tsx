@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../../controls/Icon';
 import { onDemand } from '../../controls/onDemand';
 import { useWide } from '../../controls/useWide';
 import { typefaces } from '../../Palette';
-import { HomeScreen } from '../home/HomeScreen';
+import { HomeTab } from './HomeTab';
 import { tabLayout } from './ScreenBoundary';
 
 const BAR_HEIGHT = 56;
@@ -23,7 +23,7 @@ const tab = (path: string, icon: IconName, screen: ComponentType) => ({
 });
 
 const TABS = {
-  Home: tab('', 'view-dashboard', HomeScreen),
+  Home: tab('', 'view-dashboard', HomeTab),
   Community: tab(
     'community',
     'earth',

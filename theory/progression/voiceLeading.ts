@@ -21,39 +21,53 @@ function candidatesOf(symbol: string, instrument: Instrument, smooth: boolean) {
 }
 
 /** How far each note is from the nearest of the other chord, in all. */
-const reach = (from: number[] = [], to: number[] = from) =>
-  from.reduce((sum, a) => sum + Math.min(...to.map(b => Math.abs(a - b))), 0);
+function reach(from: number[] = [], to: number[] = from) {
+  let total = 0;
+  for (const a of from) {
+    let nearest = Infinity;
+    for (const b of to) {
+      nearest = Math.min(nearest, Math.abs(a - b));
+    }
+    total += nearest;
+  }
+  return total;
+}
 
+/** The cheapest way to arrive at a voicing. */
 interface Route {
   cost: number;
-  voicings: (Voicing | undefined)[];
+  voicing?: Voicing;
+  before?: Route;
 }
 
-function extend(
-  routes: Route[],
-  voicing: Voicing | undefined,
-  rank: number,
-): Route {
-  const costs = routes.map(({ cost, voicings }) => {
-    const [from, to] = [voicings.at(-1)?.notes, voicing?.notes];
-    return cost + reach(from, to) + reach(to, from) + rank * COST_OF_RARITY;
-  });
-  const cost = Math.min(...costs);
-  return { cost, voicings: [...routes[costs.indexOf(cost)].voicings, voicing] };
-}
+const cheapest = (routes: Route[]) =>
+  routes.reduce((a, b) => (b.cost < a.cost ? b : a));
+
+const extend = (routes: Route[], voicing: Voicing | undefined, rank: number) =>
+  cheapest(
+    routes.map(before => {
+      const [from, to] = [before.voicing?.notes, voicing?.notes];
+      const step = reach(from, to) + reach(to, from) + rank * COST_OF_RARITY;
+      return { cost: before.cost + step, voicing, before };
+    }),
+  );
 
 /** A voicing for each chord: the most usual, or those between which the voices move least overall. */
-export const voiceChords = (
+export function voiceChords(
   symbols: string[],
   instrument: Instrument,
   smooth: boolean,
-) =>
-  symbols
-    .reduce<Route[]>(
-      (routes, symbol) =>
-        candidatesOf(symbol, instrument, smooth).map((voicing, rank) =>
-          extend(routes, voicing, rank),
-        ),
-      [{ cost: 0, voicings: [] }],
-    )
-    .reduce((a, b) => (b.cost < a.cost ? b : a)).voicings;
+) {
+  const ends = symbols.reduce<Route[]>(
+    (routes, symbol) =>
+      candidatesOf(symbol, instrument, smooth).map((voicing, rank) =>
+        extend(routes, voicing, rank),
+      ),
+    [{ cost: 0 }],
+  );
+  const voicings = [];
+  for (let route = cheapest(ends); route.before; route = route.before) {
+    voicings.push(route.voicing);
+  }
+  return voicings.reverse();
+}
