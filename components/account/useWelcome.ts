@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useServices } from '../../contexts/services';
 
@@ -6,12 +6,15 @@ import { useServices } from '../../contexts/services';
 export function useWelcome() {
   const { session, connect, online } = useServices();
   const navigation = useNavigation();
-  const focused = useIsFocused();
   useLayoutEffect(() => {
-    const isNew = !session.account.get() && !session.welcome.wasShown();
-    if (focused && isNew && connect && online.get()) {
-      session.welcome.markShown();
-      navigation.navigate('SignIn');
+    function offer() {
+      const isNew = !session.account.get() && !session.welcome.wasShown();
+      if (navigation.isFocused() && isNew && connect && online.get()) {
+        session.welcome.markShown();
+        navigation.navigate('SignIn');
+      }
     }
-  }, [focused, session, connect, online, navigation]);
+    offer();
+    return navigation.addListener('focus', offer);
+  }, [session, connect, online, navigation]);
 }

@@ -1,6 +1,6 @@
 // A sign-in mail opens in a tab of its own, which must still end on the lesson.
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { useAccount } from '../../contexts/session';
 
@@ -22,17 +22,18 @@ export function useAwaitedLink() {
   const { storage, notices } = useServices();
   const navigation = useNavigation();
   const signedIn = Boolean(useAccount());
-  const ready = useIsFocused() && signedIn;
-  useEffect(() => {
-    async function resume() {
-      const token = await storage.getItem(KEY);
-      if (token) {
-        await storage.removeItem(KEY);
-        navigation.navigate('Shared', { token });
+  useFocusEffect(
+    useCallback(() => {
+      async function resume() {
+        const token = await storage.getItem(KEY);
+        if (token) {
+          await storage.removeItem(KEY);
+          navigation.navigate('Shared', { token });
+        }
       }
-    }
-    if (ready) {
-      resume().catch(notices.report);
-    }
-  }, [ready, storage, notices, navigation]);
+      if (signedIn) {
+        resume().catch(notices.report);
+      }
+    }, [signedIn, storage, notices, navigation]),
+  );
 }

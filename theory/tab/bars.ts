@@ -69,15 +69,12 @@ function stepsOf(notes: TabNote[]) {
 /** Cuts a stave at the columns where most strings have a bar line. */
 export function readBars(courses: Course[], tuning: Tuning): Bar[] {
   const length = Math.max(...courses.map(({ text }) => text.length));
-  const columns = Array.from({ length }, (_, column) =>
-    courses
-      .map(({ string, text }) => ({
-        string,
-        column,
-        text: text[column] ?? '-',
-      }))
-      .filter(({ text }) => !'- '.includes(text)),
-  );
+  const columns = Array.from({ length }, (): Mark[] => []);
+  for (const { string, text } of courses) {
+    for (const sign of text.matchAll(/[^- ]/g)) {
+      columns[sign.index].push({ string, column: sign.index, text: sign[0] });
+    }
+  }
   const outline = columns
     .map(marks =>
       marks.filter(({ text }) => '|:+'.includes(text)).length >

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import type { Line, Row } from './types';
 
 const LETTERS: Partial<Record<string, string>> = {
@@ -69,9 +70,8 @@ function bodyOf(rest: string) {
   return barred + open.replace(TRAILING_COUNT, '');
 }
 
-/** Reads a line as one string of a stave, if it could be one. Its neighbours decide whether it is. */
-export function readRow(line: Line): Row | undefined {
-  const text = plainly(line.text).replace(
+const partsOf = cached((written: string) => {
+  const text = plainly(written).replace(
     /(^ *[a-gA-G]? ?|[-\d])[I!l](?=[-\d]|$)/g,
     '$1|',
   );
@@ -84,7 +84,13 @@ export function readRow(line: Line): Row | undefined {
     ((dashes > 0 || /^\d{7}/.test(body)) && !NO_NOTATION.test(body)) ||
     (dashes > body.length / 3 && !NO_NOTATION.test(body.slice(0, 3)));
   const remark = text.slice(label.length + body.length).trim();
-  return isRow ? { ...line, label, name, body, remark } : undefined;
+  return isRow ? { label, name, body, remark } : undefined;
+});
+
+/** Reads a line as one string of a stave, if it could be one. Its neighbours decide whether it is. */
+export function readRow(line: Line): Row | undefined {
+  const parts = partsOf(line.text);
+  return parts && { ...line, ...parts };
 }
 
 /** The first characters on a string that mean nothing in tab. */
