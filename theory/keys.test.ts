@@ -59,6 +59,9 @@ test('parents and relatives', () => {
 
 test('a key name has signs only where they are meant', () => {
   expect(keyName({ root: 'Bb', scale: 'bebop' })).toBe('B♭ bebop');
+  expect(keyName({ root: 'C', scale: 'lydian #5p pentatonic' })).toBe(
+    'C lydian ♯5 pentatonic',
+  );
   expect(keyName({ root: 'C', scale: 'dorian b2' })).toBe('C dorian ♭2');
 });
 

@@ -23,7 +23,10 @@ export const writable = (note: string) =>
 
 /** For display: `scaleName('dorian b2')` is `dorian ♭2`. */
 export const scaleName = (scale: string) =>
-  scale.replace(/(mode|mystery) #/, '$1 ').replace(/[#b]+\d/g, withSigns);
+  scale
+    .replace(/(mode|mystery) #/, '$1 ')
+    .replace(/#5p/i, '#5')
+    .replace(/[#b]+\d/g, withSigns);
 
 /** For display: `B♭ minor pentatonic`. */
 export const keyName = ({ root, scale }: Key) =>

@@ -19,7 +19,10 @@ describe('reading a name', () => {
       'Cmaj7',
       ['CM7', 'CMAJ7', 'C7M', 'CΔ', 'C^7', 'Cma7', 'Cj7', 'C major 7th'],
     ],
-    ['CmMaj7', ['CmM7', 'Cm(maj7)', 'Cm7M', 'C-Δ7', 'Cm#7', 'Cmin/maj7']],
+    [
+      'CmMaj7',
+      ['CmM7', 'Cm(maj7)', 'Cm7M', 'C-Δ7', 'Cm#7', 'Cm(♮7)', 'Cmin/maj7'],
+    ],
     [
       'Cm7b5',
       ['Cm7-5', 'Cø', 'CØ7', 'Ch7', 'Cm7/5b', 'Cm7(5-)', 'C half-diminished'],
@@ -37,6 +40,8 @@ describe('reading a name', () => {
     ['C5', ['C(no3)', 'C power chord']],
     ['C(b5)', ['C-5', 'CMb5']],
     ['C7alt', ['Calt', 'Calt7']],
+    ['Cmaj7#11', ['Cmaj7+4', 'CΔ7(#4)', 'C^7#11']],
+    ['C7#9', ['C7(b10)', 'C7-10']],
     ['B7', ['H7']],
     ['G/B', ['G/H', 'g/b', 'G over B', 'G\\B']],
     ['C6/9/E', ['C69/E']],
@@ -131,6 +136,7 @@ describe('naming notes', () => {
     ['F3 G3 B3 D4', 'G7/F'],
     ['B2 F3 A3 D4', 'Bm7b5'],
     ['G2 F3 B3 E4', 'G13'],
+    ['A2 G3 C4 D4', 'Am11'],
     ['E3 G#3 D4 G4', 'E7#9'],
     ['G#3 B3 D4 F4', 'G#dim7'],
     ['Eb3 G3 Bb3', 'Eb'],

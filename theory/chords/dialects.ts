@@ -1,6 +1,7 @@
 type Rewrite = [pattern: RegExp, replacement: string];
 
 const SIGNS: Rewrite[] = [
+  [/♮(?=7)/g, 'maj'],
   [/[\u200B-\u200D\uFE0E\uFE0F♮*]/g, ''],
   [/[‐-―−]/g, '-'],
   [/♯|＃|[ -]?sharp/gi, '#'],
@@ -44,6 +45,9 @@ const WORDS: Rewrite[] = [
   [/5([-+b#])(?!\d)/g, '$15'],
   [/([67]\D*)(9|11|13)([-+b#])(?!\d)/g, '$1$3$2'],
   [/^(m?)\+(?=[24])/, '$1add'],
+  // Older charts' names for the sharp eleventh and ninth.
+  [/([79]\(?)[+#]4/, '$1#11'],
+  [/(\d\(?)[-b]10/, '$1#9'],
   [/(.)(\+|aug)(?=5|9|11)/g, '$1#'],
   [/^(\+|aug)5|\+/g, 'aug'],
   [/(\d)dim(?=5)|-(?=5|6|9|13)/g, '$1b'],

@@ -47,7 +47,12 @@ function strain(quality: string, bass: number, upper: number[]) {
   const isInversion = toneIn(chord, bass).role !== 'other';
   const slash = quality === '' || quality === 'm' ? 4.2 : 5.5;
   const underBass = bass === 0 ? 0 : isInversion ? 3 : slash;
-  return own.length + (missing.length > 0 ? 2 : 0) + underBass;
+  // A root under its third and seventh is a whole chord to the ear.
+  const roles = upper.map(step => toneIn(chord, step).role);
+  const isShell =
+    bass === 0 && roles.includes('third') && roles.includes('seventh');
+  const gaps = missing.length === 0 ? 0 : isShell ? 0.5 : 2;
+  return own.length + gaps + underBass;
 }
 
 /** The names of some MIDI notes, the plainest first: E G C is `C/E` before `Em#5`. */
