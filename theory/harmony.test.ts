@@ -97,6 +97,19 @@ test.each([
   ['C F G', 'C major', 'A minor', 'Am Dm Em'],
   ['C/E C/B Dm7 Bb D7/F#', 'C major', 'A minor', 'Am/C Am/G Bm7b5 G B7/D#'],
   ['C/E F G Am', 'C major', 'A blues', 'A7/C# D7 E7 F'],
+  [
+    'Dm9 G13 Cmaj9 C6/9 Fmaj7#11 Am9',
+    'C major',
+    'C minor',
+    'Dm7b5 G13 Cm9 Cm6/9 Fm7 Abmaj9',
+  ],
+  [
+    'Dm7b5 G7b9 Cm6 CmMaj7 Fm9',
+    'C minor',
+    'F major',
+    'Gm7 C7b9 F6 Fmaj7 Bbmaj9',
+  ],
+  ['Cadd9 Gsus4', 'C major', 'A minor', 'Amadd9 Esus4'],
   ['A7 D7 Am', 'A blues', 'E blues', 'E7 A7 Em'],
   ['Dm7b5 G7b9 Cm6', 'C minor', 'E minor', 'F#m7b5 B7b9 Em6'],
 ])('%s in %s follows to %s as %s', (symbols, from, to, expected) => {

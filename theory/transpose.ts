@@ -1,11 +1,16 @@
 import { Note } from 'tonal';
+import { readable } from './chartSpelling';
 import { parseChord } from './chords';
-import { chordKey, diatonicChords, stackedChords } from './diatonic';
+import { qualityOf } from './chords/formula';
+import { hasDegree } from './chords/tones';
+import { chordKey, diatonicChords, isBlues, stackedChords } from './diatonic';
 import { fifthsOf, noteAtFifths, writable } from './keys';
-import { pitchClass } from './notes';
-import { rootInKey } from './numerals';
+import { mod12, pitchClass } from './notes';
+import { originIn, rootInKey } from './numerals';
 import { scaleNotes } from './scales';
 import type { Chord, Key } from './types';
+
+const DOMINANT = 4;
 
 const symbolOf = (root: string, quality: string, bass: string) =>
   root + quality + (pitchClass(bass) === pitchClass(root) ? '' : `/${bass}`);
@@ -39,7 +44,7 @@ function byInterval(chord: Chord, from: Key, to: Key) {
   const moved = parseChord(root + chord.quality);
   const bass = move(chord.bass, from.root, to);
   return moved
-    ? withBass(moved, chord, bass)
+    ? withBass(readable(moved, to), chord, bass)
     : symbolOf(root, chord.quality, bass);
 }
 
@@ -55,6 +60,30 @@ export function transposeChord(symbol: string, fromKey: string, toKey: string) {
     : symbol;
 }
 
+/** A chord of the key with colour added, such as Cmaj9 or Cm6. A dominant is at home in major and minor alike. */
+function isColoured(chord: Chord, key: Key, step: number) {
+  const hasMajorThird = hasDegree(chord, '3');
+  return (
+    step >= 0 &&
+    (hasMajorThird ? step !== DOMINANT : hasDegree(chord, 'b3')) &&
+    originIn(chord, key) === 'diatonic'
+  );
+}
+
+/** The key's own chord, with as much of another's colour as the key has. A tonic keeps its sixth. */
+function withColour(plain: Chord, chord: Chord, key: Key) {
+  const colour = chord.tones.filter(({ degree, semitones }) => {
+    const pitch = mod12(pitchClass(plain.root) + semitones);
+    return (
+      !/^[b#]*[1357]$/.test(degree) &&
+      (notesOf(key).map(pitchClass).includes(pitch) ||
+        (degree === '6' && plain.root === key.root))
+    );
+  });
+  const degrees = [...plain.tones, ...colour].map(({ degree }) => degree);
+  return parseChord(plain.root + qualityOf(degrees)) ?? plain;
+}
+
 /**
  * A diatonic chord takes the new scale's chord on its degree, and others move
  * by interval: C F G in C major are D G A in D major, and Am Dm Em in A minor.
@@ -65,10 +94,12 @@ export function followKey(symbol: string, from: Key, to: Key): string {
   if (!chord || (sameScale && from.root === to.root)) {
     return symbol;
   }
-  const size = chord.notes.length > 3 ? 4 : 3;
+  const size = hasDegree(chord, 'bb7', 'b7', '7') ? 4 : 3;
   const step = indexOf(chord.root, notesOf(from));
   const own = stackedChords(from.root, from.scale, size)[step];
-  if (sameScale || own?.quality !== chord.quality) {
+  const isPlain = own?.quality === chord.quality;
+  const blues = isBlues(from.scale) || isBlues(to.scale);
+  if (sameScale || !(isPlain || (!blues && isColoured(chord, from, step)))) {
     return byInterval(chord, from, to);
   }
   const stacked = stackedChords(to.root, to.scale, size)[step];
@@ -78,5 +109,6 @@ export function followKey(symbol: string, from: Key, to: Key): string {
   const bass =
     notesOf(to)[indexOf(chord.bass, notesOf(from))] ??
     move(chord.bass, from.root, to);
-  return withBass(offered ?? stacked, chord, bass);
+  const moved = isPlain ? (offered ?? stacked) : withColour(stacked, chord, to);
+  return withBass(moved, chord, bass);
 }

@@ -63,8 +63,8 @@ interface Input<Config, Kind, Value> {
 }
 
 interface TextRules {
-  /** `tab` is monospaced, without smart punctuation. `markdown` has a toolbar and a preview. */
-  format: 'line' | 'tab' | 'markdown';
+  /** `chart` has several lines. `tab` is monospaced, without smart punctuation. `markdown` has a toolbar and a preview. */
+  format: 'line' | 'chart' | 'tab' | 'markdown';
   placeholder?: string;
   /** Shown as a counter. Longer text stays in the field, explained, and is not applied. */
   limit?: number;

@@ -1,10 +1,11 @@
+import { charted } from '../../theory/chartSpelling';
 import { parseChord } from '../../theory/chords';
 import { hasDegree } from '../../theory/chords/tones';
 import { isBlues } from '../../theory/diatonic';
 import { choosable, isMinor, relativeKey } from '../../theory/keys';
 import { namedKeys, type NamedKey } from '../../theory/namedKeys';
-import { originIn, rootInKey } from '../../theory/numerals';
-import { followKey, transposeChord } from '../../theory/transpose';
+import { originIn } from '../../theory/numerals';
+import { followKey } from '../../theory/transpose';
 import type { Key } from '../../theory/types';
 import { chordsOf, sameRoot, type Brief } from './tasks';
 
@@ -58,11 +59,10 @@ function followed(symbol: string, from: Key, to: Key) {
   return followKey(symbol, from, turns ? to : { ...from, root: to.root });
 }
 
-function spelled(symbol: string, key: Key) {
-  const chord = parseChord(symbol);
-  return chord
-    ? transposeChord(symbol, chord.root, rootInKey(chord, key))
-    : symbol;
+function spelled(bars: string[][], key: Key) {
+  const parsed = bars.map(bar => bar.flatMap(it => parseChord(it) ?? []));
+  const symbols = charted(parsed.flat(), key).map(({ symbol }) => symbol);
+  return parsed.map(bar => symbols.splice(0, bar.length));
 }
 
 /** The brief in the key that the description names, if any, and spelled as its key is. */
@@ -85,8 +85,9 @@ export function inNamedKey(brief: Brief, description: string): Brief {
     tips: brief.tips.filter(staysTrue),
     sections: brief.sections.map(({ name, bars }) => ({
       name,
-      bars: bars.map(bar =>
-        bar.map(symbol => spelled(followed(symbol, from, key), key)),
+      bars: spelled(
+        bars.map(bar => bar.map(symbol => followed(symbol, from, key))),
+        key,
       ),
     })),
   };

@@ -8,6 +8,9 @@ export const PLAIN_INTERVALS = '1P 2m 2M 3m 3M 4P 5d 5P 6m 6M 7m 7M'.split(' ');
 export const hasDegree = ({ tones }: Chord, ...degrees: string[]) =>
   tones.some(({ degree }) => degrees.includes(degree));
 
+export const isDominant = (chord: Chord) =>
+  hasDegree(chord, '3') && hasDegree(chord, 'b7');
+
 /** Whether players leave a tone out without changing the chord's name: the fifth of C7, the ninth of C13. */
 export function isSpare(chord: Chord, { degree }: Tone) {
   const size = chord.tones.length;

@@ -1,3 +1,4 @@
+import { isDominant } from '../chords/tones';
 import { rootsFor } from '../keys';
 import { mod12, pitchClass } from '../notes';
 import { originIn, type Origin } from '../numerals';
@@ -33,6 +34,18 @@ function weigh(chords: Chord[], key: Key) {
   return { key, score, settled: fit === 1 && tonics.includes(true) };
 }
 
+/** Mostly I7, IV7 and V7. */
+function isBluesOn(root: string, chords: Chord[]) {
+  const on = (...degrees: number[]) =>
+    chords.filter(chord =>
+      degrees.includes(mod12(pitchClass(chord.root) - pitchClass(root))),
+    );
+  return (
+    on(0).some(isDominant) &&
+    on(0, 5, 7).filter(isDominant).length > chords.length / 2
+  );
+}
+
 /** The major, minor or blues key that explains the chords best, if it does better than the present one. */
 export function likeliestKey(
   chords: Chord[],
@@ -45,7 +58,9 @@ export function likeliestKey(
   }
   const best = ['major', 'minor', 'blues']
     .flatMap(scale =>
-      rootsFor(scale, accidentals).map(root => weigh(chords, { root, scale })),
+      rootsFor(scale, accidentals)
+        .filter(root => scale !== 'blues' || isBluesOn(root, chords))
+        .map(root => weigh(chords, { root, scale })),
     )
     .reduce((a, b) => (b.score > a.score ? b : a), own);
   return best === own ? undefined : best.key;

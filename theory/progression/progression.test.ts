@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import { parseChord } from '../chords';
 import { keyName } from '../keys';
+import { pitchClass } from '../notes';
 import { allScales } from '../scales';
 import { followKey } from '../transpose';
 import { likeliestKey } from './likeliestKey';
-import { MOST_CHORDS, readProgression } from './read';
+import { chordsIn, MOST_CHORDS, readProgression } from './read';
 import { voiceChords } from './voiceLeading';
 import { restate, transposeText, withBar, withoutChord } from './write';
 
@@ -12,13 +14,13 @@ const D = { root: 'D', scale: 'major' };
 const Am = { root: 'A', scale: 'minor' };
 
 const chordsOf = (text, key = C) =>
-  readProgression(text, key)
-    .bars.flat()
-    .map(({ chord }) => chord);
+  chordsIn(readProgression(text, key).bars.flat());
 
 function barsOf(text, key = C) {
   const { bars, unread } = readProgression(text, key);
-  const read = bars.map(bar => bar.map(({ chord }) => chord.symbol).join(' '));
+  const read = bars.map(bar =>
+    bar.map(({ chord }) => chord?.symbol ?? '_').join(' '),
+  );
   return [...read, ...unread.map(word => `?${word}`)].join('|');
 }
 
@@ -43,6 +45,16 @@ test.each([
     'C|G|Am|Bb|C7b9#11',
   ],
   ['% C xyz G', 'C|G|?%|?xyz'],
+  ['C G x2\nF (3x) Am ×2', 'C|G|C|G|F|F|F|Am|Am'],
+  ['F |: C | G :| x3', 'F|C|G|C|G|C|G'],
+  ['Chorus x2', '?x2'],
+  ['| C | N.C. | % | G nc |', 'C|_|_|G _'],
+  ['|: C | 1. G :| 2. F |', 'C|G|C|F'],
+  ['𝄆 C │ 𝄎 |\n| N1 G 𝄇\nN2 F | ./. ‖', 'C|C|G|C|C|F|F'],
+  ['| C . . G |', 'C C C G'],
+  ['Key: G minor\n[A]\n| C |\nB: F\n*A C\nB section: G', 'C|F|C|G'],
+  ['[A] [D]\n[B7] E\n|: D\nA:|', 'A|D|B7|E|D|A|D|A'],
+  ['C7 (b9) F7 alt Am7 b5 D7 #9 e5 b5', 'C7b9|F7alt|Am7b5|D7#9|E5|B5'],
   ['', ''],
 ])('%j is read as %s', (text, bars) => {
   expect(barsOf(text)).toBe(bars);
@@ -69,15 +81,58 @@ test('another key keeps the layout, and numerals stay numerals', () => {
   expect(restate('vi Dm E7', C, Am)).toBe('i Dm E7');
 });
 
-test('adding and removing a chord leaves the other bars alone', () => {
+test('adding a chord leaves the other bars alone', () => {
   expect(
     ['', 'C', 'C G | F', '| C G |'].map(it => barsOf(withBar(it, 'Am'))),
   ).toEqual(['Am', 'C|Am', 'C G|F|Am', 'C G|Am']);
-  const without = (text, index) =>
-    barsOf(withoutChord(readProgression(text, C).bars, index));
-  expect(without('C G | F', 2)).toBe('C G');
-  expect(without('C F % G', 1)).toBe('C|F|G');
 });
+
+test.each([
+  ['Verse: |: C | Am | F G :| x3 oops', 1, 'Verse: |: C | F G :| x3 oops'],
+  ['|: C | Am :|', 2, '|: Am :|'],
+  ['| C Am | F |', 1, '| C | F |'],
+  ['C-G-F', 2, 'C-G'],
+  ['C-G-F', 1, 'C-F'],
+  ['C- F- G7', 2, 'C- F-'],
+  ['[C], [G], [F]', 0, '[G], [F]'],
+  ['C F % G', 1, 'C F G'],
+  ['C % % %', 3, 'C % %'],
+  ['| C G | % | % |', 3, '| C G | C | C G |'],
+  ['| G / / N.C. |', 0, '| G / N.C. |'],
+])('%j without chord %i is %j', (text, index, expected) => {
+  const { bars } = readProgression(text, C);
+  expect(withoutChord(text, bars, bars.flat()[index])).toBe(expected);
+});
+
+const GIANT_STEPS = 'B^7 D7 G^7 Bb7 Eb^7 A-7 D7 G^7 F-7 Bb7 Eb^7';
+
+test.each([
+  [
+    GIANT_STEPS,
+    'B',
+    'Db',
+    'Dbmaj7 E7 Amaj7 C7 Fmaj7 Bm7 E7 Amaj7 Gm7 C7 Fmaj7',
+  ],
+  [
+    GIANT_STEPS,
+    'B',
+    'E',
+    'Emaj7 G7 Cmaj7 Eb7 Abmaj7 Dm7 G7 Cmaj7 Bbm7 Eb7 Abmaj7',
+  ],
+  ['Gm7 Gb7 Fm7 E7 Ebmaj7', 'Bb', 'G', 'Em7 Eb7 Dm7 Db7 Cmaj7'],
+  ['Gm7 Gb7 Fmaj7 bII7', 'F', 'Eb', 'Fm7 E7 Ebmaj7 bII7'],
+  ['Am7 D7 Gmaj7', 'Ab', 'G', 'G#m7 C#7 F#maj7'],
+  ['C B7 Em C#dim7 Dm', 'C', 'E', 'E D#7 G#m E#dim7 F#m'],
+  ['B7 Emaj7 C B7', 'C', 'B', 'Bb7 Ebmaj7 B Bb7'],
+  ['Fm Ab Bb C', 'C', 'Eb', 'Abm Cb Db Eb'],
+])(
+  '%s moves from %s to %s as a chart would have it',
+  (text, from, to, moved) => {
+    expect(transposeText(text, { ...C, root: from }, { ...C, root: to })).toBe(
+      moved,
+    );
+  },
+);
 
 test.each([
   ['Dm7b5 G7b9 Cm6', 'C minor'],
@@ -86,6 +141,10 @@ test.each([
   ['Fm7 Bb7 Ebmaj7', 'E♭ major'],
   ['Am G F E7', 'A minor'],
   ['E7 A7 E7 B7', 'E blues'],
+  ['F7 Bb7 F7 Cm7 F7 Bb7 Bdim7 F7 D7 Gm7 C7 F7', 'F blues'],
+  ['Cm7 Fm7 Cm7 C7alt Fm7 Cm7 Ab7 G7#5 Cm6 G7', 'C minor'],
+  ['Bb6 G7 Cm7 F7 Fm7 Bb7 Eb7 Edim7 F7 Bb6 D7 G7 C7 F7', 'B♭ major'],
+  ['Dm7 G7 Cmaj7 A7b9', undefined],
   ['Am F C G', undefined],
   ['C E7 A7 D7 G7 C', undefined],
 ])('from C major, %s suggests %s', (text, name) => {
@@ -145,6 +204,7 @@ test('any text is read and moved without a throw, within the limit', () => {
 });
 
 test('the moved text holds exactly the moved chords', () => {
+  const sound = ({ bass, notes }) => [bass, ...notes].map(pitchClass);
   const word = fc.constantFrom(
     ...'C am F#m7b5 Bb/D D-7 G7b9 ii7 V7/V bVII vii° I/3 Bdim %'.split(' '),
   );
@@ -153,9 +213,11 @@ test('the moved text holds exactly the moved chords', () => {
     .map(it => `${it.flat().join('')}C`);
   fc.assert(
     fc.property(texts, keys, keys, (text, from, to) => {
-      expect(
-        chordsOf(transposeText(text, from, to), to).map(it => it.symbol),
-      ).toEqual(chordsOf(text, from).map(it => followKey(it.symbol, from, to)));
+      expect(chordsOf(transposeText(text, from, to), to).map(sound)).toEqual(
+        chordsOf(text, from).map(it =>
+          sound(parseChord(followKey(it.symbol, from, to))),
+        ),
+      );
     }),
     { seed: 7, numRuns: 300 },
   );

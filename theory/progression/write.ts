@@ -1,14 +1,32 @@
+import { inStep } from '../chartSpelling';
 import { parseChord } from '../chords';
+import { pitchClass } from '../notes';
 import { numeralOf } from '../numerals';
 import { followKey } from '../transpose';
 import type { Chord, Key } from '../types';
-import { readChord, readProgression, type Entry } from './read';
+import { chordsIn, readChord, readProgression, type Entry } from './read';
+import type { Word } from './words';
+
+const SEPARATOR_AFTER = /^ *(?:[,;→]|[-–—]+>?)? *(?=[\w#♭♯%[(])/;
+const SEPARATOR_BEFORE = /(?:[-–—]{1,2}>?|(?: [-–—]{1,2}>?| ?[,;→])? ?)$/;
+
+const around = (text: string, { at, typed }: Word) => [
+  text.slice(0, at),
+  text.slice(at + typed.length),
+];
+
+const soundOf = (chord: Chord | null) =>
+  chord &&
+  [pitchClass(chord.root), chord.quality, pitchClass(chord.bass)].join();
 
 /** The same word if it still means the chord, and otherwise one of its kind. */
 function reword(typed: string, chord: Chord, key: Key) {
-  const words = parseChord(typed) ? [typed] : [typed, numeralOf(chord, key)];
-  const means = (word: string) => readChord(word, key)?.symbol === chord.symbol;
-  return words.find(means) ?? chord.symbol;
+  const named = parseChord(typed);
+  if (named) {
+    return named.symbol === chord.symbol ? typed : chord.symbol;
+  }
+  const means = (it: string) => soundOf(readChord(it, key)) === soundOf(chord);
+  return [typed, numeralOf(chord, key)].find(means) ?? chord.symbol;
 }
 
 /** The text for another key, with its chords unchanged unless `change` is given. Its layout is kept. */
@@ -16,26 +34,26 @@ export function restate(
   text: string,
   from: Key,
   to: Key,
-  change = (chord: Chord) => chord,
+  change = (chords: Chord[]) => chords,
 ) {
-  const entries = [...new Set(readProgression(text, from).bars.flat())];
-  return entries.reduceRight(
-    (so, { typed, at, chord }) =>
-      so.slice(0, at) +
-      reword(text.slice(at, at + typed.length), change(chord), to) +
-      so.slice(at + typed.length),
-    text,
+  const written = [...new Set(readProgression(text, from).bars.flat())].filter(
+    ({ chord, mark }) => chord && !mark,
   );
+  const chords = change(chordsIn(written));
+  return written.reduceRight((so, word, index) => {
+    const typed = text.slice(word.at, word.at + word.typed.length);
+    return around(so, word).join(reword(typed, chords[index], to));
+  }, text);
 }
 
 /** `C-Am | IV` in C major is `D-Bm | IV` in D major. */
-export const transposeText = (text: string, from: Key, to: Key) =>
-  restate(
-    text,
-    from,
-    to,
-    chord => parseChord(followKey(chord.symbol, from, to)) ?? chord,
-  );
+export function transposeText(text: string, from: Key, to: Key) {
+  const follow = (chord: Chord) =>
+    parseChord(followKey(chord.symbol, from, to)) ?? chord;
+  return from.root === to.root && from.scale === to.scale
+    ? text
+    : restate(text, from, to, chords => inStep(chords.map(follow), to));
+}
 
 /** The text with one more bar. */
 export function withBar(text: string, symbol: string) {
@@ -45,13 +63,36 @@ export function withBar(text: string, symbol: string) {
   return `${kept}${open ? ' |' : ''} ${symbol}`.trimStart();
 }
 
-/** The text of these bars, less the chord at `index` of them all. */
-export function withoutChord(bars: Entry[][], index: number) {
-  let place = 0;
-  const kept = bars
-    .map(bar => bar.filter(() => place++ !== index).map(({ typed }) => typed))
-    .filter(bar => bar.length > 0);
-  return kept.some(bar => bar.length > 1)
-    ? `| ${kept.map(bar => bar.join(' ')).join(' | ')} |`
-    : kept.join(' ');
+/** A word goes with its brackets and one separator, or with the line of a bar that it leaves empty. */
+function erase(text: string, word: Word) {
+  let [before, after] = around(text, word);
+  if (/[[(]$/.test(before) && /^[\])]/.test(after)) {
+    [before, after] = [before.slice(0, -1), after.slice(1)];
+  }
+  const emptiesBar = /\|:? ?$/.test(before) && /^ *\|(?![|:])/.test(after);
+  const trailing = emptiesBar ? /^ *\| ?/ : SEPARATOR_AFTER;
+  return trailing.test(after)
+    ? before + after.replace(trailing, '')
+    : before.replace(SEPARATOR_BEFORE, '') + after;
+}
+
+/** Puts chords by name in the place of a word. */
+function writeOut(text: string, word: Word, entries: Entry[]) {
+  const [before, after] = around(text, word);
+  const names = entries.map(({ typed }) => typed).join(' ');
+  return names
+    ? before.replace(/\S$/, '$& ') + names + after.replace(/^\S/, ' $&')
+    : erase(text, word);
+}
+
+/** The text less one entry of its bars. A `%` or `/` that copied it is written out, and all else stays as typed. */
+export function withoutChord(text: string, bars: Entry[][], gone: Entry) {
+  const entries = [...new Set(bars.flat())];
+  const standingFor = (mark?: Word) =>
+    entries.filter(it => mark && it.mark === mark && it !== gone);
+  const copy = entries
+    .slice(entries.indexOf(gone) + 1)
+    .find(({ at }) => at === gone.at)?.mark;
+  const kept = copy ? writeOut(text, copy, standingFor(copy)) : text;
+  return writeOut(kept, gone.mark ?? gone, standingFor(gone.mark));
 }

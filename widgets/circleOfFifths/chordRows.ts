@@ -7,6 +7,7 @@ import { keyChords, playChord, progressionOf, retype, voice } from './music';
 import { widthOf, type Group, type Tile } from './tiles';
 
 const BARS_A_ROW = 4;
+const SILENCE: Tile = { numeral: '', actions: [] };
 
 /** As few equal groups as fit the width. */
 function split(tiles: Tile[], width: number) {
@@ -49,27 +50,32 @@ export function keyRows(
 }
 
 function barsOf(config: Config, scene: Scene): Tile[][] {
-  const { bars, chords } = progressionOf(config, scene);
+  const { editing, instrument } = config;
+  const { text, bars, chords } = progressionOf(config, scene);
   const voicings = voice(config, chords);
   let count = 0;
+
+  function chordTile(index: number): Tile {
+    const chord = chords[index];
+    const next = chords.slice(index).find(it => it.symbol !== chord.symbol);
+    const origin = originIn(chord, scene.key, next);
+    return {
+      chord,
+      numeral: numeralOf(chord, scene.key, next),
+      remark: origin === 'diatonic' ? undefined : origin,
+      cue: String(index),
+      actions: [playChord(instrument, voicings[index]?.notes)],
+    };
+  }
+
   return bars.map((bar, number) =>
-    bar.map(({ chord }) => {
-      const index = count++;
-      const next = chords.slice(index).find(it => it.symbol !== chord.symbol);
-      const origin = originIn(chord, scene.key, next);
-      return {
-        chord,
-        numeral: numeralOf(chord, scene.key, next),
-        remark: origin === 'diatonic' ? undefined : origin,
-        prefix: `${config.editing ? 'Remove from bar' : 'Bar'} ${number + 1}`,
-        cue: String(index),
-        actions: [
-          config.editing
-            ? retype(withoutChord(bars, index), scene.key)
-            : playChord(config.instrument, voicings[index]?.notes),
-        ],
-      };
-    }),
+    bar.map(entry => ({
+      ...(entry.chord ? chordTile(count++) : SILENCE),
+      prefix: `${editing ? 'Remove from bar' : 'Bar'} ${number + 1}`,
+      ...(editing && {
+        actions: [retype(withoutChord(text, bars, entry), scene.key)],
+      }),
+    })),
   );
 }
 

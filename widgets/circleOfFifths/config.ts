@@ -12,7 +12,11 @@ const STORED_LIMIT = TYPED_LIMIT + MOST_CHORDS * CHORD_NAME_LIMIT;
 export const BEATS = { min: 1, max: 12 };
 export const CHORD_LABELS = { triads: 'Triads', sevenths: 'Sevenths' };
 
+export const NAME_LIMIT = 40;
+
 export const schema = z.object({
+  /** The card's title, such as a song's section. */
+  name: z._default(z.string().check(z.maxLength(NAME_LIMIT)), ''),
   chords: z._default(oneOf(CHORD_LABELS), 'triads'),
   /** As typed. Other keys are derived from it, so going back restores it exactly. */
   progression: z._default(z.string().check(z.maxLength(STORED_LIMIT)), ''),

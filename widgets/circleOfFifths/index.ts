@@ -1,12 +1,17 @@
 import { chordRefusal } from '../../theory/chords';
 import { keyName } from '../../theory/keys';
-import { MOST_CHORDS, readProgression } from '../../theory/progression/read';
+import {
+  isRepeatMark,
+  MOST_CHORDS,
+  readProgression,
+} from '../../theory/progression/read';
 import { fieldsOf, INSTRUMENT_LABELS } from '../fields';
 import type { Field, Scene, WidgetKind } from '../kind';
 import { TEMPO_RANGE } from '../schemas';
 import {
   BEATS,
   CHORD_LABELS,
+  NAME_LIMIT,
   schema,
   TYPED_LIMIT,
   type Config,
@@ -17,8 +22,8 @@ import { phraseOf, progressionOf, rehear, retype, seedsOf } from './music';
 const PROBLEMS_SHOWN = 3;
 
 const problemWith = (word: string) =>
-  word === '%'
-    ? 'There is no bar before % to repeat.'
+  isRepeatMark(word)
+    ? `There is no bar before ${word} to repeat.`
     : (chordRefusal(word) ?? []);
 
 function progressionFields(config: Config, scene: Scene) {
@@ -27,9 +32,9 @@ function progressionFields(config: Config, scene: Scene) {
   const fields: Field<Config>[] = [
     {
       kind: 'text',
-      format: 'line',
+      format: 'chart',
       label: 'Progression',
-      hint: 'Chords or numerals, a bar each. Chords between | marks share a bar, and % repeats one.',
+      hint: 'Chords or numerals, a bar each. Chords between | marks share a bar, % repeats a bar and x2 a line.',
       placeholder: 'C Am F G, or ii7 V7 Imaj7',
       limit: TYPED_LIMIT,
       value: text,
@@ -67,12 +72,21 @@ export const circleOfFifths: WidgetKind<Config> = {
   keyed: true,
   size: { w: 4, h: 16, minW: 3, minH: 9 },
   schema,
-  heading: () => ({ title: 'Circle of fifths' }),
+  heading: ({ name }) => ({ title: name.trim() || 'Circle of fifths' }),
   fields(config, scene) {
     const { choice, number, toggle } = fieldsOf(config);
     return [
       choice('chords', 'Chords', CHORD_LABELS),
       ...progressionFields(config, scene),
+      {
+        kind: 'text',
+        format: 'line',
+        label: 'Name',
+        placeholder: 'Verse, Bridge or a song',
+        limit: NAME_LIMIT,
+        value: config.name,
+        patch: name => ({ name }),
+      },
       number('tempo', 'Tempo', TEMPO_RANGE),
       number('beats', 'Beats per bar', BEATS),
       toggle('loop', 'Loop'),

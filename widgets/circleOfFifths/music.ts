@@ -2,7 +2,7 @@ import { cached } from '../../theory/cached';
 import { diatonicChords } from '../../theory/diatonic';
 import { SPREADS, type Phrase } from '../../theory/phrase';
 import { likeliestKey } from '../../theory/progression/likeliestKey';
-import { readProgression } from '../../theory/progression/read';
+import { chordsIn, readProgression } from '../../theory/progression/read';
 import { voiceChords } from '../../theory/progression/voiceLeading';
 import { restate, transposeText } from '../../theory/progression/write';
 import type { Accidentals, Chord, Instrument, Key } from '../../theory/types';
@@ -26,7 +26,7 @@ const follow = cached(
       key,
     );
     const read = readProgression(text, key);
-    const chords = read.bars.flat().map(({ chord }) => chord);
+    const chords = chordsIn(read.bars.flat());
     return {
       ...read,
       text,
@@ -93,16 +93,23 @@ export function phraseOf(config: Config, scene: Scene): Phrase {
   const typed = progressionOf(config, scene).bars.map(bar =>
     bar.map(({ chord }) => chord),
   );
-  const bars: Chord[][] =
+  const bars: (Chord | null)[][] =
     typed.length > 0 ? typed : keyChords(config, scene.key).map(it => [it]);
   const seconds = ((bars === typed ? beats : 2) * 60) / tempo;
-  const voicings = voice(config, bars.flat());
+  const voicings = voice(
+    config,
+    bars.flat().filter(chord => !!chord),
+  );
   const steps = bars
     .flatMap((bar, number) =>
-      bar.map((_, place) => ({
-        at: (number + place / bar.length) * seconds,
-        length: seconds / bar.length,
-      })),
+      bar.flatMap((chord, place) =>
+        chord
+          ? {
+              at: (number + place / bar.length) * seconds,
+              length: seconds / bar.length,
+            }
+          : [],
+      ),
     )
     .map((timing, index) => ({
       ...timing,

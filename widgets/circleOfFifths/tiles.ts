@@ -14,7 +14,8 @@ const PADDING = 12;
 
 /** A chord as a button: its numeral over its symbol. */
 export interface Tile {
-  chord: Chord;
+  /** Without one, it is a silence. */
+  chord?: Chord;
   numeral: string;
   /** A word under the symbol. */
   remark?: string;
@@ -32,11 +33,13 @@ export interface Group {
   share: number;
 }
 
+const symbolOf = (chord?: Chord) => (chord ? shortSymbol(chord) : 'N.C.');
+
 /** The least width at which a tile is easy to read and to tap. */
 export const widthOf = ({ chord, numeral, remark = '' }: Tile) =>
   Math.max(
     NARROWEST,
-    PADDING + textWidth(withSigns(shortSymbol(chord)), 13),
+    PADDING + textWidth(withSigns(symbolOf(chord)), 13),
     PADDING + textWidth(withSigns(numeral), 12),
     PADDING + textWidth(remark, 9),
   );
@@ -58,7 +61,7 @@ function shapesOf(
       size: remark ? 12 : 13,
       fill: 'inkMuted',
     },
-    { x, y: below, text: withSigns(shortSymbol(chord)), size: 16 },
+    { x, y: below, text: withSigns(symbolOf(chord)), size: 16 },
     { x, y: middle + 15, text: remark ?? '', size: 11, fill: 'caution' },
   ];
   const [given, ...answer] = labels.map(label =>
@@ -97,7 +100,7 @@ function drawGroups(
     spots: placed.map(
       ({ box, actions, cue, prefix, numeral, chord, remark }) => ({
         ...box,
-        name: [prefix, spoken(`${numeral} ${shortSymbol(chord)}`), remark]
+        name: [prefix, spoken(`${numeral} ${symbolOf(chord)}`.trim()), remark]
           .filter(Boolean)
           .join(', '),
         actions,
@@ -107,7 +110,7 @@ function drawGroups(
     overlay: heard =>
       placed
         .filter(({ cue, chord }) =>
-          cue ? cue === heard.cue : isHeard(chord, heard),
+          cue ? cue === heard.cue : chord && isHeard(chord, heard),
         )
         .flatMap(({ box }) => glow(buttonOutline(box))),
   };
