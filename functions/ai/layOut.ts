@@ -6,6 +6,7 @@ import { pentatonicBox } from '../../theory/caged';
 import { isMinor, keyName } from '../../theory/keys';
 import { LAST_FRET } from '../../theory/neck';
 import type { Key } from '../../theory/types';
+import { NAME_LIMIT } from '../../widgets/circleOfFifths/config';
 import type { Seed } from '../../widgets/kind';
 import { band, bands } from './bands';
 import { diagramsOf } from './diagrams';
@@ -26,8 +27,8 @@ function progressionsOf(brief: Brief): Seed[] {
   const rich = chordsOf(brief).every(chord => chord.notes.length > 3);
   return sections.map(({ name, bars }, index) => ({
     type: 'circleOfFifths',
-    caption: plain(name, LIMITS.caption) || `Part ${index + 1}`,
     config: {
+      name: plain(name, NAME_LIMIT) || `Part ${index + 1}`,
       chords: rich ? 'sevenths' : 'triads',
       progression: `| ${bars.map(bar => bar.join(' ')).join(' | ')} |`,
       typedIn: key,
