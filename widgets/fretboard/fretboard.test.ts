@@ -5,6 +5,7 @@ import { spotAt } from '../../drawing/spots';
 import { rootsFor } from '../../theory/keys';
 import { TUNINGS } from '../../theory/neck';
 import { allScales } from '../../theory/scales';
+import { readFrets } from '../../theory/voicings/frets';
 import { fretboard } from '.';
 import { chartOf } from './chart';
 
@@ -91,20 +92,32 @@ test('a chord stands out from its scale, and is struck before it', () => {
   const strong = marks.filter(({ faint }) => !faint).map(it => it.tone.note);
   expect(new Set(strong)).toEqual(new Set(['D', 'F#', 'A', 'C']));
   expect(steps[0]).toMatchObject({
-    notes: [50, 54, 57, 60, 62, 66],
+    notes: [50, 57, 60, 66],
     spread: 0.03,
   });
   expect(steps.slice(1, 4).flatMap(({ notes }) => notes)).toEqual([50, 52, 54]);
 });
 
 test.each([
-  [{ chord: 'G', pattern: 'caged' }, [43, 50, 55, 59, 62, 67]],
-  [{ chord: 'C9' }, [48, 52, 55, 58, 60, 62]],
-  [{ chord: 'C/F#' }, [42, 43, 48, 52, 54, 55]],
-])('%j is strummed from its bass', (settings, notes) => {
+  [{ chord: 'C' }, 'x32010'],
+  [{ chord: 'Bm' }, 'x24432'],
+  [{ chord: 'C9' }, 'x32333'],
+  [{ chord: 'D/F#' }, '200232'],
+  [{ chord: 'C', frets: [7, 12] }, '8 10 10 9 8 8'],
+  [{ chord: 'G', pattern: 'caged' }, '355433'],
+  [{ chord: 'G7', pattern: 'caged' }, '353433'],
+  [{ chord: 'C', pattern: 'caged', shape: 'G' }, '875558'],
+  [{ chord: 'C', pattern: 'caged', shape: 'D' }, 'x x 10 12 x 12'],
+  [{ chord: 'D', capo: 2 }, 'x54232'],
+  [{ chord: 'D', tuning: 'dropD' }, '000232'],
+  [{ chord: 'G', tuning: 'openG' }, 'x00000'],
+])('%j is strummed as %s', (settings, shape) => {
+  const { notes } = TUNINGS[settings.tuning ?? 'standard'];
   expect(
     open('G major', { show: 'chord', ...settings }).steps[0].notes,
-  ).toEqual(notes);
+  ).toEqual(
+    readFrets(shape).flatMap((fret, at) => (fret < 0 ? [] : notes[at] + fret)),
+  );
 });
 
 test('another tuning moves the notes and offers no shapes', () => {
