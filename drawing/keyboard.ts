@@ -110,6 +110,12 @@ export function keyboard(range: Span, { x, y, width, height }: Box) {
     );
   }
 
-  const overlay = lights(keys, key => polygon(key.area.polygon), press);
-  return { shapes, keys, radius, keyAt, mark, overlay };
+  /** Lights the keys that sound, under their markers. */
+  const overlayUnder = (markerOn: (midi: number) => Shape[]) =>
+    lights(
+      keys,
+      key => press(polygon(key.area.polygon)),
+      key => markerOn(key.midi),
+    );
+  return { shapes, keys, radius, keyAt, mark, overlayUnder };
 }

@@ -1,20 +1,20 @@
 import { mod12 } from '../theory/notes';
-import { glow } from './markers';
-import type { Heard, Outline } from './types';
+import type { Heard, Outline, Shape } from './types';
 
 const SMALLEST_CHORD = 3;
 
 /**
  * An instrument's overlay. A note lights the places of its exact pitch. A
  * chord's tone that is out of reach gets a dashed ring in the nearest octave.
+ * Whatever a light would wash out is drawn again `above` it.
  */
 export const lights =
   <Place extends { midi: number }>(
     places: Place[],
-    outlineOf: (place: Place) => string,
-    shine = glow,
+    shine: (place: Place) => Outline[],
+    above: (place: Place) => Shape[] = () => [],
   ) =>
-  ({ notes }: Heard): Outline[] => {
+  ({ notes }: Heard): Shape[] => {
     const exact = places.filter(({ midi }) => notes.includes(midi));
     const echoes = (notes.length < SMALLEST_CHORD ? [] : notes).flatMap(
       note => {
@@ -25,10 +25,10 @@ export const lights =
           : octaves.filter((_, index) => gaps[index] === Math.min(...gaps));
       },
     );
+    const echoed = [...new Set(echoes)];
     return [
-      ...exact.flatMap(place => shine(outlineOf(place))),
-      ...[...new Set(echoes)]
-        .flatMap(place => shine(outlineOf(place)))
-        .map(outline => ({ ...outline, dashed: true })),
+      ...exact.flatMap(shine),
+      ...echoed.flatMap(shine).map(outline => ({ ...outline, dashed: true })),
+      ...[...exact, ...echoed].flatMap(above),
     ];
   };

@@ -1,4 +1,5 @@
 import { lights } from '../../drawing/lights';
+import { glow } from '../../drawing/markers';
 import { neck, NECK_MARGINS } from '../../drawing/neck';
 import { circle } from '../../drawing/paths';
 import { cached } from '../../theory/cached';
@@ -61,7 +62,7 @@ function build(setup: Setup) {
   });
   const overlay = lights(
     cells.filter(({ fret }) => fret >= setup.capo),
-    ({ centre }) => circle(centre.x, centre.y, bare.radius + 4),
+    ({ centre }) => glow(circle(centre.x, centre.y, bare.radius + 4)),
   );
   return { ...bare, size, cells, overlay };
 }

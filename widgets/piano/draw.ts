@@ -124,13 +124,9 @@ export function draw(
       ),
       actions: [{ type: 'play', phrase: strike('piano', [midi]) }],
     })),
-    // Markers are repeated over the light, which would wash them out.
-    overlay: heard => [
-      ...piano.overlay(heard),
-      ...marks
-        .filter(({ midi }) => heard.notes.includes(midi))
-        .flatMap(markerOf),
-    ],
+    overlay: piano.overlayUnder(midi =>
+      marks.filter(mark => mark.midi === midi).flatMap(markerOf),
+    ),
     cueBox: cue =>
       piano.keys.find(({ midi }) => midi === upAndDown(notes)[Number(cue)])
         ?.area,

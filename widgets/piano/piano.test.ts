@@ -32,6 +32,14 @@ function open(root, scale, settings = {}, frame = CARD) {
 
 const soundOf = spot => spot.actions[0].phrase.steps[0].notes[0];
 
+test.each([
+  ['its own pitch', [60, 64, 67]],
+  ['another octave', [36, 40, 43]],
+])('a key lit by %s keeps its marker above the light', (_, notes) => {
+  const shapes = open('C', 'major').overlay({ notes });
+  expect(shapes.flatMap(({ text }) => text ?? [])).toEqual(['C', 'E', 'G']);
+});
+
 test('middle C is named under its key and aloud', () => {
   const { shapes, spots } = open('C', 'major');
   expect(shapes.map(({ text }) => text)).toContain('Middle C');

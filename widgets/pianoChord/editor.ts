@@ -62,18 +62,16 @@ export const keysEditor: Parts<PianoVoicing>['editor'] = {
       }
       return { ...area, name: spoken(nameOf(midi)), selected, actions };
     });
+    const markerOn = (midi: number) =>
+      notes.includes(midi)
+        ? board.mark(midi, ...markOf(subject, midi, ''))
+        : [];
     return {
       width,
       height: room.height,
-      shapes: [
-        ...board.shapes,
-        ...octaves,
-        ...notes.flatMap(midi =>
-          board.mark(midi, ...markOf(subject, midi, '')),
-        ),
-      ],
+      shapes: [...board.shapes, ...octaves, ...notes.flatMap(markerOn)],
       spots,
-      overlay: board.overlay,
+      overlay: board.overlayUnder(markerOn),
       focusX: board.keyAt(MIDDLE_C + 5).centre.x,
     };
   },

@@ -94,17 +94,18 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
         : fingerOn(midi);
     return label(text, [midi], height + band * 0.55);
   });
+  const markerOn = (midi: number) =>
+    keys.mark(midi, ...markOf(subject, midi, fingerOn(midi)));
+  const overlay = keys.overlayUnder(markerOn);
   return {
     shapes: [
       ...keys.shapes,
-      ...(subject.blank ? [] : notes).flatMap(midi =>
-        keys.mark(midi, ...markOf(subject, midi, fingerOn(midi))),
-      ),
+      ...(subject.blank ? [] : notes).flatMap(markerOn),
       ...spread(hands, room),
       ...spread(names, room),
     ],
     light: (heard: readonly number[]) =>
-      keys.overlay({ notes: notes.filter(midi => heard.includes(midi)) }),
+      overlay({ notes: notes.filter(midi => heard.includes(midi)) }),
   };
 }
 
