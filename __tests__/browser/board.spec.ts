@@ -167,13 +167,13 @@ test('a neck swipes sideways, and a finger at the edge carries a card down @phon
     -300,
     0,
   );
-  await expect(
-    page.getByRole('button', { name: /^String 3, fret 10,/ }),
-  ).toBeInViewport();
+  const farFret = page.getByRole('button', { name: /^String 3, fret 10,/ });
+  await expect(farFret).toBeInViewport();
   await swipe(button(page, 'Move Fretboard'), 0, 680, () =>
     expect(card(page, 'Scale wheel')).toBeInViewport({ ratio: 1 }),
   );
   await expect(card(page).last()).toHaveAccessibleName('Fretboard');
+  await expect(farFret).toBeInViewport();
 });
 
 test('editing on a phone keeps the widget in view and the wide layout as it was @phone', async ({

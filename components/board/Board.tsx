@@ -13,6 +13,7 @@ import { boxOf, heightOf, pulled, ROW, show } from '../../model/gridView';
 import { COLUMNS } from '../../model/layout';
 import { BoardContext } from './context';
 import { Landing } from './Landing';
+import { OrderContext } from './order';
 import { Slot } from './Slot';
 import { useBoardState } from './useBoardState';
 import { useDrag } from './useDrag';
@@ -109,24 +110,27 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
             {landing && (
               <Landing cell={landing} {...{ view, viewport, drag }} />
             )}
-            {ordered.map((widget, index) => {
-              const panel = widget.id === opened?.id ? opened.panel : undefined;
-              return (
-                isMounted(widget, index) && (
-                  <Slot
-                    key={widget.id}
-                    {...boxes[index]}
-                    widget={widget}
-                    grown={Math.max(0, atRest[index].h - widget.h) * ROW}
-                    onScreen={viewport.shows(boxes[index])}
-                    panel={panel}
-                    sheetSide={panel && freeSideOf(atRest[index])}
-                    drag={editable ? drag : undefined}
-                    heldBy={widget.id === pull?.id ? pull.handle : undefined}
-                  />
-                )
-              );
-            })}
+            <OrderContext value={ordered.map(({ id }) => id).join()}>
+              {ordered.map((widget, index) => {
+                const panel =
+                  widget.id === opened?.id ? opened.panel : undefined;
+                return (
+                  isMounted(widget, index) && (
+                    <Slot
+                      key={widget.id}
+                      {...boxes[index]}
+                      widget={widget}
+                      grown={Math.max(0, atRest[index].h - widget.h) * ROW}
+                      onScreen={viewport.shows(boxes[index])}
+                      panel={panel}
+                      sheetSide={panel && freeSideOf(atRest[index])}
+                      drag={editable ? drag : undefined}
+                      heldBy={widget.id === pull?.id ? pull.handle : undefined}
+                    />
+                  )
+                );
+              })}
+            </OrderContext>
           </Canvas>
         </Animated.ScrollView>
       </BoardContext>

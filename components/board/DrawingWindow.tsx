@@ -1,4 +1,11 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import {
+  memo,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -7,6 +14,7 @@ import { useStable } from '../../controls/useStable';
 import type { Drawing, Size } from '../../drawing/types';
 import type { Action } from '../../widgets/kind';
 import { Playable } from '../painter/Playable';
+import { OrderContext } from './order';
 
 /** Of a card, on each side. */
 export const BORDER = 1;
@@ -47,6 +55,14 @@ function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
     }
   });
   useEffect(showFocus, [showFocus, focus]);
+
+  // A browser forgets how far a view was scrolled when it is moved among its siblings.
+  const order = use(OrderContext);
+  useLayoutEffect(() => {
+    if (offset.current > 0) {
+      scroller.current?.scrollTo({ [axis]: offset.current, animated: false });
+    }
+  }, [axis, order]);
 
   const follow = useStable(() => {
     const now = sounding.get();

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Changes whenever a board's cards change places. */
+export const OrderContext = createContext('');
