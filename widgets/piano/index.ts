@@ -8,7 +8,7 @@ import { heading, reverseTask, task } from './words';
 
 export const piano: WidgetKind<Config> = {
   name: 'Piano keyboard',
-  summary: 'Scales, fingerings and chord voicings in any register.',
+  summary: 'Scales, fingerings and chord voicings in any register',
   help: 'Tap a key to hear it, or several at once. Every C lies just left of a pair of black keys, and middle C is C4. The square is the root; the third is yellow, the fifth blue and the seventh purple. Settings has chords, inversions and finger numbers, where 1 is the thumb of either hand.',
   keyed: true,
   instrument: 'piano',

@@ -16,7 +16,7 @@ function problemsOf(config: TabConfig): Field<TabConfig>[] {
 
 export const tab: WidgetKind<TabConfig> = {
   name: 'Guitar tab',
-  summary: 'Paste a riff, then hear it at your own speed.',
+  summary: 'Paste a riff, then hear it at your own speed',
   help: 'Each line is a string, with the thinnest on top, and each number a fret. h is a hammer-on, p a pull-off, / and \\ slides, b a bend, r its release, ~ vibrato and x a muted string. Tab has no note lengths, so rhythm is taken from the spacing.',
   keyed: false,
   instrument: 'guitar',

@@ -24,7 +24,7 @@ const drawEmblem = () =>
 
 export const text: WidgetKind<{ text: string }> = {
   name: 'Text',
-  summary: 'Lesson notes, with chords that play when tapped.',
+  summary: 'Lesson notes, with chords that play when tapped',
   help: 'Write notes with headings, bold, italic, lists and links. A chord in square brackets, such as [Am7], plays when it is tapped. The text stays as typed when the key changes.',
   keyed: false,
   size: { w: 4, h: 7, minW: 2, minH: 3 },

@@ -33,7 +33,7 @@ const isUsable = (link: string) =>
 
 export const video: WidgetKind<{ link: string }> = {
   name: 'Video',
-  summary: 'A YouTube or Vimeo video beside your diagrams.',
+  summary: 'A YouTube or Vimeo video beside your diagrams',
   help: 'Paste a link to a YouTube or Vimeo video. If the link has a start time, the video begins there. Nothing is loaded from the host until you tap play, and a worksheet prints the link as a QR code.',
   keyed: false,
   size: { w: 4, h: 7, minW: 3, minH: 7 },
