@@ -2,28 +2,38 @@ import {
   createContext,
   use,
   useEffect,
-  useReducer,
+  useLayoutEffect,
+  useRef,
   useState,
-  type Dispatch,
   type ReactNode,
 } from 'react';
 import { v4 as newId } from 'uuid';
 import { BLANK, type Content } from '../model/content';
 import { draftReducer, startDraft, type DraftAction } from '../reducers/draft';
+import { watchable } from '../services/watchable';
 import type { Seed } from '../widgets/kind';
-import { useServices } from './services';
+import { usePicked, useServices, useWatch } from './services';
 
-const DraftContext = createContext(startDraft(BLANK));
-const KeyContext = createContext(BLANK.key);
-const DispatchContext = createContext<Dispatch<DraftAction>>(() => {});
+function createStore(base: Content) {
+  const draft = watchable(startDraft(base));
+  const dispatch = (action: DraftAction) =>
+    draft.set(draftReducer(draft.get(), action));
+  return { draft, dispatch };
+}
 
-export const useDraft = () => use(DraftContext);
+// Its value never changes, or React would search every card's views at each edit.
+const StoreContext = createContext(createStore(BLANK));
 
-/** The dashboard's key, without a render for any other edit. */
-export const useGlobalKey = () => use(KeyContext);
+export const useDraft = () => useWatch(use(StoreContext).draft);
+
+/** One part of the content, without a render for any other edit. */
+export const useContent = <Part extends keyof Content>(part: Part) =>
+  usePicked(use(StoreContext).draft, ({ content }) => content[part]);
+
+export const useGlobalKey = () => useContent('key');
 
 /** Never causes a render, so cards use it and not the draft itself. */
-export const useDispatch = () => use(DispatchContext);
+export const useDispatch = () => use(StoreContext).dispatch;
 
 export const adding = (seeds: Seed[]): DraftAction => ({
   type: 'add',
@@ -46,22 +56,18 @@ interface Props {
 /** Holds the open dashboard. It saves nothing by itself. */
 export function DraftProvider({ base, children }: Props) {
   const { notices } = useServices();
-  const [draft, dispatch] = useReducer(draftReducer, base, startDraft);
-  const [begunFrom, setBegunFrom] = useState(base);
-  if (base !== begunFrom) {
-    setBegunFrom(base);
-    dispatch({ type: 'replace', content: base });
-  }
-  const { refused } = draft;
+  const [store] = useState(() => createStore(base));
+  const begunFrom = useRef(base);
+  useLayoutEffect(() => {
+    if (base !== begunFrom.current) {
+      begunFrom.current = base;
+      store.dispatch({ type: 'replace', content: base });
+    }
+  }, [store, base]);
+  const refused = usePicked(store.draft, draft => draft.refused);
   useEffect(
     () => refused && notices.post({ text: refused.reason }),
     [refused, notices],
   );
-  return (
-    <DispatchContext value={dispatch}>
-      <DraftContext value={draft}>
-        <KeyContext value={draft.content.key}>{children}</KeyContext>
-      </DraftContext>
-    </DispatchContext>
-  );
+  return <StoreContext value={store}>{children}</StoreContext>;
 }

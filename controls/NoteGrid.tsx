@@ -1,9 +1,31 @@
+import { memo } from 'react';
 import { Fill, Line, Stack } from '../Elements';
 import { spoken, withSigns } from '../theory/notes';
 import { Button } from './Button';
 import { Toggle } from './Toggle';
+import { useStable } from './useStable';
 
 const ROW_STARTS = [0, 4, 8];
+
+interface CellProps {
+  note: string;
+  on?: boolean;
+  onPick: (note: string) => void;
+}
+
+const Cell = memo(({ note, on, onPick }: CellProps) => {
+  const named = { label: withSigns(note), 'aria-label': spoken(note) };
+  const pick = () => onPick(note);
+  return (
+    <Fill>
+      {on === undefined ? (
+        <Button {...named} onPress={pick} />
+      ) : (
+        <Toggle {...named} role="radio" on={on} onChange={pick} />
+      )}
+    </Fill>
+  );
+});
 
 interface Props {
   label: string;
@@ -15,20 +37,7 @@ interface Props {
 }
 
 export function NoteGrid({ label, names, chosen, onPick }: Props) {
-  const cell = (note: string) => {
-    const named = { label: withSigns(note), 'aria-label': spoken(note) };
-    const pick = () => onPick(note);
-    return chosen === undefined ? (
-      <Button {...named} onPress={pick} />
-    ) : (
-      <Toggle
-        {...named}
-        role="radio"
-        on={note === names[chosen]}
-        onChange={pick}
-      />
-    );
-  };
+  const pick = useStable(onPick);
   return (
     <Stack
       role={chosen === undefined ? 'group' : 'radiogroup'}
@@ -37,7 +46,12 @@ export function NoteGrid({ label, names, chosen, onPick }: Props) {
       {ROW_STARTS.map(start => (
         <Line key={start}>
           {names.slice(start, start + 4).map((note, column) => (
-            <Fill key={column}>{cell(note)}</Fill>
+            <Cell
+              key={column}
+              note={note}
+              on={chosen === undefined ? undefined : note === names[chosen]}
+              onPick={pick}
+            />
           ))}
         </Line>
       ))}

@@ -20,6 +20,20 @@ export const spotAt = <Action>(spots: Spot<Action>[], point: Point) =>
     spot.polygon ? inPolygon(spot.polygon, point) : inBox(spot, point),
   );
 
+/** Whether two drawings' spots differ at most in their names and actions. */
+export const samePlaces = (some: Spot<unknown>[], others: Spot<unknown>[]) =>
+  some.length === others.length &&
+  some.every((spot, index) => {
+    const { x, y, width, height, selected } = others[index];
+    return (
+      spot.x === x &&
+      spot.y === y &&
+      spot.width === width &&
+      spot.height === height &&
+      spot.selected === selected
+    );
+  });
+
 /** The index of the box that an arrow key leads to, or `from` at the edge. */
 export function neighbour(boxes: Box[], from: number, direction: Point) {
   const start = middleOf(boxes[from]);

@@ -11,11 +11,15 @@ import type { Palette } from '../../Palette';
 /** Android holds each Svg in one bitmap, so a long tab is several. */
 const BAND_HEIGHT = 1000;
 
+// What a new drawing leaves as it was, such as a neck's wood, is not rendered again.
+const KeptPath = memo(Path);
+const KeptText = memo(Text);
+
 const element = (shape: Merged, palette: Palette) =>
   'd' in shape ? (
-    <Path key={shape.id} d={shape.d} {...penAttributes(shape, palette)} />
+    <KeptPath key={shape.id} d={shape.d} {...penAttributes(shape, palette)} />
   ) : (
-    <Text
+    <KeptText
       key={shape.id}
       x={shape.x.join(' ')}
       y={shape.y.join(' ')}
@@ -24,7 +28,7 @@ const element = (shape: Merged, palette: Palette) =>
       fontSize={shape.size}
     >
       {shape.text}
-    </Text>
+    </KeptText>
   );
 
 interface Props {

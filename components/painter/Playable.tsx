@@ -1,17 +1,15 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
+import { useStable } from '../../controls/useStable';
 import { spotAt } from '../../drawing/spots';
 import type { Drawing, Point } from '../../drawing/types';
 import { Overlay } from './Overlay';
 import { Painting } from './Painting';
 import { Spots } from './Spots';
 import { useTouches } from './useTouches';
-
-const NO_SPOTS: never[] = [];
 
 /** Playing on from a place waits for the finger to lift, or scrolling would start it. */
 const isStrike = (action: { type: string }) =>
@@ -44,16 +42,9 @@ export function Playable<Action extends { type: string }>(
     onSwipe: way => swipe?.[way].forEach(action => onAction(action)),
   });
 
-  // The picture never waits for its many invisible targets.
-  const namedSpots = useDeferredValue(spots, NO_SPOTS);
-  const latest = useRef({ namedSpots, onAction });
-  useLayoutEffect(() => {
-    latest.current = { namedSpots, onAction };
-  });
-  const activate = useCallback((index: number) => {
-    const now = latest.current;
-    now.namedSpots[index].actions.forEach(action => now.onAction(action));
-  }, []);
+  const activate = useStable((index: number) =>
+    spots[index]?.actions.forEach(action => onAction(action)),
+  );
 
   return (
     <GestureHandlerRootView style={size}>
@@ -71,7 +62,7 @@ export function Playable<Action extends { type: string }>(
               owner={owner}
             />
           )}
-          <Spots label={label} spots={namedSpots} onActivate={activate} />
+          <Spots label={label} spots={spots} onActivate={activate} />
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

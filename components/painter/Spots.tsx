@@ -1,8 +1,9 @@
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { neighbour } from '../../drawing/spots';
 import type { Box, Spot } from '../../drawing/types';
 import { onKeys } from '../../controls/keys';
+import { useNamedViews } from './useNamedViews';
 
 const ACTIVATE = [{ name: 'activate' }];
 
@@ -17,11 +18,11 @@ interface TargetProps extends Box {
   isStop: boolean;
   onActivate: (index: number) => void;
   onFocus: (index: number) => void;
-  onView: (index: number, view: View | null) => void;
+  views: (View | null)[];
 }
 
 const Target = memo((props: TargetProps) => {
-  const { index, x, y, width, height, onActivate, onView } = props;
+  const { index, x, y, width, height, onActivate, views } = props;
   // A pointer's click has a count, and the surface has already answered it.
   const clicks: object = {
     onClick: (click: { detail?: number }) => !click.detail && onActivate(index),
@@ -30,8 +31,10 @@ const Target = memo((props: TargetProps) => {
   return (
     <View
       ref={useCallback(
-        (view: View | null) => onView(index, view),
-        [onView, index],
+        (view: View | null) => {
+          views[index] = view;
+        },
+        [views, index],
       )}
       accessible
       role="button"
@@ -55,14 +58,36 @@ interface Props {
 
 /** A drawing's spots for keyboards and screen readers: one tab stop, and arrows from there. */
 export const Spots = memo(({ label, spots, onActivate }: Props) => {
-  const views = useRef<(View | null)[]>([]);
+  const { rendered, views } = useNamedViews(spots);
   const [focused, setFocused] = useState(0);
-  const stop = Math.min(focused, spots.length - 1);
-  const keepView = useCallback((index: number, view: View | null) => {
-    views.current[index] = view;
-  }, []);
+  const stop = Math.min(focused, rendered.length - 1);
   const move = (x: number, y: number) => () =>
-    views.current[neighbour(spots, stop, { x, y })]?.focus();
+    views[neighbour(rendered, stop, { x, y })]?.focus();
+  const targets = useMemo(
+    () => (
+      <>
+        {rendered.map(({ name, selected, x, y, width, height }, index) => (
+          <Target
+            key={index}
+            {...{
+              index,
+              name,
+              selected,
+              x,
+              y,
+              width,
+              height,
+              views,
+              onActivate,
+            }}
+            isStop={index === stop}
+            onFocus={setFocused}
+          />
+        ))}
+      </>
+    ),
+    [rendered, stop, views, onActivate],
+  );
   return (
     <View
       role="group"
@@ -75,15 +100,7 @@ export const Spots = memo(({ label, spots, onActivate }: Props) => {
         ArrowDown: move(0, 1),
       })}
     >
-      {spots.map(({ name, selected, x, y, width, height }, index) => (
-        <Target
-          key={index}
-          {...{ index, name, selected, x, y, width, height, onActivate }}
-          isStop={index === stop}
-          onFocus={setFocused}
-          onView={keepView}
-        />
-      ))}
+      {targets}
     </View>
   );
 });
