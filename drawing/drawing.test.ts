@@ -92,3 +92,13 @@ test('a tall picture is cut only at its breaks, and keeps every shape', () => {
   ]);
   expect(cut(500)).toEqual([[0, 500, 5]]);
 });
+
+test('a steady label keeps its element in a new colour, and never takes another’s', () => {
+  const label = { x: 0, y: 0, text: 'G', size: 16, steady: true };
+  const [root, fifth] = ['onRoot', 'onFifth'].map(fill => ({ ...label, fill }));
+  expect(merge([root])[0].id).toBe(merge([fifth])[0].id);
+  expect(merge([root, fifth, root])).toMatchObject([
+    { text: 'GG', fill: 'onRoot' },
+    { text: 'G', fill: 'onFifth' },
+  ]);
+});

@@ -35,9 +35,12 @@ function addLabel(groups: Map<string, Merged>, label: Label) {
   const characters = [...label.text];
   // Other scripts need the platform's shaping, so they keep an element to themselves.
   const measured = characters.every(character => advanceOf(character));
-  const id = measured
-    ? `${layer} ${size} ${fill} ${typeface}`
-    : `${groups.size}`;
+  const face = `${layer} ${size} ${typeface}`;
+  // Steady labels go by their text, so that a new colour needs no new layout.
+  const byText = `${face} "${label.text}"`;
+  const steady = label.steady && (groups.get(byText)?.fill ?? fill) === fill;
+  const shared = steady ? byText : `${face} ${fill}`;
+  const id = measured ? shared : `${groups.size}`;
   let group = groups.get(id);
   if (!group || 'd' in group) {
     const order = layer + 0.5;

@@ -48,6 +48,8 @@ export interface LabelStyle extends Layered {
 /** One line of text. `y` is the middle of its capitals. */
 export interface Label extends LabelStyle, Point {
   text: string;
+  /** The next drawing is likely to have it here again, in another colour. */
+  steady?: boolean;
 }
 
 export type Shape = Outline | Label;

@@ -1,7 +1,7 @@
 import { marker } from '../../drawing/markers';
 import { sizeToFit } from '../../drawing/measure';
 import { circle } from '../../drawing/paths';
-import type { Point, Shape } from '../../drawing/types';
+import type { Label, Outline, Point, Shape } from '../../drawing/types';
 import { cached } from '../../theory/cached';
 import { nameInKey } from '../../theory/keys';
 import { everyIn } from '../../theory/neck';
@@ -21,7 +21,11 @@ const namesIn = cached(
     ),
 );
 
-function faintMarker({ x, y }: Point, radius: number, text: string): Shape[] {
+function faintMarker(
+  { x, y }: Point,
+  radius: number,
+  text: string,
+): [Outline, Label] {
   const size = sizeToFit(text, Math.round(radius * 0.85), radius * 1.4);
   return [
     {
@@ -49,11 +53,11 @@ export function annotate(
     const { tone, faint } = marksById.get(placeOf(cell)) ?? {};
     if (tone) {
       const text = labelOf(tone, labels);
-      shapes.push(
-        ...(faint
-          ? faintMarker(centre, radius, text)
-          : marker(centre, radius, tone.role, text)),
-      );
+      const [dot, label] = faint
+        ? faintMarker(centre, radius, text)
+        : marker(centre, radius, tone.role, text);
+      label.steady = labels === 'note';
+      shapes.push(dot, label);
     } else if (fret === 0) {
       const text = withSigns(names[mod12(midi - capo)]);
       shapes.push({ ...centre, text, size: 12, fill: 'inkMuted' });
