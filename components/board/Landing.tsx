@@ -3,6 +3,7 @@ import {
   clamp,
   scrollTo,
   useAnimatedReaction,
+  useDerivedValue,
   useFrameCallback,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -54,19 +55,27 @@ const Steering = memo((props: SteeringProps) => {
       }
     },
   );
-  useFrameCallback(({ timeSincePreviousFrame }) => {
+  const depth = useDerivedValue(() => {
     const { y, windowY } = pointer.get();
     // A card that was picked up at an edge scrolls nothing until it is moved towards it.
-    const depth =
-      y < 0
-        ? clamp(windowY - (bottom - height + EDGE), -EDGE, 0)
-        : clamp(windowY - (bottom - EDGE), 0, Math.min(y, EDGE));
-    if (depth !== 0) {
-      const time = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
-      const step = (depth / EDGE) * TOP_SPEED * time;
-      scrollTo(scroller, 0, Math.max(0, offset.get() + step), false);
-    }
+    return y < 0
+      ? clamp(windowY - (bottom - height + EDGE), -EDGE, 0)
+      : clamp(windowY - (bottom - EDGE), 0, Math.min(y, EDGE));
   });
+  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const time = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
+    const step = (depth.get() / EDGE) * TOP_SPEED * time;
+    scrollTo(scroller, 0, Math.max(0, offset.get() + step), false);
+  }, false);
+  // Away from the edges no frame is asked for.
+  useAnimatedReaction(
+    () => depth.get() !== 0,
+    (atEdge, before) => {
+      if (atEdge !== before) {
+        scheduleOnRN(setActive, atEdge);
+      }
+    },
+  );
   return null;
 });
 
