@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useDraft } from '../../contexts/draft';
+import { useContent } from '../../contexts/draft';
 import { useAnnouncement } from '../../controls/useAnnouncement';
 import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
@@ -141,5 +141,5 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
 
 /** The open dashboard's cards. It fills its screen down to the bottom of the window. */
 export function Board(props: Props) {
-  return <Grid {...props} widgets={useDraft().content.widgets} />;
+  return <Grid {...props} widgets={useContent('widgets')} />;
 }
