@@ -2,20 +2,9 @@ import * as z from 'zod/mini';
 import type { Cover } from '../content';
 import { outlineOf } from '../entry';
 import { openWidget } from '../openWidget';
-import { authorSchema, type Viewing } from './records';
+import { cardSchema, type Viewing } from './records';
 
 const COVER_LIMIT = 4000;
-
-/** What a list shows of someone else's dashboard. It stays small whatever the layout holds. */
-const cardSchema = z.object({
-  ...authorSchema.shape,
-  id: z.string(),
-  title: z.string(),
-  copyCount: z.int(),
-  /** As JSON, since Firestore refuses nested arrays. */
-  cover: z.nullable(z.string()),
-  damaged: z.boolean(),
-});
 
 export type Card = z.infer<typeof cardSchema>;
 

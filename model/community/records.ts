@@ -17,6 +17,17 @@ export const authorSchema = z.object({
 
 export type Author = z.infer<typeof authorSchema>;
 
+/** What a list shows of someone else's dashboard. It stays small whatever the layout holds. */
+export const cardSchema = z.object({
+  ...authorSchema.shape,
+  id: z.string(),
+  title: z.string(),
+  copyCount: z.int(),
+  /** As JSON, since Firestore refuses nested arrays. */
+  cover: z.nullable(z.string()),
+  damaged: z.boolean(),
+});
+
 /** Someone else's dashboard, for the Viewer. */
 export interface Viewing extends Author {
   id: string;
