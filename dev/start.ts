@@ -22,6 +22,7 @@ runStack({ ports, data: resolve('.dev-data'), serveWeb }).then(() =>
 Tonequilt  ${urlOf(ports.web)}
 Mailbox    ${urlOf(ports.standIns)}
 Logins     ${LOGINS.map(({ id }) => emailOf(id)).join(', ')}
+Moderator  ${emailOf('moderator')}
 Password   ${PASSWORD}
 
 Ctrl-C saves the data and stops everything.`),
