@@ -10,6 +10,7 @@ import { keyOf, type Content, type Widget } from '../../model/content';
 import { boxOf, heightOf, show, viewOf } from '../../model/gridView';
 import { openWidget } from '../../model/openWidget';
 import type { Key } from '../../theory/types';
+import { drawStill } from '../../widgets/stills';
 import { Painting } from '../painter/Painting';
 import { BrokenCard } from './BrokenCard';
 import { CardTitle, HEADER_HEIGHT, HeaderBar } from './CardHeader';
@@ -45,6 +46,7 @@ function Still({
     height: Math.max(1, height - 2 * BORDER - HEADER_HEIGHT),
   };
   const { title } = kind.heading(config, scene);
+  const picture = drawStill(kind, config, scene, { ...room, use: 'still' });
   return (
     <>
       <HeaderBar $gripped={false}>
@@ -53,8 +55,8 @@ function Still({
         </CardTitle>
       </HeaderBar>
       <Painting
-        picture={kind.draw(config, scene, { ...room, use: 'still' })}
-        within={room}
+        picture={picture}
+        within={{ ...room, height: Math.min(room.height, picture.height) }}
       />
     </>
   );
