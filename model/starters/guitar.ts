@@ -20,7 +20,7 @@ export const firstChords: Starter = {
       },
     },
     notes('Reading a diagram', 4, 9, [
-      '- Upright lines are strings, and the thick bar is the nut.',
+      '- Upright lines are strings, and lines across are frets. The thick bar is the nut, by the tuning pegs.',
       '- Numbers are fingers: **1** is the index, **4** the little finger.',
       '- A ring is an open string. Leave out a string with a cross.',
       '- Squares are the **root**, the note that names the chord.',
@@ -43,7 +43,7 @@ export const caged: Starter = {
     notes('Five shapes, one chord', 6, 8, [
       'The open chords [C] [A] [G] [E] and [D] can each move up the neck. They always link in that order.',
       '',
-      '1. Find the square roots in a shape.',
+      "1. Find a shape's roots, which are the squares.",
       '2. Play its chord, then the scale around it.',
       '3. Move to the next shape by a root that they share.',
     ]),
@@ -62,7 +62,7 @@ export const minorPentatonic: Starter = {
   lead: { type: 'fretboard', config: { pattern: 'box', box: 1 } },
   rest: () => [
     notes('Five notes', 4, 8, [
-      'It is the minor scale without its 2nd and 6th: **1 ♭3 4 5 ♭7**.',
+      'It is the minor scale without its 2nd and 6th: **1, ♭3, 4, 5, ♭7**.',
       '',
       '1. Play box 1 up and down, one finger to a fret.',
       '2. Learn the lick, and end your own phrases on a square.',
@@ -114,7 +114,7 @@ export const blues: Starter = {
       '',
       'Loop it and solo. Pass through the **♭5**; rest on the root.',
     ]),
-    riff('A boogie riff on A7 and D7', 8, 92, [
+    riff('A boogie riff in A, on the I and IV chords', 8, 92, [
       'e|-----------------|-----------------|',
       'B|-----------------|-----------------|',
       'G|-----------------|-2-2-4-4-2-2-4-4-|',
