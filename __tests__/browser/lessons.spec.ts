@@ -165,6 +165,27 @@ test('notes are formatted from the toolbar, keep HTML as text and explain their 
   await expect(await opened).toHaveURL('https://example.com/b.png');
 });
 
+test('leaving the Editor asks about notes that are too long to save @phone', async ({
+  page,
+}) => {
+  const tooLong = 'a'.repeat(10_005);
+  await newDashboard(page);
+  const notes = await addWidget(page, 'Text');
+  const text = (await openSettings(notes)).getByRole('textbox', {
+    name: 'Text',
+  });
+  await text.fill(tooLong);
+  await closeSheet(page);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await openSettings(notes);
+  await expect(text).toHaveValue(tooLong);
+  await closeSheet(page);
+  await button(page, 'Back').click();
+  await button(page, 'Discard and leave').click();
+  await expect(button(page, 'New dashboard')).toBeVisible();
+});
+
 test('a look-alike video host is refused', async ({ page }) => {
   await newDashboard(page);
   const settings = await openSettings(await addWidget(page, 'Video'));

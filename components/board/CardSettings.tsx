@@ -42,7 +42,7 @@ interface Props {
 
 /** A widget's own fields, and those that every widget has. */
 export function CardSettings({ live, commands }: Props) {
-  const { widget, kind, config, scene, act, unapplied } = live;
+  const { widget, kind, config, scene, act } = live;
   const { id, followGlobal, caption = '' } = widget;
   const { openPanel } = useBoard();
   const { content, refused } = useDraft();
@@ -59,7 +59,7 @@ export function CardSettings({ live, commands }: Props) {
         <Setting
           key={field.kind + field.label}
           field={field}
-          unapplied={unapplied}
+          widgetId={id}
           onAction={act}
         />
       ))}
@@ -85,7 +85,7 @@ export function CardSettings({ live, commands }: Props) {
         placeholder="A line under the widget"
         limit={LIMITS.caption}
         value={caption}
-        unapplied={unapplied}
+        widgetId={id}
         onChange={text => dispatch({ type: 'caption', id, caption: text, run })}
       />
       <Nudges id={id} handle="move" />

@@ -28,6 +28,4 @@ export interface LiveWidget extends OpenWidget {
   /** Absent if it has nothing to play. */
   togglePlay?: () => void;
   act: (action: Action, run?: string) => void;
-  /** Refused text, kept while its sheet is closed. */
-  unapplied: Map<string, string>;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { adding, useDispatch } from '../../contexts/draft';
 import { usePicked, useServices } from '../../contexts/services';
@@ -29,7 +29,6 @@ export function useLiveWidget(
     () => ({ ...viewpoint, key: { root, scale } }),
     [viewpoint, root, scale],
   );
-  const [unapplied] = useState(() => new Map<string, string>());
   const playing = usePicked(sound.sounding, ({ owner }) => owner === id);
 
   // The card's own phrase as it last sounded. A tap may start another, which is left to finish.
@@ -87,6 +86,5 @@ export function useLiveWidget(
     playing,
     togglePlay: kind.phrase && togglePlay,
     act,
-    unapplied,
   };
 }

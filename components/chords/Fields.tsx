@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { Action, Field } from '../../widgets/kind';
 import { Setting } from '../fields/Setting';
 
@@ -9,8 +8,7 @@ interface Props {
 
 /** Some of a widget's settings, outside any sheet. */
 export function Fields({ fields, onAction }: Props) {
-  const [unapplied] = useState(() => new Map<string, string>());
   return fields.map(field => (
-    <Setting key={field.label} {...{ field, unapplied, onAction }} />
+    <Setting key={field.label} field={field} onAction={onAction} />
   ));
 }

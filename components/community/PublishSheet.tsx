@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from '../../contexts/draft';
 import { useAccount } from '../../contexts/session';
+import { useKeptForm } from '../../contexts/unapplied';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
 import { Labelled } from '../../controls/Labelled';
@@ -48,10 +49,10 @@ function PublishForm({ id, content, access, onClose }: AccessProps) {
   const first =
     published || access.tags.length > 0 ? access.tags : suggestedTags(content);
   const [untitled] = useState(content.title === BLANK.title);
-  const [instruments, setInstruments] = useState(first.filter(isInstrument));
-  const [typed, setTyped] = useState(
-    first.filter(tag => !isInstrument(tag)).join(', '),
-  );
+  const [{ instruments, typed }, change] = useKeptForm('publish', {
+    instruments: first.filter(isInstrument),
+    typed: first.filter(tag => !isInstrument(tag)).join(', '),
+  });
   const tags = tagsSchema.safeParse([...instruments, ...splitTags(typed)]);
   const refusal = publishRefusal(content);
   const upToDate = published && tags.data?.join() === access.tags.join();
@@ -70,9 +71,11 @@ function PublishForm({ id, content, access, onClose }: AccessProps) {
           <InstrumentToggles
             isOn={tag => instruments.includes(tag)}
             onChange={(tag, on) =>
-              setInstruments(
-                instruments.filter(one => one !== tag).concat(on ? tag : []),
-              )
+              change({
+                instruments: instruments
+                  .filter(one => one !== tag)
+                  .concat(on ? tag : []),
+              })
             }
           />
         </Line>
@@ -83,7 +86,7 @@ function PublishForm({ id, content, access, onClose }: AccessProps) {
         autoCapitalize="none"
         value={typed}
         error={tags.error?.issues[0].message}
-        onChangeText={setTyped}
+        onChangeText={text => change({ typed: text })}
       />
       <Labelled label={published ? 'What is public' : 'What becomes public'}>
         <Detail>

@@ -8,6 +8,7 @@ import type { Content } from '../../model/content';
 import type { Editing } from '../../services/shelf/types';
 import { Board } from '../board/Board';
 import { SoundBanner } from '../sound/SoundBanner';
+import { LeaveQuestion } from './LeaveQuestion';
 import { Toolbar } from './Toolbar';
 import { WidgetPicker } from './WidgetPicker';
 
@@ -49,6 +50,7 @@ export function Editor({ id, editing }: { id: string; editing: Editing }) {
         />
       </Page>
       {picking && <WidgetPicker onClose={() => setPicking(false)} />}
+      <LeaveQuestion />
     </DraftProvider>
   );
 }

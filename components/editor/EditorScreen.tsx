@@ -1,5 +1,6 @@
 import { usePicked } from '../../contexts/services';
 import { useShelf } from '../../contexts/shelf';
+import { UnappliedProvider } from '../../contexts/unapplied';
 import { Screen } from '../../controls/Screen';
 import { Empty, Loading } from '../../controls/States';
 import type { Summary } from '../../services/shelf/types';
@@ -22,7 +23,9 @@ export default function EditorScreen({ route }: ScreenProps<{ id: string }>) {
   // Locking or unlocking opens it afresh, from what was last saved.
   return (
     <OpenToolProvider key={id}>
-      <Opened key={locked} id={id} locked={locked} />
+      <UnappliedProvider>
+        <Opened key={locked} id={id} locked={locked} />
+      </UnappliedProvider>
     </OpenToolProvider>
   );
 }

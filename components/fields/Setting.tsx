@@ -18,13 +18,13 @@ const MOST_IN_VIEW = 7;
 
 interface Props {
   field: Field<object>;
-  unapplied?: Map<string, string>;
+  widgetId?: string;
   /** Actions with the same `run` undo as one. */
   onAction: (action: Action, run?: string) => void;
 }
 
 /** Shows any field that a widget lists. */
-export function Setting({ field, unapplied, onAction }: Props) {
+export function Setting({ field, widgetId, onAction }: Props) {
   const run = useId();
   const { label } = field;
   const setting =
@@ -70,7 +70,7 @@ export function Setting({ field, unapplied, onAction }: Props) {
       return (
         <TextSetting
           {...field}
-          unapplied={unapplied}
+          widgetId={widgetId}
           onChange={setting(field.patch, run)}
         />
       );

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useServices } from '../../contexts/services';
+import { useUnapplied, type RefusedText } from '../../contexts/unapplied';
 import { TextField } from '../../controls/TextField';
 import { useStable } from '../../controls/useStable';
 import { Detail, Fill, Line, Stack } from '../../Elements';
@@ -14,15 +15,20 @@ type Rules = Omit<Extract<Field<object>, { kind: 'text' }>, 'kind' | 'patch'>;
 interface Props extends Rules {
   /** A line of prose is corrected by the keyboard. Chords and links are not. */
   prose?: boolean;
-  /** Where refused text waits for the field to be shown again. */
-  unapplied?: Map<string, string>;
+  /** A widget's refused text waits for the field to be shown again. */
+  widgetId?: string;
   onChange: (text: string) => void;
 }
 
 export function TextSetting(props: Props) {
   const { label, hint, placeholder, format, limit, prose = false } = props;
-  const { value, unapplied } = props;
+  const { value, widgetId } = props;
   const { notices } = useServices();
+  const { refused } = useUnapplied();
+  const isOwn = useCallback(
+    (one: RefusedText) => one.widgetId === widgetId && one.label === label,
+    [widgetId, label],
+  );
   const { text, refusal, type } = useTyping(
     value,
     typed =>
@@ -30,13 +36,23 @@ export function TextSetting(props: Props) {
         ? `The limit is ${figure(limit)} characters. Remove ${figure(typed.length - limit)} to keep this text.`
         : props.refusal?.(typed),
     props.onChange,
-    unapplied?.get(label + value),
+    refused.get().find(one => isOwn(one) && one.value === value)?.text,
   );
 
+  const reason = text === value ? undefined : refusal;
+  useEffect(() => {
+    const own =
+      widgetId && reason ? { widgetId, label, value, text, reason } : [];
+    refused.set(
+      refused
+        .get()
+        .filter(one => !isOwn(one))
+        .concat(own),
+    );
+  }, [refused, isOwn, widgetId, label, value, text, reason]);
+
   const leave = useStable(() => {
-    unapplied?.delete(label + value);
-    if (unapplied && refusal && text !== value) {
-      unapplied.set(label + value, text);
+    if (widgetId && reason) {
       notices.post({
         text: `${label} was not changed. What you typed is still in the widget's settings.`,
       });
