@@ -1,7 +1,13 @@
 import * as z from 'zod/mini';
 import type { Key } from '../theory/types';
 import { oneOf, wholeNumber } from '../widgets/fields';
-import { keyOf, type Viewpoint, type Widget } from './content';
+import {
+  inReadingOrder,
+  keyOf,
+  type Content,
+  type Viewpoint,
+  type Widget,
+} from './content';
 import { LIMITS } from './limits';
 import { openWidget } from './openWidget';
 import { prefsSchema } from './prefs';
@@ -74,11 +80,36 @@ export function wordsFor(widget: Widget, globalKey: Key, viewpoint: Viewpoint) {
   };
 }
 
-/** The widget's own words for what a treatment asks, if it asks anything. */
-export const taskOf = (
-  { as }: Treatment,
-  tasks: Partial<Record<Treatment['as'], string>>,
-) => tasks[as];
+/** How a task names a chord: "the G7 chord", "G7 over C major". */
+const CHORD_IN_TASK = /(?:the )?([A-G]\S*)(?: chord|(?= over ))/;
+
+/**
+ * The generated task of each widget that is asked, by its id, in reading order.
+ * A chord that is another question's answer goes by that question's number.
+ */
+export function questionsOf(
+  { widgets, key }: Content,
+  options: WorksheetOptions,
+) {
+  const asked = inReadingOrder(widgets).flatMap(widget => {
+    const { as } = treatmentOf(widget.id, options.treatments);
+    const { title, tasks } = wordsFor(widget, key, options);
+    const task = (as === 'question' || as === 'reversed') && tasks[as];
+    const isChord =
+      widget.type === 'guitarChord' || widget.type === 'pianoChord';
+    const answer = isChord && as === 'question' ? title : undefined;
+    return task && options.form !== 'handout'
+      ? { id: widget.id, task, answer }
+      : [];
+  });
+  function hide(words: string, chord: string) {
+    const number = asked.findIndex(({ answer }) => answer === chord) + 1;
+    return number ? `the chord in question ${number}` : words;
+  }
+  return new Map(
+    asked.map(({ id, task }) => [id, task.replace(CHORD_IN_TASK, hide)]),
+  );
+}
 
 const LETTER_REGION = /-(BZ|CA|CL|CO|CR|GT|MX|NI|PA|PH|PR|SV|US|VE)\b/;
 

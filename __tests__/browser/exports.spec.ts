@@ -84,7 +84,9 @@ test('options change this print and not the dashboard', async ({ page }) => {
   expect(questions).toContain('1. Your turn □');
   expect(questions).not.toMatch(/B♭|2\./);
   expect(key).toContain('1 flat: B♭');
-  await expect(page.getByText('each shows as a box: 🎸')).toBeVisible();
+  await expect(
+    page.getByText('each shows as a box: 🎸 (U+1F3B8)'),
+  ).toBeVisible();
   await button(page.getByRole('dialog'), 'Back').click();
   await expect(keyButton(page)).toHaveAccessibleName('Key: E major');
 });

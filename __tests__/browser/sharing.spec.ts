@@ -4,6 +4,7 @@ import { enterLogin, field, openAs, signIn } from './accounts';
 import {
   addWidget,
   card,
+  choose,
   closeSheet,
   newDashboard,
   sheet,
@@ -95,6 +96,42 @@ test("a pupil who signs in by the mail's link lands on the lesson", async ({
   await expect(heading(page, 'Week one')).toBeVisible();
 });
 
+test('"Shared with me" is listed when the server is out of reach', async ({
+  page,
+}) => {
+  const { token } = await makeShared(await makeAccount('plus'), 'Week one');
+  await openAs(page, 'free');
+  await page.goto(`/shared/${token}`);
+  await expect(heading(page, 'Week one')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Week one')).toBeVisible();
+  await page.context().route('**/api', route => route.abort());
+  await page.reload();
+  await expect(row(page, 'Week one')).toBeVisible();
+});
+
+test('questions start without the QR code that leads to their answers, and keep their wording', async ({
+  page,
+}) => {
+  const qrCode = page.getByRole('switch', { name: 'QR code to the lesson' });
+  const task = page.getByRole('textbox', { name: /^Task for/ });
+  await openAs(page, 'plus');
+  await newDashboard(page);
+  await addWidget(page, 'Guitar chord');
+  await openTool(page, 'Share');
+  await button(page, 'Create link').click();
+  await expect(button(page, 'Copy link')).toBeVisible();
+  await closeSheet(page);
+  await openTool(page, 'Print worksheet');
+  await expect(qrCode).toBeChecked();
+  await choose(page, 'Print as', 'Questions');
+  await expect(qrCode).not.toBeChecked();
+  await task.fill('Which chord is it?');
+  await button(sheet(page), 'Back').click();
+  await openTool(page, 'Print worksheet');
+  await expect(task).toHaveValue('Which chord is it?');
+});
+
 test('publishing asks for a widget and a title, and suggests tags @phone', async ({
   page,
 }) => {
@@ -111,6 +148,8 @@ test('publishing asks for a widget and a title, and suggests tags @phone', async
   await expect(publish).toBeDisabled();
   await titleField(sheet(page)).fill(title);
   await field(page, 'Other tags').fill('#Blues #slow');
+  await closeSheet(page);
+  await openTool(page, 'Publish');
   await publish.click();
   await expect(button(page, 'Unpublish')).toBeVisible();
   await closeSheet(page);

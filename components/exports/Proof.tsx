@@ -11,7 +11,7 @@ import type { LocalFile } from '../../services/files';
 import { ImageView } from './ImageView';
 import type { useExport } from './useExport';
 
-const MOST_NAMED = 40;
+const MOST_NAMED = 12;
 
 const Ground = styled(Fill)`
   background-color: ${({ theme }) => theme.well};
@@ -21,9 +21,13 @@ const Inset = styled.View`
   padding: 8px;
 `;
 
+/** This device may have no font for it either. */
+const withNumber = (character: string) =>
+  `${character} (U+${character.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')})`;
+
 function missingText(missing: string[]) {
   const more = missing.length - MOST_NAMED;
-  const named = missing.slice(0, MOST_NAMED).join(' ');
+  const named = missing.slice(0, MOST_NAMED).map(withNumber).join(', ');
   return `Our fonts lack these characters, so each shows as a box: ${named}${more > 0 ? ` and ${more} more` : ''}`;
 }
 

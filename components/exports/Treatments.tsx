@@ -1,23 +1,30 @@
 import { Entry } from '../../controls/TextField';
 import { Detail, Heading, Stack } from '../../Elements';
 import type { Content } from '../../model/content';
-import { taskOf, treatmentOf, type Treatment } from '../../model/exports';
+import {
+  questionsOf,
+  treatmentOf,
+  type Treatment,
+  type WorksheetOptions,
+} from '../../model/exports';
 import { LIMITS } from '../../model/limits';
 import { OneOf } from './OneOf';
 import { useNamedWidgets } from './useNamedWidgets';
 
 interface Props {
   content: Content;
-  asking: boolean;
-  treatments: Treatment[];
+  options: WorksheetOptions;
   onChange: (treatments: Treatment[]) => void;
 }
 
 /** For each widget: whether it is asked, and in what words, shown or left out. */
-export function Treatments({ content, asking, treatments, onChange }: Props) {
+export function Treatments({ content, options, onChange }: Props) {
+  const { form, treatments } = options;
+  const asking = form !== 'handout';
+  const questions = questionsOf(content, options);
   const rows = useNamedWidgets(content).map(({ id, name, tasks }) => {
     const treatment = treatmentOf(id, treatments);
-    const task = asking ? taskOf(treatment, tasks) : undefined;
+    const task = questions.get(id);
     const change = (patch: Partial<Treatment>) =>
       onChange([
         ...treatments.filter(other => other.id !== id),

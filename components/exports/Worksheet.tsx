@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useViewpoint } from '../../contexts/session';
 import { useSummaries } from '../../contexts/shelf';
+import { useKeptForm } from '../../contexts/unapplied';
 import { Button } from '../../controls/Button';
 import { Labelled } from '../../controls/Labelled';
 import { SwitchRow } from '../../controls/SwitchRow';
@@ -22,7 +23,7 @@ export default function Worksheet({
   content: open,
   onClose,
 }: ToolSheetProps) {
-  const [options, setOptions] = useState<WorksheetOptions>({
+  const [options, change] = useKeptForm<WorksheetOptions>('worksheet', {
     ...useViewpoint(),
     kind: 'pdf',
     form: 'handout',
@@ -36,8 +37,6 @@ export default function Worksheet({
   const shared = useSummaries()?.some(
     one => one.id === id && one.visibility !== 'private',
   );
-  const change = (patch: Partial<WorksheetOptions>) =>
-    setOptions({ ...options, ...patch });
   return (
     <Studio
       title="Worksheet"
@@ -48,7 +47,8 @@ export default function Worksheet({
         label="Print as"
         labels={FORMS}
         value={options.form}
-        onChange={form => change({ form })}
+        // The lesson holds the answers, so questions start without its QR code.
+        onChange={form => change({ form, withLink: form === 'handout' })}
       />
       <OneOf
         label="Paper"
@@ -86,8 +86,7 @@ export default function Worksheet({
       )}
       <Treatments
         content={content}
-        asking={options.form !== 'handout'}
-        treatments={options.treatments}
+        options={options}
         onChange={treatments => change({ treatments })}
       />
     </Studio>

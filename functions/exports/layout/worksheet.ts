@@ -1,7 +1,7 @@
 import type { Size } from '../../../drawing/types';
 import { inReadingOrder, type Content } from '../../../model/content';
 import {
-  taskOf,
+  questionsOf,
   treatmentOf,
   wordsFor,
   type WorksheetOptions,
@@ -22,7 +22,9 @@ const MARGIN = { side: 60, top: 54, bottom: 78 };
 const MOST_PAGES = 500;
 
 /** What the class gets, and the answers to its questions under the same numbers. */
-function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
+function itemsOf(content: Content, options: WorksheetOptions) {
+  const { widgets, key } = content;
+  const questions = questionsOf(content, options);
   const items: Item[] = [];
   const answers: Item[] = [];
   for (const widget of inReadingOrder(widgets)) {
@@ -31,7 +33,7 @@ function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
     if (treatment.as === 'omitted') {
       continue;
     }
-    const { title, detail, tasks } = wordsFor(widget, key, options);
+    const { title, detail } = wordsFor(widget, key, options);
     const drawing = (how: Omit<Frame, keyof Size>) => (room: Size) =>
       stillOf(widget, key, options, { ...room, ...how });
     const shown = (number = ''): Item => ({
@@ -40,7 +42,7 @@ function itemsOf({ widgets, key }: Content, options: WorksheetOptions) {
       heading: type === 'text' ? [] : titled(number + title, detail),
       draw: drawing({ use: 'still', answers: Boolean(number) }),
     });
-    const task = options.form !== 'handout' && taskOf(treatment, tasks);
+    const task = questions.get(id);
     if (!task) {
       items.push(shown());
       continue;
