@@ -13,7 +13,7 @@ const midis = text =>
 describe('reading a name', () => {
   test.each([
     ['C', ['c', ' C ', 'CM', 'Cmaj', 'C major', '(C)', '[C]', 'C*', 'C/C']],
-    ['Am', ['am', 'A-', 'Ami', 'AMIN', 'a minor', 'A–']],
+    ['Am', ['am', 'A-', 'Ami', 'AMIN', 'a minor', 'a minor chord', 'A–']],
     ['Bb7#9', ['B♭7♯9', 'Bb7(#9)', 'bb7+9', 'B flat 7 sharp 9', 'Bb7/9+']],
     [
       'Cmaj7',
