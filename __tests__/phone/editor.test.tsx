@@ -121,7 +121,9 @@ test.each([
     if (trigger) {
       fireEvent.press(screen.getAllByLabelText(trigger)[0]);
     }
-    expect(screen.getByText("This widget can't be shown")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("This widget can't be shown"),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/: settings$/)).toBeOnTheScreen();
     expect((await leave()).widgets).toEqual(widgets);
   },

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { BLANK } from '../../model/content';
@@ -76,6 +76,7 @@ test('a worksheet opens from the cache, to be shared, printed and saved', async 
 });
 
 test('a screenshot whose download fails can be tried again', async () => {
+  jest.spyOn(Image, 'getSize').mockImplementation((_, tell) => tell(780, 600));
   BlobUtil.fetch.mockResolvedValueOnce({ info: () => ({ status: 404 }) });
   await openTool('Export screenshot');
   await screen.findByText(/couldn't be downloaded/);
