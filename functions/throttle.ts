@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { Refusal } from '../model/Refusal';
 import type { Server } from './area';
 import { collectionOf, deleteAll, idFor } from './store';
@@ -28,6 +29,11 @@ export const throttle = (
     }
     transaction.set(ref, { used: used + 1, expiresAt });
   });
+
+export const refundThrottle = ({ db }: Server, key: string) =>
+  throttles(db)
+    .doc(idFor(key))
+    .update({ used: FieldValue.increment(-1) });
 
 export const clearThrottle = ({ db }: Server, key: string) =>
   throttles(db).doc(idFor(key)).delete();

@@ -29,7 +29,7 @@ export interface Profile {
   setPrefs(id: string, change: Partial<Prefs>): Promise<void>;
 }
 
-/** The server, as the app sees it. Out of reach, everything rejects with `Refusal(OFFLINE)`. */
+/** The server, as the app sees it. Out of reach, everything rejects with `Refusal(UNREACHABLE)`. */
 export interface Backend {
   auth: Login;
   call: Call;

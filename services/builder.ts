@@ -2,11 +2,10 @@ import { v4 as newId } from 'uuid';
 import * as z from 'zod/mini';
 import { ASK_AGAIN_MS, type AiJob, type Wish } from '../model/ai';
 import { fromJson } from '../model/json';
-import { messageOf } from '../model/Refusal';
+import { isOutOfReach, messageOf } from '../model/Refusal';
 import type { Services } from '.';
 import { prefixOf } from './shelf/ledger';
 import { GUEST } from './shelf/store';
-import { isOffline } from './sync/link';
 import { watchable } from './watchable';
 
 const NO_WISH: Wish = { prompt: '', song: '', artist: '' };
@@ -52,7 +51,7 @@ export function createBuilder(services: Services) {
         return job;
       }
     } catch (error) {
-      cutOff = isOffline(error);
+      cutOff = isOutOfReach(error);
       if (!cutOff) {
         return { error: messageOf(error) };
       }

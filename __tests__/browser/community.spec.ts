@@ -69,7 +69,7 @@ test('a guest signs in to copy, and a lost answer makes no second copy', async (
   );
   await button(page, 'Use as starting point').click();
   await enterLogin(page, await makeAccount());
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText("server isn't answering")).toBeVisible();
   await button(page, 'Use as starting point').click();
   await expect(titleField(page)).toHaveValue(title);
   expect(await copiesOf(id)).toBe(1);

@@ -95,7 +95,7 @@ test('a receipt that did not reach the server is sent on reconnecting', async ({
       : route.continue(),
   );
   await button(page, 'Get Plus').click();
-  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await expect(page.getByRole('alert')).toContainText('Your purchase is safe');
   await context.setOffline(true);
   await expect(page.getByText("You're offline. Reconnect")).toBeVisible();
   await page.unrouteAll();

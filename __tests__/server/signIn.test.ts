@@ -112,12 +112,18 @@ describe('a code', () => {
     await expect(send()).rejects.toThrow('Too many codes');
   });
 
-  test('that cannot be mailed is reported', async () => {
+  test('that cannot be mailed is reported, and costs neither a send nor the last code', async () => {
     const mailer = { sendMail: () => Promise.reject(new Error('550')) };
     const call = callAs(null, serverWith({ parts: { mailer } }));
-    await expect(call('sendCode', { email: freshEmail() })).rejects.toThrow(
-      "couldn't be sent",
-    );
+    const email = freshEmail();
+    await callAs(null)('sendCode', { email });
+    for (let tries = 0; tries < 6; tries++) {
+      await expect(call('sendCode', { email })).rejects.toThrow(
+        "couldn't be sent",
+      );
+    }
+    const { code } = await lastMail(email);
+    expect(await call('redeemCode', { email, code })).toHaveProperty('token');
   });
 });
 

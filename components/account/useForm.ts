@@ -1,28 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import * as z from 'zod/mini';
-import { messageOf, Refusal } from '../../model/Refusal';
+import { messageOf } from '../../model/Refusal';
+import { inTime } from '../../services/inTime';
 
 const PATIENCE = 15_000;
 
-const TOO_SLOW = 'That timed out. Check your connection and try again.';
+const TOO_SLOW =
+  'That timed out. Check your connection, or try again in a moment.';
 
 type Work = () => Promise<unknown>;
-
-const inTime = (work: Work) =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Refusal(TOO_SLOW)), PATIENCE);
-    work()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
 
 /** Text fields, and buttons that each check some of them and then ask the server. */
 export function useForm<Name extends string>(initial: Record<Name, string>) {
   const [values, setValues] = useState(initial);
   const [issues, setIssues] = useState<z.core.$ZodIssue[]>([]);
   const request = useMutation({
-    mutationFn: ({ work }: { label: string; work: Work }) => inTime(work),
+    mutationFn: ({ work }: { label: string; work: Work }) =>
+      inTime(work(), PATIENCE, TOO_SLOW),
   });
 
   return {

@@ -5,15 +5,15 @@ import { wishText, type Wish } from '../../model/ai';
 import { OFFLINE } from '../../model/Refusal';
 
 export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: boolean }) {
-  const connected = useOnline() && !cutOff;
+  const online = useOnline();
   return (
     <>
-      {connected ? (
+      {online && !cutOff ? (
         <Loading text="Building your dashboard…" />
       ) : (
         <Empty
           icon="wifi-off"
-          title={OFFLINE}
+          title={online ? 'Waiting for the server' : OFFLINE}
           text="This carries on by itself once the server can be reached."
         />
       )}

@@ -7,7 +7,9 @@ import { fileName, MEDIA_TYPES, type ExportOptions } from '../../model/exports';
 import { OFFLINE, Refusal } from '../../model/Refusal';
 import { snapshotOf } from '../../model/snapshot';
 import type { Backend } from '../../services/backend';
+import { inTime } from '../../services/inTime';
 
+const DOWNLOAD_MS = 90_000;
 const NOT_FETCHED = "The file was made, but it couldn't be downloaded.";
 
 export interface Order {
@@ -29,11 +31,12 @@ export function useExport(order: Order) {
     const snapshot = snapshotOf(content);
     const made = await call('exportDashboard', { id, snapshot, options });
     const name = fileName(content.title, options.kind);
-    const file = await files
-      .download(made.url, name, MEDIA_TYPES[options.kind])
-      .catch(() => {
-        throw new Refusal(online.get() ? NOT_FETCHED : OFFLINE);
-      });
+    const file = await inTime(
+      files.download(made.url, name, MEDIA_TYPES[options.kind]),
+      DOWNLOAD_MS,
+    ).catch(() => {
+      throw new Refusal(online.get() ? NOT_FETCHED : OFFLINE);
+    });
     return { file, missing: made.missing };
   }
 

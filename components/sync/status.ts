@@ -24,6 +24,12 @@ const STATUS = {
     tone: 'caution',
     text: "Your edits are saved on this device, and go to your account when you're back online.",
   },
+  unreachable: {
+    word: 'Not synced',
+    icon: 'cloud-off-outline',
+    tone: 'caution',
+    text: "The server isn't answering. Your edits are saved on this device, and go to your account as soon as it does.",
+  },
   syncing: {
     word: 'Syncing…',
     icon: 'cloud-sync',
@@ -58,8 +64,8 @@ export function statusOf({ guest, saving, sync, summaries }: Facts): Status {
   if (guest) {
     return STATUS.guest;
   }
-  if (sync.status === 'offline') {
-    return STATUS.offline;
+  if (sync.status === 'offline' || sync.status === 'unreachable') {
+    return STATUS[sync.status];
   }
   return summaries.some(({ queued, parked }) => queued && !parked)
     ? STATUS.syncing

@@ -4,7 +4,7 @@ import { CODE } from '../../model/credentials';
 import { Refusal } from '../../model/Refusal';
 import type { Context, Server } from '../area';
 import { collectionOf, deleteAll, idFor } from '../store';
-import { clearThrottle, throttle } from '../throttle';
+import { clearThrottle, refundThrottle, throttle } from '../throttle';
 import { mailCode } from './mail';
 
 /** A whole class may sign in from one network. */
@@ -39,8 +39,12 @@ export async function sendCode(
   const salt = randomUUID();
   const hash = await hashOf(code, salt);
   const expiresAt = now() + CODE.minutes * 60_000;
+  // A mail that fails costs neither the last code nor one of the hour's sends.
+  await mailCode(parts, email, code, reset).catch(async error => {
+    await refundThrottle(context, email);
+    throw error;
+  });
   await codes(db).doc(idFor(email)).set({ salt, hash, tries: 0, expiresAt });
-  await mailCode(parts, email, code, reset);
 }
 
 /** Uses up the address's code, or one of its tries. */

@@ -29,7 +29,7 @@ export async function mailCode(
   } catch (error) {
     logger.error(error);
     throw new Refusal(
-      "The email couldn't be sent. Check the address and try again.",
+      "The email couldn't be sent. Check the address, or try again in a moment.",
     );
   }
 }

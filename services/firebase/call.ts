@@ -1,15 +1,24 @@
 import type { Auth } from 'firebase/auth';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import type { CallOutput } from '../../model/calls';
+import type { CallName, CallOutput } from '../../model/calls';
 import { asJson, CALL_SECONDS } from '../../model/calls/contract';
 import type { Call } from '../backend';
+import { PATIENCE_MS } from '../inTime';
 import { explain, hasCode } from './errors';
 
+/** These may need all the time that the server gives a call. */
+const LONG_CALLS: CallName[] = [
+  'buildDashboard',
+  'generateChord',
+  'exportDashboard',
+  'deleteAccount',
+];
+
 export function createCall(auth: Auth): Call {
-  const api = httpsCallable(getFunctions(auth.app), 'api', {
-    timeout: CALL_SECONDS * 1000,
-  });
   return async (name, input) => {
+    const api = httpsCallable(getFunctions(auth.app), 'api', {
+      timeout: LONG_CALLS.includes(name) ? CALL_SECONDS * 1000 : PATIENCE_MS,
+    });
     await auth.authStateReady();
     const sender = auth.currentUser;
     try {

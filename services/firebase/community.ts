@@ -13,25 +13,27 @@ import {
 import { listingSchema } from '../../model/community/card';
 import { authorSchema } from '../../model/community/records';
 import { keysFor, type Search } from '../../model/community/search';
-import { explain } from './errors';
+import { answerTo } from './errors';
 
 const PAGE_SIZE = 24;
 
 export const createCommunity = (db: Firestore) => ({
   /** One page of matches, and no document more. `after` is the `next` of the page before. */
   async page(search: Search, after?: string) {
-    const { docs } = await getDocs(
-      query(
-        collection(db, 'listings'),
-        where('order', '==', search.order),
-        ...keysFor(search).map(key =>
-          where(new FieldPath('keys', key), '==', true),
+    const { docs } = await answerTo(
+      getDocs(
+        query(
+          collection(db, 'listings'),
+          where('order', '==', search.order),
+          ...keysFor(search).map(key =>
+            where(new FieldPath('keys', key), '==', true),
+          ),
+          orderBy(documentId()),
+          ...(after ? [startAfter(after)] : []),
+          limit(PAGE_SIZE),
         ),
-        orderBy(documentId()),
-        ...(after ? [startAfter(after)] : []),
-        limit(PAGE_SIZE),
       ),
-    ).catch(explain);
+    );
     return {
       listings: docs.flatMap(
         one => listingSchema.safeParse(one.data()).data ?? [],
@@ -41,9 +43,11 @@ export const createCommunity = (db: Firestore) => ({
   },
 
   async hiddenAuthors(userId: string) {
-    const { docs } = await getDocs(
-      query(collection(db, 'hiddenAuthors'), where('userId', '==', userId)),
-    ).catch(explain);
+    const { docs } = await answerTo(
+      getDocs(
+        query(collection(db, 'hiddenAuthors'), where('userId', '==', userId)),
+      ),
+    );
     return docs.map(one => authorSchema.parse(one.data()));
   },
 });

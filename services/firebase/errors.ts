@@ -1,17 +1,19 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
-import { OFFLINE, Refusal } from '../../model/Refusal';
+import { Refusal, UNREACHABLE } from '../../model/Refusal';
+import { inTime } from '../inTime';
 
 const WRONG_LOGIN = 'Wrong email or password.';
 
 const MESSAGES: Record<string, string> = {
   // Firestore's own codes have no prefix.
-  unknown: OFFLINE,
-  unavailable: OFFLINE,
-  'functions/internal': OFFLINE,
-  'functions/unavailable': OFFLINE,
-  'functions/deadline-exceeded': OFFLINE,
-  'auth/network-request-failed': OFFLINE,
+  unknown: UNREACHABLE,
+  unavailable: UNREACHABLE,
+  'deadline-exceeded': UNREACHABLE,
+  'functions/internal': UNREACHABLE,
+  'functions/unavailable': UNREACHABLE,
+  'functions/deadline-exceeded': UNREACHABLE,
+  'auth/network-request-failed': UNREACHABLE,
   'auth/invalid-credential': WRONG_LOGIN,
   'auth/user-not-found': WRONG_LOGIN,
   'auth/wrong-password': WRONG_LOGIN,
@@ -35,4 +37,16 @@ export function explain(error: unknown): never {
   }
   const message = error instanceof FirebaseError && MESSAGES[error.code];
   throw message ? new Refusal(message) : error;
+}
+
+/** For every request to Firestore, which has no time limit of its own. */
+export const answerTo = <Answer>(request: Promise<Answer>) =>
+  inTime(request).catch(explain);
+
+/** For `.catch`, where the rules' "no" is an answer too. */
+export function unlessDenied(error: unknown) {
+  if (!hasCode(error, 'permission-denied')) {
+    throw error;
+  }
+  return undefined;
 }

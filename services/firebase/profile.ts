@@ -1,17 +1,15 @@
 import { doc, getDoc, setDoc, type Firestore } from 'firebase/firestore/lite';
 import { userSchema } from '../../model/user';
 import type { Profile } from '../backend';
-import { explain, hasCode } from './errors';
+import { answerTo, unlessDenied } from './errors';
 
 export function createProfile(db: Firestore): Profile {
   const merge = (id: string, change: object) =>
-    setDoc(doc(db, 'users', id), change, { merge: true }).catch(explain);
+    answerTo(setDoc(doc(db, 'users', id), change, { merge: true }));
   return {
     read: id =>
-      getDoc(doc(db, 'users', id)).then(
-        found => userSchema.safeParse(found.data()).data,
-        error =>
-          hasCode(error, 'permission-denied') ? undefined : explain(error),
+      answerTo(getDoc(doc(db, 'users', id)).catch(unlessDenied)).then(
+        found => userSchema.safeParse(found?.data()).data,
       ),
     rename: (id, displayName) => merge(id, { displayName }),
     setPrefs: (id, prefs) => merge(id, { prefs }),

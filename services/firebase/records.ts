@@ -16,7 +16,7 @@ import {
 } from 'firebase/firestore/lite';
 import { editedFields, versionSchema } from '../../model/records';
 import type { Page, Records } from '../sync/records';
-import { explain, hasCode } from './errors';
+import { answerTo, unlessDenied } from './errors';
 
 const PAGE_SIZE = 50;
 const OWNER_FIELDS = { dashboards: 'ownerId', gameResults: 'userId' };
@@ -31,13 +31,10 @@ const stamped = (fields: object) => ({
 });
 
 const isAllowed = (write: Promise<void>) =>
-  write.then(
-    () => true,
-    error => !hasCode(error, 'permission-denied') && explain(error),
-  );
+  answerTo(write.then(() => true, unlessDenied)).then(Boolean);
 
 async function pageOf(all: Query, rest = all): Promise<Page> {
-  const { docs } = await getDocs(query(rest, limit(PAGE_SIZE))).catch(explain);
+  const { docs } = await answerTo(getDocs(query(rest, limit(PAGE_SIZE))));
   const last = docs.at(PAGE_SIZE - 1);
   return {
     found: docs.map(one => ({
@@ -87,13 +84,15 @@ export const createRecords = (db: Firestore): Records => ({
   },
 
   async versions(ownerId, id, conflictsOnly) {
-    const { docs } = await getDocs(
-      query(
-        collection(db, 'dashboards', id, 'versions'),
-        where('ownerId', '==', ownerId),
-        ...(conflictsOnly ? [where('kind', '==', 'conflict')] : []),
+    const { docs } = await answerTo(
+      getDocs(
+        query(
+          collection(db, 'dashboards', id, 'versions'),
+          where('ownerId', '==', ownerId),
+          ...(conflictsOnly ? [where('kind', '==', 'conflict')] : []),
+        ),
       ),
-    ).catch(explain);
+    );
     return docs.flatMap(one => versionSchema.safeParse(one.data()).data ?? []);
   },
 });

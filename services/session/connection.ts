@@ -1,4 +1,4 @@
-import { OFFLINE, Refusal } from '../../model/Refusal';
+import { OFFLINE, Refusal, UNREACHABLE } from '../../model/Refusal';
 import type { Backend } from '../backend';
 import type { Parts } from '../parts';
 
@@ -22,7 +22,7 @@ export function createConnection(
       },
       () => {
         loading = undefined;
-        throw new Refusal(OFFLINE);
+        throw new Refusal(UNREACHABLE);
       },
     );
     return loading;

@@ -1,9 +1,12 @@
 import { NO_PURCHASES, outranks, type PaidPlan } from '../../model/plans';
-import { Refusal } from '../../model/Refusal';
+import { isOutOfReach, Refusal } from '../../model/Refusal';
 import type { Backend } from '../backend';
 import type { Billing, Entitlement } from '../billing';
 import type { Watchable } from '../watchable';
 import type { Account } from './identity';
+
+const NOT_REDEEMED =
+  "Your purchase is safe, but it hasn't reached your account yet. Choose Restore purchases to try again.";
 
 interface Buyer {
   account: Watchable<Account | null | undefined>;
@@ -38,7 +41,9 @@ export function createPurchases(
     }
     const entitlement = await ask(billing);
     if (entitlement) {
-      await redeem(entitlement);
+      await redeem(entitlement).catch(error => {
+        throw isOutOfReach(error) ? new Refusal(NOT_REDEEMED) : error;
+      });
     }
     return entitlement !== null;
   }

@@ -12,7 +12,7 @@ export type SaveState =
   { status: 'saved' | 'saving' } | { status: 'failed'; reason: string };
 
 export type SyncState =
-  | { status: 'idle' | 'syncing' | 'offline' }
+  | { status: 'idle' | 'syncing' | 'offline' | 'unreachable' }
   | { status: 'failed'; reason: string };
 
 /** One open Editor's hold on a dashboard. */

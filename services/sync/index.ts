@@ -1,9 +1,8 @@
-import { messageOf } from '../../model/Refusal';
+import { isOutOfReach, messageOf } from '../../model/Refusal';
 import type { Desk } from '../shelf/desk';
 import { GUEST } from '../shelf/store';
 import type { SyncState } from '../shelf/types';
 import { watchable } from '../watchable';
-import { isOffline } from './link';
 import { pull } from './pull';
 import { push } from './push';
 import type { ResultLog } from './results';
@@ -33,7 +32,7 @@ export function createSync(
     const reading = [() => pull(desk, mended), results.pull, () => push(desk)];
     for (const step of pulling ? [...sending, ...reading] : sending) {
       await step().catch(error => refusals.push(error));
-      if (refusals.some(isOffline)) {
+      if (refusals.some(isOutOfReach)) {
         break;
       }
     }
@@ -52,8 +51,8 @@ export function createSync(
       state.set({ status: 'idle' });
     } catch (error) {
       state.set(
-        isOffline(error)
-          ? { status: 'offline' }
+        isOutOfReach(error)
+          ? { status: online.get() ? 'unreachable' : 'offline' }
           : { status: 'failed', reason: messageOf(error) },
       );
       if (active && online.get()) {

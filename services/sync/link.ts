@@ -1,10 +1,6 @@
-import { OFFLINE, Refusal } from '../../model/Refusal';
+import { Refusal, UNREACHABLE } from '../../model/Refusal';
 import type { Backend } from '../backend';
-
-const PATIENCE_MS = 45_000;
-
-export const isOffline = (error: unknown) =>
-  error instanceof Refusal && error.message === OFFLINE;
+import { inTime } from '../inTime';
 
 /** One account's way to the server. Once it is closed, no late answer gets through. */
 export function createLink(reach: () => Promise<Backend>) {
@@ -13,15 +9,13 @@ export function createLink(reach: () => Promise<Backend>) {
 
   function ask<Answer>(request: (backend: Backend) => Promise<Answer>) {
     let giveUp = () => {};
-    const timer = setTimeout(() => giveUp(), PATIENCE_MS);
     return new Promise<Answer>((resolve, reject) => {
-      giveUp = () => reject(new Refusal(OFFLINE));
+      giveUp = () => reject(new Refusal(UNREACHABLE));
       waiting.add(giveUp);
-      return closed ? giveUp() : reach().then(request).then(resolve, reject);
-    }).finally(() => {
-      clearTimeout(timer);
-      waiting.delete(giveUp);
-    });
+      return closed
+        ? giveUp()
+        : inTime(reach().then(request)).then(resolve, reject);
+    }).finally(() => waiting.delete(giveUp));
   }
 
   return {

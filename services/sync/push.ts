@@ -11,11 +11,11 @@ import {
   standingSchema,
   type Dashboard,
 } from '../../model/records';
+import { isOutOfReach } from '../../model/Refusal';
 import { hasRoom, NO_ROOM } from '../../model/slot';
 import type { Edit } from '../../model/snapshot';
 import type { Desk } from '../shelf/desk';
 import { allowanceOf } from '../shelf/summaries';
-import { isOffline } from './link';
 
 /** The rules take an edit's time on trust, so only a fresh one is written directly. */
 const FRESH_MS = 10_000;
@@ -130,7 +130,7 @@ export async function push(desk: Desk) {
     try {
       await send(desk, id);
     } catch (error) {
-      if (isOffline(error)) {
+      if (isOutOfReach(error)) {
         throw error;
       }
       failures.set(id, error);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../../contexts/services';
-import { messageOf, OFFLINE } from '../../../model/Refusal';
+import { isOutOfReach } from '../../../model/Refusal';
 import type { StepProps } from './step';
 
 /** Wraps a form's work, so that the app opens in guest mode if the server is out of reach. */
@@ -12,12 +12,12 @@ export function useGuestFallback({ form, leave }: StepProps) {
   return <Input>(work: (input: Input) => Promise<unknown>) =>
     (input: Input) =>
       work(input).catch(error => {
-        if (messageOf(error) !== OFFLINE) {
+        if (!isOutOfReach(error)) {
           throw error;
         }
         leave();
         notices.post({
-          text: `${OFFLINE}, so you're a guest for now. Your work stays on this device.`,
+          text: "Sign-in can't be reached, so you're a guest for now. Your work stays on this device.",
           problem: true,
           action: { label: 'Try again', run: retry },
         });
