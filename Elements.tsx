@@ -1,4 +1,4 @@
-import styled, { css } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { typefaces, type Paint, type Palette } from './Palette';
 
 declare module 'styled-components/native' {
@@ -14,36 +14,33 @@ interface Lettered {
   $centred?: boolean;
 }
 
-const lettering = (size: number, tone: Paint = 'ink') => css<Lettered>`
+/** Enlarged text stops here: past twice the body's size, and before a title outgrows a phone. */
+export const LARGEST_TEXT = 34;
+
+const leading = (size: number) => Math.round(size * 1.35);
+
+const lettering = (size: number, tone: Paint = 'ink') => styled.Text.attrs({
+  maxFontSizeMultiplier: LARGEST_TEXT / size,
+})<Lettered>`
   font-family: ${({ $bold }) => ($bold ? typefaces.bold : typefaces.regular)};
-  font-size: ${size / 16}rem;
-  line-height: ${Math.round(size * 1.35) / 16}rem;
+  font-size: min(${size / 16}rem, ${LARGEST_TEXT}px);
+  line-height: min(${leading(size) / 16}rem, ${leading(LARGEST_TEXT)}px);
   color: ${({ theme, $tone = tone }) => theme[$tone]};
   text-align: ${({ $centred }) => ($centred ? 'center' : 'left')};
 `;
 
 /** A tab's name. */
-export const Display = styled.Text<Lettered>`
-  ${lettering(30)}
-`;
+export const Display = lettering(30);
 
 /** A screen's name. */
-export const Headline = styled.Text<Lettered>`
-  ${lettering(24)}
-`;
+export const Headline = lettering(24);
 
 /** The name of a row, card, sheet or section. */
-export const Heading = styled.Text<Lettered>`
-  ${lettering(20)}
-`;
+export const Heading = lettering(20);
 
-export const Body = styled.Text<Lettered>`
-  ${lettering(16)}
-`;
+export const Body = lettering(16);
 
-export const Detail = styled.Text<Lettered>`
-  ${lettering(14, 'inkMuted')}
-`;
+export const Detail = lettering(14, 'inkMuted');
 
 export const Page = styled.View`
   flex: 1;
@@ -63,6 +60,7 @@ export const Line = styled.View<{ $gap?: number; $wrap?: boolean }>`
   flex-direction: row;
   align-items: center;
   flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};
+  ${({ $wrap }) => $wrap && 'max-width: 100%;'}
   gap: ${({ $gap = 8 }) => $gap}px;
 `;
 

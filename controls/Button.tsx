@@ -35,8 +35,22 @@ const Frame = styled(Touch)<{ $look: Look; $padding: number; $grow?: boolean }>`
     $look.ground ? theme[$look.ground] : 'transparent'};
 `;
 
-const Words = styled(Body)`
+const Words = styled(Body)<{ $unseen?: boolean }>`
   flex-shrink: 1;
+  min-width: 0;
+  opacity: ${({ $unseen }) => ($unseen ? 0 : 1)};
+`;
+
+/** Takes the icon's place, or else covers the words, so that the button keeps its size. */
+const Progress = styled.View<{ $over: boolean }>`
+  position: ${({ $over }) => ($over ? 'absolute' : 'relative')};
+  width: 24px;
+`;
+
+const Badge = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
 `;
 
 export interface ButtonProps extends Omit<
@@ -52,6 +66,10 @@ export interface ButtonProps extends Omit<
   tone?: Paint;
   /** Shares the free width of its row. */
   grow?: boolean;
+  /** Cuts the label short after this many lines. */
+  lines?: number;
+  /** Marks an action that the user's plan lacks. */
+  locked?: boolean;
   /** Shows progress and ignores presses. */
   busy?: boolean;
 }
@@ -64,6 +82,8 @@ export function Button({
   look = 'outlined',
   tone = LOOKS[look].ink,
   grow,
+  lines,
+  locked,
   busy,
   onPress,
   ...rest
@@ -81,16 +101,28 @@ export function Button({
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={theme[tone]} />
+        <Progress aria-hidden $over={!icon}>
+          <ActivityIndicator color={theme[tone]} />
+        </Progress>
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
       {!iconOnly && (
-        <Words $tone={tone} $centred>
+        <Words
+          $tone={tone}
+          $centred
+          $unseen={busy && !icon}
+          numberOfLines={lines}
+        >
           {label}
         </Words>
       )}
       {trailingIcon && <Icon name={trailingIcon} tone={tone} />}
+      {locked && (
+        <Badge>
+          <Icon name="lock" tone="inkMuted" size={13} />
+        </Badge>
+      )}
     </Frame>
   );
 }

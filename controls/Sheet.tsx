@@ -40,7 +40,7 @@ export function Sheet({ title, side = 'right', actions, ...panel }: Props) {
   const header = (
     <Header $gap={0}>
       <Fill>
-        <Heading role="heading" aria-level={2} numberOfLines={2}>
+        <Heading role="heading" aria-level={2} numberOfLines={actions ? 1 : 2}>
           {title}
         </Heading>
       </Fill>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Body, Heading } from '../Elements';
 import { Icon, type IconName } from './Icon';
+
+const GROW = { flexGrow: 1 };
 
 const Middle = styled.View`
   flex-grow: 1;
@@ -26,18 +28,26 @@ interface Props {
 /** Stands where a list is empty, offline or failed. */
 export function Empty({ icon, title, text, children }: Props) {
   return (
-    <Middle>
-      <Icon name={icon} tone="accent" size={56} />
-      <Heading role="heading" aria-level={2} $centred>
-        {title}
-      </Heading>
-      {text ? (
-        <Body $tone="inkMuted" $centred>
-          {text}
-        </Body>
-      ) : null}
-      {children}
-    </Middle>
+    <ScrollView
+      // With no button to tab to, the keyboard could not scroll it.
+      tabIndex={children ? undefined : 0}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={GROW}
+    >
+      <Middle>
+        <Icon name={icon} tone="accent" size={56} />
+        <Heading role="heading" aria-level={2} $centred>
+          {title}
+        </Heading>
+        {text ? (
+          <Body $tone="inkMuted" $centred>
+            {text}
+          </Body>
+        ) : null}
+        {children}
+      </Middle>
+    </ScrollView>
   );
 }
 

@@ -30,6 +30,8 @@ export interface Parts {
   billing?: Billing;
   /** Where the web app is served. Share links begin with it. */
   webOrigin?: string;
+  /** How far a browser's font size is from 16 px, which its `fontScale` leaves out. */
+  remScale?: number;
   /** Listens to the keyboard until the result is called. */
   onShortcut?: (listener: (name: Shortcut) => void) => () => void;
   /** Called once the first screen is up. */

@@ -52,3 +52,7 @@ body,
 #app {
   display: flex;
 }
+
+input {
+  text-overflow: ellipsis;
+}

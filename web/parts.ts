@@ -33,6 +33,8 @@ export function webParts(): Parts {
     sharing,
     files,
     onShortcut,
+    remScale:
+      parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
     onReady: () => setTimeout(loadLikely, SETTLING_MS, online),
     webOrigin: window.location.origin,
   };

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { useWindowDimensions, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from '../../controls/Icon';
 import { useStable } from '../../controls/useStable';
+import { useWindow } from '../../controls/useWindow';
 import { textWidth } from '../../drawing/measure';
 import { Body, Detail, Touch, TOUCH_SIZE } from '../../Elements';
 import type { Paint } from '../../Palette';
@@ -10,7 +11,6 @@ import { useBoard, type LiveWidget } from './context';
 
 export const HEADER_HEIGHT = TOUCH_SIZE;
 export const GRIP_WIDTH = 36;
-const BUTTON_WIDTH = 44;
 const TITLE_SIZE = 18;
 /** The width that a title is sure of, and those of cards that have room for further buttons. */
 const ROOM_FOR = { title: 100, help: 400, fullScreen: 520 };
@@ -42,7 +42,7 @@ const Name = styled(Touch)`
 const Square = styled(Touch)`
   align-items: center;
   justify-content: center;
-  width: ${BUTTON_WIDTH}px;
+  width: ${TOUCH_SIZE}px;
   height: ${HEADER_HEIGHT}px;
 `;
 
@@ -80,7 +80,7 @@ export function CardHeader(props: Props) {
   const { live, title, detail, width, fullScreen, helping } = props;
   const { widget, playing, togglePlay } = live;
   const { editable, openPanel } = useBoard();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const openSheet = useStable(() => openPanel(widget.id, 'sheet'));
   const toggleFullScreen = useStable(() =>
     openPanel(widget.id, fullScreen ? undefined : 'fullScreen'),
@@ -95,7 +95,7 @@ export function CardHeader(props: Props) {
     ROOM_FOR.title,
   );
   const withSheet =
-    !fullScreen && width >= GRIP_WIDTH + titleWidth + 2 * BUTTON_WIDTH;
+    !fullScreen && width >= GRIP_WIDTH + titleWidth + 2 * TOUCH_SIZE;
 
   return (
     <HeaderBar $gripped={editable && !fullScreen} onLayout={props.onLayout}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { Screen } from '../../controls/Screen';
 import { SearchField } from '../../controls/SearchField';
 import { useWide } from '../../controls/useWide';
+import { useCramped, useWindow } from '../../controls/useWindow';
 import { Line } from '../../Elements';
 import type { Instrument } from '../../theory/types';
 import type { Filters } from '../../theory/voicings/library';
@@ -19,7 +19,8 @@ const FULL_TITLE_WIDTH = 340;
 function Library() {
   const navigation = useNavigation();
   const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
+  const cramped = useCramped();
+  const { width, fontScale } = useWindow();
   const [instrument, setInstrument] = useState<Instrument>('guitar');
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -56,6 +57,15 @@ function Library() {
       />
     </Line>
   );
+  const instruments = (
+    <Choice
+      label="Instrument"
+      options={INSTRUMENTS}
+      value={instrument}
+      onChange={switchTo}
+    />
+  );
+  const everyday = <FilterBar {...filtering} />;
   const panel = (
     <>
       <Line>
@@ -65,14 +75,9 @@ function Library() {
           value={search}
           onChange={setSearch}
         />
-        <Choice
-          label="Instrument"
-          options={INSTRUMENTS}
-          value={instrument}
-          onChange={switchTo}
-        />
+        {!cramped && instruments}
       </Line>
-      <FilterBar {...filtering} />
+      {cramped ? instruments : everyday}
     </>
   );
   return (
@@ -84,7 +89,9 @@ function Library() {
     >
       <Results {...filtering} search={search} onSearch={setSearch} />
       {refining && (
-        <FilterSheet {...filtering} onClose={() => setRefining(false)} />
+        <FilterSheet {...filtering} onClose={() => setRefining(false)}>
+          {cramped && everyday}
+        </FilterSheet>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useViewpoint } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
@@ -25,7 +26,9 @@ export interface FilterProps {
   onChange: (change: Filters) => void;
 }
 
-export function FilterSheet(props: FilterProps & { onClose: () => void }) {
+export function FilterSheet(
+  props: FilterProps & PropsWithChildren<{ onClose: () => void }>,
+) {
   const { instrument, filters, onChange, onClose } = props;
   const { accidentals } = useViewpoint();
   const qualities = QUALITIES.filter(
@@ -54,6 +57,7 @@ export function FilterSheet(props: FilterProps & { onClose: () => void }) {
   );
   return (
     <Sheet title="More filters" low onClose={onClose}>
+      {props.children}
       {noteFilter('root', 'Root')}
       <Labelled label="Family">
         <Choice

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useAccount } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { Screen } from '../../controls/Screen';
 import { SearchField } from '../../controls/SearchField';
 import { useWide } from '../../controls/useWide';
+import { useWindow } from '../../controls/useWindow';
 import { Line } from '../../Elements';
 import type { Search } from '../../model/community/search';
 import type { Option } from '../../widgets/kind';
@@ -54,7 +54,7 @@ function Shortcuts() {
 
 export default function CommunityScreen() {
   const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const [search, setSearch] = useState<Search>({
     text: '',
     order: 'updatedAt',

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import styled from 'styled-components/native';
 import { useDispatch, useDraft } from '../../contexts/draft';
 import { Entry } from '../../controls/TextField';
-import { Detail, Headline, Line } from '../../Elements';
+import { Detail, Headline, LARGEST_TEXT, Line } from '../../Elements';
 import { BLANK, titleRefusal } from '../../model/content';
 import { useTyping } from '../fields/useTyping';
 import { usePageTitle } from '../viewer/usePageTitle';
@@ -13,12 +13,12 @@ const Frame = styled.View<{ $grow: boolean }>`
   min-width: 120px;
 `;
 
-const Title = styled(Entry)`
+const Title = styled(Entry).attrs({ maxFontSizeMultiplier: LARGEST_TEXT / 24 })`
   flex-grow: 1;
   width: 0;
   padding: 4px 7px;
   border-color: ${({ theme, $invalid }) => ($invalid ? theme.danger : 'transparent')};
-  font-size: 1.5rem;
+  font-size: min(1.5rem, ${LARGEST_TEXT}px);
 `;
 
 /** An input has no width of its own, so unseen text gives it one. */

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useDispatch, useDraft } from '../../contexts/draft';
-import { useAccount } from '../../contexts/session';
+import { useAccount, usePlan } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { BackButton, HeaderPanel } from '../../controls/Screen';
+import { useWindow } from '../../controls/useWindow';
 import { textWidth } from '../../drawing/measure';
 import { Line } from '../../Elements';
+import { allows } from '../../model/plans';
 import type { Editing } from '../../services/shelf/types';
 import { KeyButton } from '../fields/KeyButton';
 import { CloudButton } from '../sync/CloudButton';
@@ -40,7 +41,7 @@ function Naming({ editing, abreast }: { editing: Editing; abreast: boolean }) {
   const [room, setRoom] = useState(0);
   const needed =
     textWidth(title, 24) + BESIDE_TITLE[useAccount() ? 'member' : 'guest'];
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const labelled = abreast && room >= needed * fontScale;
   return useMemo(
     () => (
@@ -82,10 +83,11 @@ interface Props {
 }
 
 export function Toolbar({ id, editing, onAdd }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const fits = (least: number) => width >= least * fontScale;
   const oneLine = fits(ONE_LINE);
   const { tools, start, sheet } = useTools(id, editing);
+  const plan = usePlan();
   const inView = tools.filter(({ bar }) => bar && fits(TOOLS_IN_VIEW));
   const inMenu = tools.filter(tool => !inView.includes(tool));
   return (
@@ -102,6 +104,7 @@ export function Toolbar({ id, editing, onAdd }: Props) {
               label={tool.label}
               icon={tool.icon}
               iconOnly={tool.bar === 'icon'}
+              locked={tool.feature && !allows(plan, tool.feature)}
               onPress={() => start(tool)}
             />
           ))}

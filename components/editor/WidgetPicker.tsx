@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { adding, useDispatch, useDraft } from '../../contexts/draft';
 import { Sheet } from '../../controls/Sheet';
+import { useCramped } from '../../controls/useWindow';
 import { Body, Detail, Fill, Stack, Touch } from '../../Elements';
 import { kindOf, WIDGET_TYPES } from '../../widgets';
 import type { Seed } from '../../widgets/kind';
@@ -17,6 +18,7 @@ const Row = styled(Touch)`
 export function WidgetPicker({ onClose }: { onClose: () => void }) {
   const { key } = useDraft().content;
   const dispatch = useDispatch();
+  const cramped = useCramped();
   const covers = useMemo(
     () => WIDGET_TYPES.map(type => ({ type, config: {}, key })),
     [key],
@@ -39,7 +41,7 @@ export function WidgetPicker({ onClose }: { onClose: () => void }) {
               accessibilityHint={summary}
               onPress={() => add([{ type: cover.type }])}
             >
-              <Thumbnail cover={cover} width={112} height={80} />
+              {!cramped && <Thumbnail cover={cover} width={112} height={80} />}
               <Fill>
                 <Body $bold>{name}</Body>
                 <Detail>{summary}</Detail>

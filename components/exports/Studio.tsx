@@ -6,6 +6,7 @@ import { Layer } from '../../controls/Layer';
 import { Column, HeaderPanel } from '../../controls/Screen';
 import { Sheet } from '../../controls/Sheet';
 import { useWide } from '../../controls/useWide';
+import { useCramped } from '../../controls/useWindow';
 import { Fill, Headline, Line, Page } from '../../Elements';
 import type { LocalFile } from '../../services/files';
 import { FileActions } from './FileActions';
@@ -52,6 +53,7 @@ interface Props {
 /** Makes a file at once and shows it, with its options beside it or in a sheet. */
 export function Studio({ title, order, onClose, children }: Props) {
   const wide = useWide();
+  const cramped = useCramped();
   const { bottom, left, right } = useSafeAreaInsets();
   const [opened, setOpened] = useState(false);
   const choosing = opened && !wide;
@@ -85,7 +87,12 @@ export function Studio({ title, order, onClose, children }: Props) {
             {wide ? (
               actions
             ) : (
-              <Button label="Options" onPress={() => setOpened(true)} />
+              <Button
+                label="Options"
+                icon={cramped ? 'tune-variant' : undefined}
+                iconOnly={cramped}
+                onPress={() => setOpened(true)}
+              />
             )}
           </Line>
         </HeaderPanel>

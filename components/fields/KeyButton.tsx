@@ -1,29 +1,38 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useDispatch, useDraft } from '../../contexts/draft';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../controls/Sheet';
+import { useWindow } from '../../controls/useWindow';
 import { textWidth } from '../../drawing/measure';
 import { keyName } from '../../theory/keys';
 import { KeyChooser } from './KeyChooser';
 
-/** The width of all else on a phone's toolbar. The clef gives way before the name wraps. */
-const BESIDE_NAME = 294;
+/** The width of all else on a phone's toolbar. The clef gives way before the name wraps, and the arrow before a word is cut. */
+const BESIDE_NAME = 230;
+const ICON_WIDTH = 32;
 
 /** Shows the open dashboard's key, and opens the chooser. */
 export function KeyButton({ grow }: { grow?: boolean }) {
   const { key } = useDraft().content;
   const dispatch = useDispatch();
   const name = keyName(key);
-  const room = useWindowDimensions().width - BESIDE_NAME;
+  const { width, fontScale } = useWindow();
+  const fit = (lines: string[], icons: number) =>
+    lines.every(
+      line =>
+        textWidth(line, 16 * fontScale) <
+        width - BESIDE_NAME - icons * ICON_WIDTH,
+    );
+  const words = name.split(' ');
   const [choosing, setChoosing] = useState(false);
   return (
     <>
       <Button
         label={name}
         aria-label={`Key: ${name}`}
-        icon={room > textWidth(name, 16) ? 'music-clef-treble' : undefined}
-        trailingIcon="menu-down"
+        icon={fit([name], 2) ? 'music-clef-treble' : undefined}
+        trailingIcon={fit(words, 1) ? 'menu-down' : undefined}
+        lines={fit(words, 0) ? 2 : 1}
         grow={grow}
         onPress={() => setChoosing(true)}
       />

@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
+import { useCramped } from '../../controls/useWindow';
 import { Detail, Fill, Heading, Line, Touch } from '../../Elements';
 import type { Cover } from '../../model/content';
 import { Thumbnail } from '../painter/Thumbnail';
@@ -34,10 +35,11 @@ export interface Row {
 /** A dashboard in any list: thumbnail, title and a line of detail. */
 export function DashboardRow(props: Row) {
   const { title, cover, detail, warning, onOpen, onMenu } = props;
+  const cramped = useCramped();
   return (
     <Frame>
       <Opener role="button" onPress={onOpen} onLongPress={onMenu}>
-        <Thumbnail cover={cover} width={96} height={72} />
+        {!cramped && <Thumbnail cover={cover} width={96} height={72} />}
         <Fill>
           <Heading numberOfLines={2}>{title}</Heading>
           <Detail>{detail()}</Detail>

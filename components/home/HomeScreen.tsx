@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { usePlan } from '../../contexts/session';
 import { useSummaries } from '../../contexts/shelf';
@@ -13,6 +12,7 @@ import { SearchField } from '../../controls/SearchField';
 import { Empty, Loading } from '../../controls/States';
 import { TileList } from '../../controls/TileList';
 import { useWide } from '../../controls/useWide';
+import { useWindow } from '../../controls/useWindow';
 import { Line } from '../../Elements';
 import { BLANK } from '../../model/content';
 import { allows } from '../../model/plans';
@@ -50,7 +50,7 @@ export function HomeScreen() {
   const create = useCreate();
   const gate = useGate();
   const plan = usePlan();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<Order>('Last edited');
   const [sorting, setSorting] = useState(false);
@@ -78,6 +78,7 @@ export function HomeScreen() {
       <Button
         label="Build with AI"
         icon="creation"
+        locked={!allows(plan, 'ai')}
         iconOnly={width < ROOM_FOR_NAMES * fontScale}
         onPress={() => gate('ai', () => navigation.navigate('Builder'))}
       />

@@ -1,13 +1,9 @@
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
 import { Labelled } from '../../controls/Labelled';
 import { Entry } from '../../controls/TextField';
+import { useWindow } from '../../controls/useWindow';
 import { withEmptyStave } from '../../widgets/tab/emptyStave';
 import { MONOSPACE } from './monospace';
 import type { InputProps } from './props';
@@ -38,7 +34,7 @@ export default function TabInput({
   placeholder,
   onChange,
 }: InputProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const longest = value
     .split('\n')
     .reduce((most, line) => Math.max(most, line.length), 0);

@@ -1,5 +1,5 @@
 import { Column, Screen } from '../../controls/Screen';
-import { Body, Detail } from '../../Elements';
+import { Body, Detail, Stack } from '../../Elements';
 import { Section } from './Section';
 
 const OFL = 'SIL Open Font License 1.1';
@@ -28,12 +28,14 @@ export default function CreditsScreen() {
   return (
     <Screen title="Credits">
       <Column>
-        {CREDITS.map(([title, source, licence]) => (
-          <Section key={title} title={title}>
-            <Body>{source}</Body>
-            <Detail>{licence}</Detail>
-          </Section>
-        ))}
+        <Stack tabIndex={0} $gap={24}>
+          {CREDITS.map(([title, source, licence]) => (
+            <Section key={title} title={title}>
+              <Body>{source}</Body>
+              <Detail>{licence}</Detail>
+            </Section>
+          ))}
+        </Stack>
       </Column>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { Icon } from '../../../controls/Icon';
+import { useCramped } from '../../../controls/useWindow';
 import {
   Body,
   Card,
@@ -53,6 +54,7 @@ export function GameCard({ game, results }: Props) {
   const { name, summary } = GAMES[game];
   const navigation = useNavigation();
   const { locked, unlock } = useLock(game);
+  const cramped = useCramped();
   const plan = PLAN_NAMES[FEATURES.games];
   const tone = locked ? 'ink' : 'onAccent';
   const rounds = results.filter(({ gameId }) => gameId === game);
@@ -71,7 +73,7 @@ export function GameCard({ game, results }: Props) {
           </Fill>
           <Cue $gap={4} $filled={!locked}>
             <Icon name={locked ? 'lock' : 'play'} tone={tone} />
-            <Body $tone={tone}>{locked ? plan : 'Play'}</Body>
+            {!cramped && <Body $tone={tone}>{locked ? plan : 'Play'}</Body>}
           </Cue>
         </Line>
         <Poster game={game} height={168} />

@@ -3,6 +3,7 @@ import { usePicked, useServices } from '../../../contexts/services';
 import { Button } from '../../../controls/Button';
 import { FootBar } from '../../../controls/FootBar';
 import { Column, Screen } from '../../../controls/Screen';
+import { useCramped } from '../../../controls/useWindow';
 import { Fill, Heading, Line, Stack } from '../../../Elements';
 import { GAMES } from '../../../model/games/catalogue';
 import { resultOf, type Round } from '../../../reducers/round';
@@ -84,6 +85,7 @@ export function Review({
         <Button
           label="Options"
           icon="tune-variant"
+          iconOnly={useCramped()}
           disabled={!settled}
           onPress={onChange}
         />
