@@ -71,7 +71,7 @@ export function Screen({ title, tab, actions, filters, children }: Props) {
           <TitleLine>
             {!tab && <BackButton />}
             <Fill>
-              <Name role="heading" numberOfLines={1}>
+              <Name role="heading" numberOfLines={tab ? 1 : 2}>
                 {title}
               </Name>
             </Fill>

@@ -21,8 +21,8 @@ export type Ending = Partial<
 >;
 
 interface Build extends z.infer<typeof keptSchema> {
-  /** The server can't be reached just now. */
-  cutOff?: boolean;
+  /** Why the server can't be reached just now. */
+  cutOff?: string;
   ending?: Ending;
 }
 
@@ -34,6 +34,7 @@ export function createBuilder(services: Services) {
   const key = `${prefixOf(userId)}build`;
   const state = watchable<Build>({ wish: NO_WISH });
   const signedIn = () => shelves.get() === shelf;
+  const awaited = (id: string) => state.get().id === id;
 
   function keep(next: Build) {
     state.set(next);
@@ -43,7 +44,7 @@ export function createBuilder(services: Services) {
 
   /** Nothing while the job goes on. Sending it is also how its state is asked for. */
   async function send(id: string, wish: Wish): Promise<Ending | undefined> {
-    let cutOff = false;
+    let cutOff: string | undefined;
     try {
       const { call } = await session.backendOf(userId);
       const job = await call('buildDashboard', { id, wish });
@@ -51,12 +52,14 @@ export function createBuilder(services: Services) {
         return job;
       }
     } catch (error) {
-      cutOff = isOutOfReach(error);
-      if (!cutOff) {
+      if (!isOutOfReach(error)) {
         return { error: messageOf(error) };
       }
+      cutOff = messageOf(error);
     }
-    state.set({ wish, id, cutOff });
+    if (awaited(id)) {
+      state.set({ wish, id, cutOff });
+    }
   }
 
   async function follow(id: string, wish: Wish) {
@@ -65,13 +68,13 @@ export function createBuilder(services: Services) {
       // The shelf shows a failure itself, and tries again.
       await shelf.sync().catch(() => undefined);
     }
-    if (!signedIn()) {
+    if (!signedIn() || !awaited(id)) {
       return;
     }
     if (ending) {
       keep({ wish: ending.error ? wish : NO_WISH, ending });
     } else {
-      setTimeout(() => follow(id, wish), ASK_AGAIN_MS);
+      setTimeout(() => awaited(id) && follow(id, wish), ASK_AGAIN_MS);
     }
   }
 
@@ -89,6 +92,8 @@ export function createBuilder(services: Services) {
     state,
     edit: (change: Partial<Wish>) =>
       keep({ wish: { ...state.get().wish, ...change } }),
+    /** Back to the description. A job that reached the server still finishes there. */
+    stopWaiting: () => keep({ wish: state.get().wish }),
     /** Does nothing while a job is under way. */
     start() {
       const { wish, id: running } = state.get();

@@ -1,21 +1,26 @@
 import { useOnline } from '../../contexts/services';
+import { Button } from '../../controls/Button';
 import { Empty, Loading } from '../../controls/States';
 import { Detail, Heading } from '../../Elements';
 import { wishText, type Wish } from '../../model/ai';
 import { OFFLINE } from '../../model/Refusal';
+import { useBuilder } from './useBuilder';
 
-export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: boolean }) {
-  const online = useOnline();
+export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: string }) {
+  const { stopWaiting } = useBuilder();
+  const reason = useOnline() ? cutOff : OFFLINE;
   return (
     <>
-      {online && !cutOff ? (
+      {!reason ? (
         <Loading text="Building your dashboard…" />
       ) : (
         <Empty
           icon="wifi-off"
-          title={online ? 'Waiting for the server' : OFFLINE}
+          title={reason === OFFLINE ? OFFLINE : 'Waiting for the server'}
           text="This carries on by itself once the server can be reached."
-        />
+        >
+          <Button label="Stop waiting" onPress={stopWaiting} />
+        </Empty>
       )}
       <Heading $centred>“{wishText(wish)}”</Heading>
       <Detail $centred>

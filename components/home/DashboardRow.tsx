@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
 import { useCramped } from '../../controls/useWindow';
@@ -33,7 +34,7 @@ export interface Row {
 }
 
 /** A dashboard in any list: thumbnail, title and a line of detail. */
-export function DashboardRow(props: Row) {
+export const DashboardRow = memo((props: Row) => {
   const { title, cover, detail, warning, onOpen, onMenu } = props;
   const cramped = useCramped();
   return (
@@ -57,4 +58,4 @@ export function DashboardRow(props: Row) {
       )}
     </Frame>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../controls/Sheet';
 import { Failure, NameField } from '../account/fields';
@@ -12,10 +13,13 @@ interface Props {
 export function NameSheet({ displayName, onClose }: Props) {
   const form = useForm({ displayName });
   const save = useRename(form, onClose);
+  // The field takes the focus only once the sheet has noted where to give it back.
+  const opened = useDeferredValue(true, false);
   return (
     <Sheet title="Your name" onClose={onClose}>
       <NameField
-        autoFocus
+        key={String(opened)}
+        autoFocus={opened}
         selectTextOnFocus
         enterKeyHint="done"
         {...form.field('displayName')}

@@ -44,7 +44,10 @@ export function createSync(
 
   async function run(mended?: string) {
     clearTimeout(retry);
-    state.set({ status: 'syncing' });
+    // Or a silent server would look busy for most of the time.
+    if (state.get().status !== 'unreachable') {
+      state.set({ status: 'syncing' });
+    }
     try {
       await exchange(mended);
       failures = 0;
