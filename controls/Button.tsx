@@ -37,7 +37,6 @@ const Frame = styled(Touch)<{ $look: Look; $padding: number; $grow?: boolean }>`
 
 const Words = styled(Body)<{ $unseen?: boolean }>`
   flex-shrink: 1;
-  min-width: 0;
   opacity: ${({ $unseen }) => ($unseen ? 0 : 1)};
 `;
 

@@ -48,7 +48,7 @@ function Side(props: { name: string; content: Content; offered?: boolean }) {
   const { name, content, offered } = props;
   const [width, setWidth] = useState(0);
   return (
-    <Frame role="group" aria-label={name} $offered={offered}>
+    <Frame role="group" tabIndex={0} aria-label={name} $offered={offered}>
       <Label onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Body $bold $tone={offered ? 'accent' : 'ink'}>
           {name}
