@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import styled from 'styled-components/native';
-import { useDispatch, useDraft } from '../../contexts/draft';
+import { useContent, useDispatch } from '../../contexts/draft';
 import { Entry } from '../../controls/TextField';
 import { Detail, Headline, LARGEST_TEXT, Line } from '../../Elements';
 import { BLANK, titleRefusal } from '../../model/content';
@@ -29,7 +29,7 @@ const Gauge = styled(Headline)`
 `;
 
 export function TitleField({ grow }: { grow: boolean }) {
-  const { title } = useDraft().content;
+  const title = useContent('title');
   const dispatch = useDispatch();
   const rename = (typed: string) =>
     dispatch({ type: 'rename', title: typed, run: 'title' });

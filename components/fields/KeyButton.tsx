@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useDraft } from '../../contexts/draft';
+import { useDispatch, useGlobalKey } from '../../contexts/draft';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../controls/Sheet';
 import { useWindow } from '../../controls/useWindow';
@@ -13,7 +13,7 @@ const ICON_WIDTH = 32;
 
 /** Shows the open dashboard's key, and opens the chooser. */
 export function KeyButton({ grow }: { grow?: boolean }) {
-  const { key } = useDraft().content;
+  const key = useGlobalKey();
   const dispatch = useDispatch();
   const name = keyName(key);
   const { width, fontScale } = useWindow();
