@@ -67,6 +67,8 @@ export interface Spot<Action> extends Box {
   /** The true hit area, if it is not the box. The box then lies inside it. */
   polygon?: Point[];
   selected?: boolean;
+  /** It carries a marker, so it is likely to be played. */
+  marked?: boolean;
   actions: Action[];
 }
 

@@ -7,7 +7,7 @@ import type { Action } from '../../widgets/kind';
 const SETTLE_MS = 120;
 const OPENING_STEPS = 4;
 
-/** Loads the notes that a drawing on screen can play. */
+/** Loads the notes that a drawing on screen can play. A phone has room for few, so the marked ones come first. */
 export function useReadyNotes(drawing: Drawing<Action> | undefined) {
   const { sound } = useServices();
   useEffect(() => {
@@ -16,7 +16,8 @@ export function useReadyNotes(drawing: Drawing<Action> | undefined) {
     }
     let release: (() => void) | undefined;
     const timer = setTimeout(() => {
-      const phrases = drawing.spots
+      const { spots } = drawing;
+      const phrases = [...spots.filter(spot => spot.marked), ...spots]
         .flatMap(({ actions }) => actions)
         .flatMap(action => (action.type === 'play' ? action.phrase : []));
       const notes = [...new Set(phrases)]

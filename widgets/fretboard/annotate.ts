@@ -66,7 +66,7 @@ export function annotate(
     const marking = fret < capo ? 'behind the capo' : markingOf(tone);
     const name = `String ${string}, fret ${fret}, ${note}, ${faint ? 'faintly ' : ''}${marking}`;
     const { x, y, width, height } = box;
-    return { x, y, width, height, name, actions };
+    return { x, y, width, height, name, marked: Boolean(tone), actions };
   });
   return { shapes, spots };
 }

@@ -115,15 +115,15 @@ export function draw(
           ),
         ),
     ],
-    spots: (use === 'screen' ? piano.keys : []).map(({ midi, area }) => ({
-      ...area,
-      name: spotName(
-        midi,
-        scene,
-        marks.find(mark => mark.midi === midi),
-      ),
-      actions: [{ type: 'play', phrase: strike('piano', [midi]) }],
-    })),
+    spots: (use === 'screen' ? piano.keys : []).map(({ midi, area }) => {
+      const mark = marks.find(one => one.midi === midi);
+      return {
+        ...area,
+        name: spotName(midi, scene, mark),
+        marked: Boolean(mark),
+        actions: [{ type: 'play', phrase: strike('piano', [midi]) }],
+      };
+    }),
     overlay: piano.overlayUnder(midi =>
       marks.filter(mark => mark.midi === midi).flatMap(markerOf),
     ),
