@@ -25,6 +25,8 @@ export interface Frame extends Size {
   use: 'screen' | 'still' | 'question' | 'thumbnail';
   /** Turns a `question` round: marked but unlabelled where it was blank, or the other way. */
   reversed?: boolean;
+  /** Whoever is looking can change its settings. */
+  editable?: boolean;
   /** Makes a `still` an answer key's, which shows what was asked even if the widget hides it. */
   answers?: boolean;
 }
@@ -116,6 +118,8 @@ export interface WidgetKind<Config> {
   draw(config: Config, scene: Scene, frame: Frame): Drawing<Action>;
   /** What the card's play button plays. */
   phrase?(config: Config, scene: Scene): Phrase;
+  /** Whether it has nothing to play yet, and so no play button. */
+  isSilent?(config: Config, scene: Scene): boolean;
   /** The worksheet's instruction above a `question` drawing. It never holds the answer. */
   task?(config: Config, scene: Scene): string;
   /** The instruction for a `reversed` question, if it can be asked that way. */

@@ -62,7 +62,7 @@ export function CardFace(props: Props) {
   const config =
     useDeferredValue(kind.keyed ? undefined : live.config) ?? live.config;
   const { id, caption } = widget;
-  const { need } = useBoard();
+  const { editable, need } = useBoard();
   const [helping, toggleHelp] = useReducer(shown => !shown, false);
   const [headerHeight, measureHeader] = useHeight(HEADER_HEIGHT);
   const [captionHeight, measureCaption] = useHeight(ONE_LINE_CAPTION);
@@ -76,11 +76,19 @@ export function CardFace(props: Props) {
     () =>
       NativeBody
         ? undefined
-        : kind.draw(config, scene, { width, height: given, use: 'screen' }),
-    [NativeBody, kind, config, scene, width, given],
+        : kind.draw(config, scene, {
+            width,
+            height: given,
+            use: 'screen',
+            editable,
+          }),
+    [NativeBody, kind, config, scene, width, given, editable],
   );
-  const { title, detail } = useMemo(
-    () => kind.heading(config, scene),
+  const { title, detail, silent } = useMemo(
+    () => ({
+      ...kind.heading(config, scene),
+      silent: kind.isSilent?.(config, scene),
+    }),
     [kind, config, scene],
   );
   useReadyNotes(onScreen ? drawing : undefined);
@@ -99,7 +107,8 @@ export function CardFace(props: Props) {
   return (
     <>
       <CardHeader
-        {...{ live, title, width, fullScreen, helping }}
+        {...{ title, width, fullScreen, helping }}
+        live={silent ? { ...live, togglePlay: undefined } : live}
         detail={[detail, swipes && 'swipe'].filter(Boolean).join(' · ')}
         onHelp={toggleHelp}
         onLayout={measureHeader}
@@ -113,6 +122,7 @@ export function CardFace(props: Props) {
             {...body}
             config={config}
             scene={scene}
+            editable={editable}
             onHeight={setTextHeight}
           />
         )}

@@ -12,7 +12,7 @@ export const Middle = styled(Stack)`
 interface Props {
   icon: IconName;
   title: string;
-  text: string;
+  text?: string;
 }
 
 /** Says what to do next, in the little room that a card has. */
@@ -23,7 +23,7 @@ export function Prompt({ icon, title, text }: Props) {
       <Body $bold $centred>
         {title}
       </Body>
-      <Detail $centred>{text}</Detail>
+      {text ? <Detail $centred>{text}</Detail> : null}
     </Middle>
   );
 }

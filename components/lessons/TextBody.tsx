@@ -5,6 +5,8 @@ import { Prompt } from './Prompt';
 import type { BodyProps } from './props';
 import { RichText } from './RichText';
 
+const ADVICE = 'Open this card’s settings to write your notes.';
+
 const Margins = styled.View`
   padding: 16px;
 `;
@@ -13,6 +15,7 @@ export default function TextBody({
   config,
   width,
   height,
+  editable,
   onHeight,
 }: BodyProps<{ text: string }>) {
   return (
@@ -32,7 +35,7 @@ export default function TextBody({
           <Prompt
             icon="text-box-outline"
             title="Nothing written yet"
-            text="Open this card’s settings to write your notes."
+            text={editable ? ADVICE : undefined}
           />
         </Fill>
       )}

@@ -63,6 +63,7 @@ export default function VideoBody({
   config: { link },
   width,
   height,
+  editable,
 }: BodyProps<{ link: string }>) {
   const video = readVideoLink(link);
   return (
@@ -73,7 +74,7 @@ export default function VideoBody({
         <Prompt
           icon="video"
           title={link.trim() ? UNSUPPORTED : 'No video yet'}
-          text={ADVICE}
+          text={editable ? ADVICE : undefined}
         />
       )}
     </View>

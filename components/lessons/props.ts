@@ -5,6 +5,7 @@ export interface BodyProps<Config = object> extends Size {
   /** As read by the widget's own schema. */
   config: Config;
   scene: Scene;
+  editable: boolean;
   onAction: (action: Action) => void;
   /** Told the height at which all of it would show without scrolling. */
   onHeight?: (height: number) => void;

@@ -66,7 +66,7 @@ export function drawCircle(
   const rowsFor = (width: number) =>
     use === 'thumbnail'
       ? []
-      : panelRows({ ...config, editing }, scene, { use, width });
+      : panelRows({ ...config, editing }, scene, { ...frame, width });
   const { width, diameter, left, panel } = arrange(frame, rowsFor, editing);
   const radius = diameter / 2;
   const centre = { x: left + radius, y: MARGIN + radius };

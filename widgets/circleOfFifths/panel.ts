@@ -54,7 +54,7 @@ const setTempo = (tempo: number) =>
     tempo: Math.max(TEMPO_RANGE.min, Math.min(tempo, TEMPO_RANGE.max)),
   });
 
-function controlRows(config: Config, scene: Scene): Row[] {
+function controlRows(config: Config, scene: Scene, editable = false): Row[] {
   const { editing, loop, tempo } = config;
   const { text, chords, unread, likelier } = progressionOf(config, scene);
   const edit = {
@@ -63,7 +63,10 @@ function controlRows(config: Config, scene: Scene): Row[] {
   };
   const rows = [
     unread.length > 0 &&
-      caption('Some chords can’t be read. Open Settings.', 'danger'),
+      caption(
+        `Some chords can’t be read.${editable ? ' Open Settings.' : ''}`,
+        'danger',
+      ),
     editing &&
       chords.length >= MOST_CHORDS &&
       caption(`A progression can have ${MOST_CHORDS} chords.`, 'danger'),
@@ -91,11 +94,11 @@ function controlRows(config: Config, scene: Scene): Row[] {
 }
 
 /** Holds the place of the first bars, so that nothing moves under the finger that adds them. */
-const emptyBars: Row = {
+const emptyBars = (editable = false): Row => ({
   height: TILE_HEIGHT,
   draw(slot) {
     const box = { ...slot, height: TILE_HEIGHT };
-    const text = 'Tap the chords above, or type in Settings';
+    const text = `Tap the chords above${editable ? ', or type in Settings' : ''}`;
     return {
       shapes: [
         { d: buttonOutline(box), stroke: 'line', dashed: true },
@@ -106,13 +109,13 @@ const emptyBars: Row = {
       ],
     };
   },
-};
+});
 
 /** What stands under or beside the circle, from the top down. */
 export function panelRows(
   config: Config,
   scene: Scene,
-  { width, use }: Pick<Frame, 'width' | 'use'>,
+  { width, use, editable }: Omit<Frame, 'height'>,
 ): Row[] {
   const { key } = scene;
   const { editing } = config;
@@ -123,7 +126,7 @@ export function panelRows(
     editing && bars.length > 0 ? 'tap one to remove it' : `${config.tempo} bpm`;
   const progression = [
     caption(`Progression · ${detail}`.toUpperCase()),
-    ...(bars.length > 0 ? bars : [emptyBars]),
+    ...(bars.length > 0 ? bars : [emptyBars(editable)]),
   ];
   return [
     caption(
@@ -131,6 +134,6 @@ export function panelRows(
     ),
     ...keyRows(config, scene, width).map(toRow),
     ...(editing || bars.length > 0 ? progression : []),
-    ...(use === 'screen' ? controlRows(config, scene) : []),
+    ...(use === 'screen' ? controlRows(config, scene, editable) : []),
   ];
 }

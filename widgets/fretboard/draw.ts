@@ -51,14 +51,18 @@ const uncoloured = (mark: Mark): Mark => ({
   tone: { ...mark.tone, role: 'other' },
 });
 
-function noticeOf({ show, own }: Config, chart: ReturnType<typeof chartOf>) {
+function noticeOf(
+  { show, own }: Config,
+  chart: ReturnType<typeof chartOf>,
+  { editable }: Frame,
+) {
   if (chart.partial) {
     return `partial: goes on past fret ${LAST_FRET}`;
   }
   if (chart.marks.length > 0) {
     return '';
   }
-  return show === 'dots' && !own
+  return editable && show === 'dots' && !own
     ? 'Place your dots in Settings'
     : 'No notes on these frets and strings';
 }
@@ -78,7 +82,8 @@ export function draw(
   const marks = asking ? given.map(uncoloured) : chart.marks;
   const shown = frame.answers && own ? 'note' : config.labels;
   const labels = asking ? 'none' : shown;
-  const notice = asking || use === 'thumbnail' ? '' : noticeOf(config, chart);
+  const notice =
+    asking || use === 'thumbnail' ? '' : noticeOf(config, chart, frame);
   const foot = notice ? NOTICE_HEIGHT : 0;
   const frets =
     use === 'thumbnail' ? closeUp(config.frets, marks) : config.frets;

@@ -1,4 +1,5 @@
 import type { WidgetKind } from '../kind';
+import { chartOf } from './chart';
 import { commands } from './commands';
 import { schema, type Config } from './config';
 import { draw } from './draw';
@@ -18,6 +19,7 @@ export const fretboard: WidgetKind<Config> = {
   fields,
   draw,
   phrase,
+  isSilent: (config, scene) => chartOf(config, scene).marks.length === 0,
   task,
   reverseTask,
   commands,

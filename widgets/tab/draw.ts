@@ -10,10 +10,13 @@ import { stripsOf, type TabStrip } from './strips';
 
 const MARGIN = 12;
 
-function footnote(hasNotes: boolean) {
+function footnote(hasNotes: boolean, { editable }: Frame) {
+  const advice = editable
+    ? ' Open this card’s settings to type or paste tab.'
+    : '';
   return hasNotes
     ? 'Rhythm is taken from the spacing. Tap a note to play from there.'
-    : 'No notes yet. Open this card’s settings to type or paste tab.';
+    : `No notes yet.${advice}`;
 }
 
 export function drawTab(config: TabConfig, frame: Frame): Drawing<Action> {
@@ -30,7 +33,7 @@ export function drawTab(config: TabConfig, frame: Frame): Drawing<Action> {
     ...score.blocks.flatMap(block => stripsOf(block, column)),
     ...(onScreen
       ? textStrips(
-          [{ text: footnote(score.steps.length > 0), fill: 'inkMuted' }],
+          [{ text: footnote(score.steps.length > 0, frame), fill: 'inkMuted' }],
           column,
         )
       : []),

@@ -43,4 +43,5 @@ export const tab: WidgetKind<TabConfig> = {
   ],
   draw: (config, _scene, frame) => drawTab(config, frame),
   phrase: config => scoreOf(config).phrase,
+  isSilent: config => scoreOf(config).steps.length === 0,
 };
