@@ -9,8 +9,8 @@ const stave = row =>
   [...'eBGDAE']
     .map((name, index) => `${name}|${index ? row.replace(/[^|]/g, '-') : row}`)
     .join('\n');
-const draw = (text, width = 320, use = 'screen') =>
-  tab.draw(tab.schema.parse({ text }), {}, { width, height: 0, use });
+const draw = (text, width = 320, use = 'screen', editable = false) =>
+  tab.draw(tab.schema.parse({ text }), {}, { width, height: 0, use, editable });
 const labelOf = (drawing, text) =>
   drawing.shapes.find(shape => shape.text === text);
 const wordsOf = drawing =>
@@ -53,7 +53,8 @@ test('a problem is drawn and listed in the settings', () => {
 });
 
 test('the screen says what to do next, and paper does not', () => {
-  expect(wordsOf(draw(''))).toContain('type or paste tab');
+  expect(wordsOf(draw(''))).toMatch(/No notes yet\.$/);
+  expect(wordsOf(draw('', 320, 'screen', true))).toContain('type or paste tab');
   expect(wordsOf(draw(FOUR_BARS))).toContain(
     'Rhythm is taken from the spacing',
   );
