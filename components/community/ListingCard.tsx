@@ -29,7 +29,7 @@ export const ListingCard = memo(({ listing, width }: Props) => {
   const open = () => navigation.navigate('Published', { id: listing.id });
   const inner = width - 2 * MARGIN;
   return useWide() ? (
-    <Poster role="button" testID="listing" onPress={open}>
+    <Poster role="button" onPress={open}>
       <Thumbnail cover={row.cover} width={inner} height={inner * 0.7} />
       <Stack $gap={0}>
         <Heading numberOfLines={2}>{row.title}</Heading>
