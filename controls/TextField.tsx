@@ -24,6 +24,16 @@ export const Entry = styled.TextInput.attrs(({ theme }) => ({
   }
 `;
 
+/** What is wrong with a field, under it. */
+export function FieldError({ text }: { text?: string }) {
+  useAnnouncement(text);
+  return text ? (
+    <Detail role="alert" $tone="danger">
+      {text}
+    </Detail>
+  ) : null;
+}
+
 interface Props extends ComponentProps<typeof Entry> {
   label: string;
   hint?: string;
@@ -33,7 +43,6 @@ interface Props extends ComponentProps<typeof Entry> {
 }
 
 export function TextField({ label, hint, error, beside, ...entry }: Props) {
-  useAnnouncement(error);
   return (
     <Labelled label={label} hint={hint}>
       <Line>
@@ -47,11 +56,7 @@ export function TextField({ label, hint, error, beside, ...entry }: Props) {
         </Fill>
         {beside}
       </Line>
-      {error ? (
-        <Detail role="alert" $tone="danger">
-          {error}
-        </Detail>
-      ) : null}
+      <FieldError text={error} />
     </Labelled>
   );
 }

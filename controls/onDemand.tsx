@@ -1,5 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useWatch } from '../contexts/services';
+import { Refusal } from '../model/Refusal';
 import { watchable, type Watchable } from '../services/watchable';
 import { Loading } from './States';
 
@@ -9,6 +10,9 @@ interface Options {
   /** Most visits need it, so `loadLikely` fetches it beforehand. */
   likely?: boolean;
 }
+
+const NOT_LOADED =
+  "Part of the app didn't arrive. Check your connection, then reload.";
 
 const likelyLoads: (() => Promise<void>)[] = [];
 let lastWanted: Promise<void> | undefined;
@@ -33,7 +37,7 @@ export function onDemand<Props extends object>(
       lastWanted = load().catch(setFailure);
     }, []);
     if (failure) {
-      throw failure;
+      throw new Refusal(NOT_LOADED, { cause: failure });
     }
     return Loaded ? <Loaded {...props} /> : waiting;
   };

@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import { Body, Detail } from '../../Elements';
 import type { Widget } from '../../model/content';
+import { Refusal } from '../../model/Refusal';
 import { isWidgetType, kindOf } from '../../widgets';
 import { CardTitle, HeaderBar } from './CardHeader';
 import { useBoard } from './context';
@@ -19,9 +20,16 @@ const Notice = styled.ScrollView.attrs({
   },
 })``;
 
+interface Props {
+  widget: Widget;
+  /** A `Refusal` is no fault of the widget's, and says what to do. */
+  error?: unknown;
+}
+
 /** Stands for a widget that cannot be read or drawn. */
-export function BrokenCard({ widget }: { widget: Widget }) {
+export function BrokenCard({ widget, error }: Props) {
   const { editable } = useBoard();
+  const advice = error instanceof Refusal && error.message;
   return (
     <>
       <HeaderBar $gripped={editable}>
@@ -32,9 +40,9 @@ export function BrokenCard({ widget }: { widget: Widget }) {
           This widget can't be shown
         </Body>
         <Detail $centred>
-          It is kept as it is. A newer Tonequilt may open it.
+          {advice || 'It is kept as it is. A newer Tonequilt may open it.'}
         </Detail>
-        {editable && <RemoveButton id={widget.id} />}
+        {editable && !advice && <RemoveButton id={widget.id} />}
       </Notice>
     </>
   );

@@ -41,12 +41,17 @@ export const WidgetCard = memo((props: CardProps) => {
   const inKey = keyOf(widget, useGlobalKey());
   const { type, config } = widget;
   const open = useMemo(() => openWidget({ type, config }), [type, config]);
-  const broken = <BrokenCard widget={widget} />;
+  const broken = ({ error }: { error?: unknown }) => (
+    <BrokenCard widget={widget} error={error} />
+  );
   return open ? (
-    <ErrorBoundary fallback={broken} resetKeys={[open, inKey, width, height]}>
+    <ErrorBoundary
+      fallbackRender={broken}
+      resetKeys={[open, inKey, width, height]}
+    >
       <ReadableCard {...props} open={open} inKey={inKey} />
     </ErrorBoundary>
   ) : (
-    broken
+    broken({})
   );
 });

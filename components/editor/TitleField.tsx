@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import styled from 'styled-components/native';
 import { useContent, useDispatch } from '../../contexts/draft';
-import { Entry } from '../../controls/TextField';
-import { Detail, Headline, LARGEST_TEXT, Line } from '../../Elements';
+import { Entry, FieldError } from '../../controls/TextField';
+import { Headline, LARGEST_TEXT, Line } from '../../Elements';
 import { BLANK, titleRefusal } from '../../model/content';
 import { useTyping } from '../fields/useTyping';
 import { usePageTitle } from '../viewer/usePageTitle';
@@ -63,11 +63,7 @@ export function TitleField({ grow }: { grow: boolean }) {
           onBlur={() => dispatch({ type: 'endRun' })}
         />
       </Line>
-      {refusal ? (
-        <Detail role="alert" $tone="danger">
-          {refusal}
-        </Detail>
-      ) : null}
+      <FieldError text={refusal} />
     </Frame>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useServices } from '../../contexts/services';
 import { useUnapplied, type RefusedText } from '../../contexts/unapplied';
-import { TextField } from '../../controls/TextField';
+import { FieldError, TextField } from '../../controls/TextField';
 import { useStable } from '../../controls/useStable';
 import { Detail, Fill, Line, Stack } from '../../Elements';
 import type { Field } from '../../widgets/kind';
@@ -75,11 +75,7 @@ export function TextSetting(props: Props) {
           onChangeText={type}
         />
       )}
-      {refusal ? (
-        <Detail role="alert" $tone="danger">
-          {refusal}
-        </Detail>
-      ) : null}
+      <FieldError text={refusal} />
       {hint || limit ? (
         <Line $gap={16}>
           <Fill>

@@ -14,7 +14,6 @@ import { aiRoutes, type AiRoutes } from '../ai/routes';
 import { chordRoutes, type ChordRoutes } from '../chords/routes';
 import { communityRoutes, type CommunityRoutes } from '../community/routes';
 import { editorRoutes, type EditorRoutes } from '../editor/routes';
-import { exportRoutes, type ExportRoutes } from '../exports/routes';
 import { gameRoutes, type GameRoutes } from '../games/routes';
 import { historyRoutes, type HistoryRoutes } from '../history/routes';
 import { viewerRoutes, type ViewerRoutes } from '../viewer/routes';
@@ -28,7 +27,6 @@ type StackRoutes = AccountRoutes &
   ChordRoutes &
   CommunityRoutes &
   EditorRoutes &
-  ExportRoutes &
   GameRoutes &
   HistoryRoutes &
   ViewerRoutes & { NotFound: undefined };
@@ -47,7 +45,6 @@ const routes = Object.entries({
   ...chordRoutes,
   ...communityRoutes,
   ...editorRoutes,
-  ...exportRoutes,
   ...gameRoutes,
   ...historyRoutes,
   ...viewerRoutes,

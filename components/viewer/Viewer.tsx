@@ -4,6 +4,7 @@ import { Button } from '../../controls/Button';
 import { BackButton, HeaderPanel } from '../../controls/Screen';
 import { Empty } from '../../controls/States';
 import { useWide } from '../../controls/useWide';
+import { useCramped } from '../../controls/useWindow';
 import { Detail, Fill, Headline, Line, Page } from '../../Elements';
 import type { Content } from '../../model/content';
 import { Board } from '../board/Board';
@@ -38,9 +39,10 @@ export function Viewer({
   notice,
 }: Props) {
   const wide = useWide();
+  const cramped = useCramped();
   usePageTitle(content.title);
   const controls = (
-    <Line $wrap={!wide}>
+    <Line $wrap={cramped}>
       <KeyButton grow={!wide} />
       {onUse && (
         <Button

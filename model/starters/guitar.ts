@@ -89,12 +89,13 @@ export const blues: Starter = {
   key: A_BLUES,
   lead: {
     type: 'fretboard',
+    h: 10,
     config: { pattern: 'box', box: 1, labels: 'degree' },
   },
   rest: diagrams => [
     {
       type: 'circleOfFifths',
-      h: 23,
+      h: 18,
       config: {
         chords: 'sevenths',
         progression: 'I7 I7 I7 I7 IV7 IV7 I7 I7 V7 IV7 I7 V7',
@@ -114,7 +115,7 @@ export const blues: Starter = {
       '',
       'Loop it and solo. Pass through the **♭5**; rest on the root.',
     ]),
-    riff('A boogie riff in A, on the I and IV chords', 8, 92, [
+    riff('A boogie riff in A, on the I and IV chords', 12, 92, [
       'e|-----------------|-----------------|',
       'B|-----------------|-----------------|',
       'G|-----------------|-2-2-4-4-2-2-4-4-|',

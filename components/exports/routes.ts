@@ -1,5 +1,0 @@
-import type { Routes } from '../navigation/routes';
-
-export type ExportRoutes = {};
-
-export const exportRoutes: Routes<ExportRoutes> = {};
