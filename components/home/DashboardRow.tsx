@@ -19,7 +19,7 @@ const Opener = styled(Touch)`
   flex-direction: row;
   align-items: center;
   gap: 16px;
-  padding: 12px 4px 12px 16px;
+  padding: 12px 12px 12px 16px;
 `;
 
 export interface Row {
