@@ -7,14 +7,17 @@ import { Loading } from './States';
 interface Options {
   /** Shown until its code has come. */
   waiting?: ReactNode;
-  /** Most visits need it, so `loadLikely` fetches it beforehand. */
+  /** Most visits need it, so `loadAhead` fetches it before the others. */
   likely?: boolean;
 }
 
 const NOT_LOADED =
   "Part of the app didn't arrive. Check your connection, then reload.";
 
-const likelyLoads: (() => Promise<void>)[] = [];
+type Load = () => Promise<void>;
+
+const likelyLoads: Load[] = [];
+const otherLoads: Load[] = [];
 let lastWanted: Promise<void> | undefined;
 
 /**
@@ -27,9 +30,7 @@ export function onDemand<Props extends object>(
 ) {
   const loaded = watchable<ComponentType<Props> | undefined>(undefined);
   const load = async () => loaded.set((await importIt()).default);
-  if (likely) {
-    likelyLoads.push(load);
-  }
+  (likely ? likelyLoads : otherLoads).push(load);
   return function OnDemand(props: Props) {
     const Loaded = useWatch(loaded);
     const [failure, setFailure] = useState<unknown>();
@@ -44,12 +45,12 @@ export function onDemand<Props extends object>(
 }
 
 /** One at a time, and after what the screen waits for. A failure shows when the component is wanted. */
-export async function loadLikely(online: Watchable<boolean>) {
-  // The list grows as loaded code declares components of its own.
-  for (const load of likelyLoads) {
-    await lastWanted;
-    if (online.get()) {
-      await load().catch(() => {});
-    }
+export async function loadAhead(online: Watchable<boolean>): Promise<void> {
+  await lastWanted;
+  // The lists grow as loaded code declares components of its own.
+  const load = online.get() && (likelyLoads.shift() ?? otherLoads.shift());
+  if (load) {
+    await load().catch(() => {});
+    await loadAhead(online);
   }
 }

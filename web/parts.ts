@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { loadLikely } from '../controls/onDemand';
+import { loadAhead } from '../controls/onDemand';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
 import { files } from './files';
@@ -35,7 +35,7 @@ export function webParts(): Parts {
     onShortcut,
     remScale:
       parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
-    onReady: () => setTimeout(loadLikely, SETTLING_MS, online),
+    onReady: () => setTimeout(loadAhead, SETTLING_MS, online),
     webOrigin: window.location.origin,
   };
 }

@@ -10,7 +10,7 @@ import {
   sheet,
   titleField,
 } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 
 const description = page => field(page, 'Describe the music');
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
@@ -80,7 +80,7 @@ test('the form says what is wrong, and a song fills in title and artist', async 
   await field(page, 'Song (optional)').fill('wonderwal');
   await page.getByRole('button', { name: 'Wonderwall' }).click();
   await expect(field(page, 'Artist')).toHaveValue('Oasis');
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(shown(page, "You're offline")).toBeVisible();
   await expect(button(page, 'Build dashboard')).toBeDisabled();
   await context.setOffline(false);
@@ -114,7 +114,7 @@ test('a job outlives the screen, a reload and the connection @phone', async ({
   await expect(page).toHaveURL('/');
   await page.reload();
   await expect(shown(page, 'Building your dashboard…')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(shown(page, 'Waiting for a connection')).toBeVisible();
   await tell(undefined);
   await expect.poll(() => jobsOf(user)).toEqual(['done']);

@@ -2,7 +2,7 @@ import { freshWord, makePublished } from '../community';
 import { db, makeAccount } from '../stack';
 import { enterLogin, field, openAs } from './accounts';
 import { card, choose, titleField } from './editor';
-import { button, expect, openAsGuest, test } from './fixtures';
+import { button, expect, goOffline, openAsGuest, test } from './fixtures';
 import { idOf } from './saving';
 
 const tab = (page, name) => page.getByRole('tab', { name }).click();
@@ -103,7 +103,7 @@ test('a guest searches, sorts, filters and scrolls, and is told when offline @ph
   await page.getByRole('checkbox', { name: 'Piano' }).click();
   await expect(rows(page, name)).toHaveText([/Étude/]);
 
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('Community needs a connection')).toBeVisible();
   await choose(page, 'Sort by', 'Newest');
   await context.setOffline(false);

@@ -15,7 +15,7 @@ import {
   storedLayout,
   titleField,
 } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import { listen } from './listen';
 
 test('a dashboard is found as it was after a reload, Back and Forward', async ({
@@ -187,7 +187,6 @@ test('the Viewer changes key for the viewing only', async ({ page }) => {
 
 test('a paid tool opens once a guest has signed in, and says when it is offline', async ({
   page,
-  context,
 }) => {
   const user = await makeAccount('plus');
   await newDashboard(page);
@@ -197,7 +196,7 @@ test('a paid tool opens once a guest has signed in, and says when it is offline'
   await expect(sheet(page)).toHaveAccessibleName(/Share/);
   await closeSheet(page);
 
-  await context.setOffline(true);
+  await goOffline(page);
   await page.waitForFunction(() => !navigator.onLine);
   await button(page, 'Share').click();
   await expect(page.getByText("You're offline")).toBeVisible();

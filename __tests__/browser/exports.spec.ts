@@ -12,7 +12,7 @@ import {
   newDashboard,
   titleField,
 } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import { openTool } from './saving';
 
 async function openLesson(page, seeds, plan = 'plus') {
@@ -133,7 +133,7 @@ test('a stopped store and a lost connection are explained, and can be retried', 
   await expect(button(page, 'Print')).toBeDisabled();
   await setDown(false);
 
-  await context.setOffline(true);
+  await goOffline(page);
   await button(problem, 'Try again').click();
   await expect(problem).toContainText("You're offline");
   await page.route('**/media/files/*', route => route.abort(), { times: 1 });

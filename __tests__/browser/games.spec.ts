@@ -6,7 +6,7 @@ import { DEFAULT_PREFS } from '../../model/prefs';
 import { callAs, makeAccount, serverWith } from '../stack';
 import { openAs, signIn } from './accounts';
 import { card, choose, openSettings, openWith } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import {
   askedNote,
   askedPlace,
@@ -72,7 +72,7 @@ test('a round of Find the note, played offline, reaches the server once @phone',
   await page.clock.install();
   const user = await openAs(page, 'free');
   await openGame(page, 'Find the note');
-  await context.setOffline(true);
+  await goOffline(page);
   await startRound(page);
   await expect(
     page.getByRole('button', { name: /^String \d, fret \d+$/ }),

@@ -1,7 +1,7 @@
 import { db } from '../stack';
 import { openAs } from './accounts';
 import { addWidget, card, newDashboard } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import { cloud, idOf, openTool, version } from './saving';
 
 async function saveVersion(page, number) {
@@ -54,7 +54,7 @@ test('History says when it is offline, and comes back by itself', async ({
   await expect(cloud(page, 'Saved')).toBeVisible();
   await openTool(page, 'History');
   await expect(page.getByText('No versions yet')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText("You're offline")).toBeVisible();
   await context.setOffline(false);
   await button(page, 'Save version').click();

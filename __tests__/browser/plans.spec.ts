@@ -1,6 +1,6 @@
 import { db, makeAccount, recordOf } from '../stack';
 import { enterLogin, openAs } from './accounts';
-import { button, expect, openAsGuest, test } from './fixtures';
+import { button, expect, goOffline, openAsGuest, test } from './fixtures';
 
 const countOf = async ({ id }) =>
   (await db.collection('dashboards').where('ownerId', '==', id).get()).size;
@@ -72,7 +72,7 @@ test('a purchase that is cancelled, fails, is offline or is slow', async ({
   await setOutcome(page, 'failure');
   await buy.click();
   await expect(page.getByRole('alert')).toContainText("haven't been charged");
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText("You're offline. Reconnect")).toBeVisible();
   await context.setOffline(false);
   expect((await recordOf(user)).plan).toBe('free');
@@ -96,7 +96,7 @@ test('a receipt that did not reach the server is sent on reconnecting', async ({
   );
   await button(page, 'Get Plus').click();
   await expect(page.getByRole('alert')).toContainText('Your purchase is safe');
-  await context.setOffline(true);
+  await goOffline(page);
   await expect(page.getByText("You're offline. Reconnect")).toBeVisible();
   await page.unrouteAll();
   await context.setOffline(false);

@@ -1,6 +1,6 @@
 import { auth, recordOf } from '../stack';
 import { field, openAs, openSettings, signIn } from './accounts';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 
 const radio = (page, name) => page.getByRole('radio', { name });
 
@@ -41,7 +41,7 @@ test('preferences and the name follow the account, and offline changes merge', a
   await field(page, 'Display name').fill(' New   name ');
   await button(page, 'Save name').click();
   await expect(button(page, 'Display name New name')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(page);
   await radio(page, 'Flats').click();
 
   const other = await browser.newPage();

@@ -10,7 +10,7 @@ import {
   sheet,
   titleField,
 } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import { listen } from './listen';
 import { openTool } from './saving';
 
@@ -192,10 +192,10 @@ test('after a downgrade, Share and Publish open Plans, but what is public can be
 });
 
 for (const tool of ['Share', 'Publish']) {
-  test(`${tool} says when it is offline`, async ({ page, context }) => {
+  test(`${tool} says when it is offline`, async ({ page }) => {
     await openAs(page, 'plus');
     await newDashboard(page);
-    await context.setOffline(true);
+    await goOffline(page);
     await openTool(page, tool);
     await expect(page.getByText("You're offline")).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { db, makeAccount } from '../stack';
 import { field, openAs, signIn } from './accounts';
 import { newDashboard, sheet, titleField } from './editor';
-import { button, expect, test } from './fixtures';
+import { button, expect, goOffline, test } from './fixtures';
 import { cloud, idOf, version } from './saving';
 
 const titleOnServer = id =>
@@ -21,7 +21,7 @@ test('check 9: a rename made offline is kept, and reaches the server', async ({
   await button(page, 'Options for Scales').click();
   await button(page, 'Rename').click();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await field(page, 'Title').fill('Scales on a plane');
   await button(page, 'Save').click();
   await expect(button(page, 'Options for Scales on a plane')).toBeVisible();
@@ -50,7 +50,7 @@ test("a guest's work follows them, and a free user gets a conflict's loser back"
   await Promise.all([page.goto(address), other.goto(address)]);
   await expect(cloud(page, 'Saved')).toBeVisible();
   await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await goOffline(page);
   await titleField(page).fill('Earlier');
   await expect(cloud(page, 'Offline')).toBeVisible();
   await page.clock.setSystemTime(Date.now() + 600_000);
