@@ -79,7 +79,7 @@ test('a seventh note fades the oldest out', async ({ page }) => {
   await expect(spots).toHaveCount(7);
   // Once through loads them, so that the second time none has to wait.
   await spots.evaluateAll(all => all.forEach(spot => spot.click()));
-  await page.waitForFunction('ear.notes.length === 7');
+  await page.waitForFunction(() => window.ear.notes.length === 7);
   await ear.forget();
 
   await spots.evaluateAll(async ([first, ...rest]) => {
@@ -145,7 +145,7 @@ test('"Sound is off" at volume 0, until it is turned up', async ({ page }) => {
 
 test('"Sound is off" while the browser blocks audio', async ({ page }) => {
   const ear = await openWith(page, 'Fretboard');
-  await page.waitForFunction('ear.context');
+  await page.waitForFunction(() => window.ear.context);
   await page.evaluate(() => {
     window.ear.context.resume = () => new Promise(() => {});
     return window.ear.context.suspend();
