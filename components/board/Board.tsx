@@ -126,6 +126,7 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
                       sheetSide={panel && freeSideOf(atRest[index])}
                       drag={editable ? drag : undefined}
                       heldBy={widget.id === pull?.id ? pull.handle : undefined}
+                      makesWay={pull !== undefined && widget.id !== pull.id}
                     />
                   )
                 );

@@ -1,13 +1,15 @@
 import { memo, useLayoutEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { useStable } from '../../controls/useStable';
 import type { Box, Point } from '../../drawing/types';
 import { Card } from '../../Elements';
 import type { Pull } from '../../model/gridView';
@@ -20,9 +22,21 @@ import { WidgetCard, type CardProps } from './WidgetCard';
 const GLIDE = { duration: 160 };
 const LEAST_SIDE = 96;
 
+/** A phone animates on its UI thread. A browser spares its main thread only for CSS. */
+const IN_BROWSER = Platform.OS === 'web';
+const CSS_GLIDE = {
+  transitionProperty: 'transform',
+  transitionDuration: GLIDE.duration,
+  transitionTimingFunction: 'ease-in-out',
+} as const;
+
 const { placed, lifted } = StyleSheet.create({
   placed: { position: 'absolute' },
-  lifted: { zIndex: 1, boxShadow: '0 6px 24px #00000080' },
+  lifted: {
+    zIndex: 1,
+    boxShadow: '0 6px 24px #00000080',
+    ...(IN_BROWSER && { willChange: 'transform' }),
+  },
 });
 
 const Border = styled(Card)<{ $marked: boolean }>`
@@ -60,20 +74,26 @@ interface Props extends CardProps, Point {
   /** Absent where cards cannot be moved. */
   drag?: Drag;
   heldBy?: Pull['handle'];
+  /** Another card is held. */
+  makesWay: boolean;
 }
 
 /** A card's place on the board. It glides there without drawing the card again. */
-export const Slot = memo(({ x, y, drag, heldBy, ...card }: Props) => {
+export const Slot = memo(({ x, y, drag, heldBy, makesWay, ...card }: Props) => {
   const { widget, width, height } = card;
   const name = nameOf(widget);
   const box = useSharedValue<Box>({ x, y, width, height });
+  const byCss = !useReducedMotion() && IN_BROWSER && makesWay;
+  const glide = useStable((to: Box) =>
+    box.set(byCss ? to : withTiming({ ...to }, GLIDE)),
+  );
   const mounted = useRef(false);
   useLayoutEffect(() => {
     if (mounted.current && !heldBy) {
-      box.set(withTiming({ x, y, width, height }, GLIDE));
+      glide({ x, y, width, height });
     }
     mounted.current = true;
-  }, [box, heldBy, x, y, width, height]);
+  }, [glide, heldBy, x, y, width, height]);
   const place = useAnimatedStyle(() => {
     const now = box.get();
     return {
@@ -89,7 +109,7 @@ export const Slot = memo(({ x, y, drag, heldBy, ...card }: Props) => {
     <Animated.View
       role="article"
       aria-label={name}
-      style={[placed, heldBy && lifted, place]}
+      style={[placed, heldBy && lifted, byCss && CSS_GLIDE, place]}
     >
       <Border $marked={Boolean(heldBy ?? card.panel)}>
         <WidgetCard
