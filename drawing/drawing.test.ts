@@ -19,6 +19,16 @@ test('markers of one role become one path and one text, over the layer below', (
   ]);
 });
 
+test('labels are joined where the theme gives their paints one colour', () => {
+  const dots = ['root', 'third', 'fifth'].flatMap((role, index) =>
+    marker({ x: 40 * index, y: 20 }, 14, role, 'CEG'[index]),
+  );
+  const texts = palette =>
+    merge(dots, palette).flatMap(({ text }) => text ?? []);
+  expect(texts(palettes.dark)).toEqual(['CEG']);
+  expect(texts(palettes.light)).toEqual(['CG', 'E']);
+});
+
 test('a merged label keeps a position for each character, centred on its point', () => {
   const [{ text, x }] = merge([{ x: 100, y: 0, text: 'F𝄪 m', size: 20 }]);
   expect(text).toHaveLength(3);

@@ -1,4 +1,4 @@
-import type { Paint } from '../Palette';
+import type { Paint, Palette } from '../Palette';
 import { advanceOf, originOf } from './measure';
 import { round } from './paths';
 import { typefaceOf } from './pen';
@@ -29,7 +29,11 @@ function addOutline(groups: Map<string, Merged>, outline: Outline) {
   }
 }
 
-function addLabel(groups: Map<string, Merged>, label: Label) {
+function addLabel(
+  groups: Map<string, Merged>,
+  label: Label,
+  palette?: Palette,
+) {
   const { size, layer = 0, fill = 'ink', weight } = label;
   const typeface = typefaceOf(label);
   const characters = [...label.text];
@@ -39,7 +43,7 @@ function addLabel(groups: Map<string, Merged>, label: Label) {
   // Steady labels go by their text, so that a new colour needs no new layout.
   const byText = `${face} "${label.text}"`;
   const steady = label.steady && (groups.get(byText)?.fill ?? fill) === fill;
-  const shared = steady ? byText : `${face} ${fill}`;
+  const shared = steady ? byText : `${face} ${palette?.[fill] ?? fill}`;
   const id = measured ? shared : `${groups.size}`;
   let group = groups.get(id);
   if (!group || 'd' in group) {
@@ -58,14 +62,17 @@ function addLabel(groups: Map<string, Merged>, label: Label) {
   }
 }
 
-/** Joins shapes of one style, in painting order. On a phone each result is a native view. */
-export function merge(shapes: readonly Shape[]): Merged[] {
+/**
+ * Joins shapes of one style, in painting order. On a phone each result is a native view.
+ * With a palette, labels whose paints come out as one colour are joined too.
+ */
+export function merge(shapes: readonly Shape[], palette?: Palette): Merged[] {
   const groups = new Map<string, Merged>();
   for (const shape of shapes) {
     if ('d' in shape) {
       addOutline(groups, shape);
     } else if (shape.text) {
-      addLabel(groups, shape);
+      addLabel(groups, shape, palette);
     }
   }
   return [...groups.values()].sort((a, b) => a.order - b.order);

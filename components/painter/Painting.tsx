@@ -26,6 +26,8 @@ const element = (shape: Merged, palette: Palette) =>
       fill={palette[shape.fill]}
       fontFamily={shape.typeface}
       fontSize={shape.size}
+      // Android would shift each placed glyph by its kerning with the next.
+      kerning={shape.x.length > 1 ? '0' : undefined}
     >
       {shape.text}
     </KeptText>
@@ -54,7 +56,7 @@ export const Painting = memo(({ picture, within }: Props) => {
           height={size.height}
           viewBox={`0 ${top} ${width} ${height}`}
         >
-          {merge(shapes).map(shape => element(shape, theme))}
+          {merge(shapes, theme).map(shape => element(shape, theme))}
         </Svg>
       );
     },
