@@ -1,6 +1,7 @@
 import {
   useEffect,
   useLayoutEffect,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -44,12 +45,43 @@ interface Props<Item> extends ListParts {
   subject?: string;
   /** Tiles without state can go by their place, and are then reused for other items. */
   keyOf: (item: Item, place: number) => string;
+  /** While it stays the same, a list that grows leaves its earlier tiles alone. */
   renderTile: (item: Item, width: number) => ReactElement;
+  /** Surer than `onEndReached`, which is missed if scrolling ends before the last row is drawn. */
+  onLastDrawn?: () => void;
+}
+
+interface CellProps<Item> extends Pick<Props<Item>, 'renderTile'> {
+  item: Item;
+  columns: number;
+  width: number;
+  onDrawn?: () => void;
+}
+
+function Cell<Item>(props: CellProps<Item>) {
+  const { item, columns, width, renderTile, onDrawn } = props;
+  useEffect(() => onDrawn?.(), [onDrawn]);
+  return useMemo(
+    () => (
+      <View style={{ width: `${100 / columns}%` }}>
+        {renderTile(item, width)}
+      </View>
+    ),
+    [item, columns, width, renderTile],
+  );
 }
 
 /** A long list that uses the width that it has, and draws only what is near the screen. */
 export function TileList<Item>(props: Props<Item>) {
-  const { sections, tileWidth, subject, keyOf, renderTile, ...parts } = props;
+  const {
+    sections,
+    tileWidth,
+    subject,
+    keyOf,
+    renderTile,
+    onLastDrawn,
+    ...parts
+  } = props;
   const frame = useRef<View>(null);
   const list = useRef<SectionList<Item[], { title?: string }>>(null);
   const paddingBottom = useSafeAreaInsets().bottom;
@@ -66,6 +98,7 @@ export function TileList<Item>(props: Props<Item>) {
 
   const columns = Math.max(1, Math.floor(room / tileWidth));
   const width = Math.floor(room / columns);
+  const last = sections.at(-1)?.items.at(-1);
   const rows = sections
     .filter(({ items }) => items.length > 0)
     .map(({ title, items }) => ({
@@ -102,12 +135,11 @@ export function TileList<Item>(props: Props<Item>) {
           renderItem={({ item: row }) => (
             <Tiles>
               {row.map((item, place) => (
-                <View
+                <Cell
                   key={keyOf(item, place)}
-                  style={{ width: `${100 / columns}%` }}
-                >
-                  {renderTile(item, width)}
-                </View>
+                  {...{ item, columns, width, renderTile }}
+                  onDrawn={item === last ? onLastDrawn : undefined}
+                />
               ))}
             </Tiles>
           )}

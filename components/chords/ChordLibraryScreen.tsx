@@ -4,6 +4,7 @@ import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { Screen } from '../../controls/Screen';
 import { SearchField } from '../../controls/SearchField';
+import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
 import { useCramped, useWindow } from '../../controls/useWindow';
 import { Line } from '../../Elements';
@@ -26,8 +27,9 @@ function Library() {
   const [filters, setFilters] = useState<Filters>({});
   const [refining, setRefining] = useState(false);
 
-  const onChange = (change: Filters) =>
-    setFilters(now => ({ ...now, ...change }));
+  const onChange = useStable((change: Filters) =>
+    setFilters(now => ({ ...now, ...change })),
+  );
   const filtering = { instrument, filters, onChange };
   function switchTo(other: Instrument) {
     if (other !== instrument) {

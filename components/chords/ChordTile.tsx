@@ -1,4 +1,4 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { Detail, Heading, Touch } from '../../Elements';
 import { parseChord } from '../../theory/chords';
@@ -43,12 +43,10 @@ interface Props {
   leftHanded: boolean;
   chosen?: boolean;
   onPress: (voicing: Voicing) => void;
-  onDrawn?: () => void;
 }
 
 export const ChordTile = memo(
-  ({ voicing, width, leftHanded, chosen, onPress, onDrawn }: Props) => {
-    useEffect(() => onDrawn?.(), [onDrawn]);
+  ({ voicing, width, leftHanded, chosen, onPress }: Props) => {
     const chord = parseChord(voicing.name)!;
     const symbol = soundingSymbol(chord, voicing) ?? chord.symbol;
     const traits = traitsOf(voicing).join(', ');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useViewpoint } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Toggle } from '../../controls/Toggle';
@@ -9,7 +10,8 @@ const STARTING_STRINGS = [6, 5, 4];
 const IN_SHEET = ['root', 'family', 'quality', 'form', 'topNote'] as const;
 
 /** The everyday filters, and a way out of each of the others that is on. */
-export function FilterBar({ instrument, filters, onChange }: FilterProps) {
+export const FilterBar = memo((props: FilterProps) => {
+  const { instrument, filters, onChange } = props;
   const names = filterNames(filters, useViewpoint().accidentals);
   const toggle = (name: 'open' | 'triads') => (
     <Toggle
@@ -52,4 +54,4 @@ export function FilterBar({ instrument, filters, onChange }: FilterProps) {
       ))}
     </Line>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { useCallback, type ComponentProps } from 'react';
 import styled from 'styled-components/native';
 import { useViewpoint } from '../../contexts/session';
 import { TileList } from '../../controls/TileList';
@@ -23,34 +23,28 @@ interface Props extends Omit<ListProps, 'tileWidth' | 'keyOf' | 'renderTile'> {
   instrument: Instrument;
   chosen?: Voicing;
   onPress: (voicing: Voicing) => void;
-  /** Surer than `onEndReached`, which is missed if scrolling ends before the last row is drawn. */
-  onLastDrawn?: () => void;
 }
 
-export function VoicingList({
-  instrument,
-  chosen,
-  onPress,
-  onLastDrawn,
-  ...list
-}: Props) {
+export function VoicingList({ instrument, chosen, onPress, ...list }: Props) {
   const { leftHanded } = useViewpoint();
-  const last = list.sections.at(-1)?.items.at(-1);
   const press = useStable(onPress);
+  const renderTile = useCallback(
+    (voicing: Voicing, width: number) => (
+      <ChordTile
+        {...{ voicing, width, leftHanded }}
+        chosen={voicing.id === chosen?.id}
+        onPress={press}
+      />
+    ),
+    [leftHanded, chosen?.id, press],
+  );
   return (
     <Inset>
       <TileList
         tileWidth={TILE_SIZES[instrument].width * (useWide() ? 1.3 : 1)}
         initialNumToRender={3}
         keyOf={(_, place) => String(place)}
-        renderTile={(voicing, width) => (
-          <ChordTile
-            {...{ voicing, width, leftHanded }}
-            chosen={voicing.id === chosen?.id}
-            onPress={press}
-            onDrawn={voicing === last ? onLastDrawn : undefined}
-          />
-        )}
+        renderTile={renderTile}
         ListHeaderComponent={<TopGap />}
         {...list}
       />
