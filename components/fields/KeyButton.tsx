@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch, useGlobalKey } from '../../contexts/draft';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../controls/Sheet';
@@ -11,11 +11,19 @@ import { KeyChooser } from './KeyChooser';
 const BESIDE_NAME = 230;
 const ICON_WIDTH = 32;
 
+function GlobalKeyChooser() {
+  const dispatch = useDispatch();
+  return (
+    <KeyChooser
+      value={useGlobalKey()}
+      onChange={key => dispatch({ type: 'setKey', key })}
+    />
+  );
+}
+
 /** Shows the open dashboard's key, and opens the chooser. */
 export function KeyButton({ grow }: { grow?: boolean }) {
-  const key = useGlobalKey();
-  const dispatch = useDispatch();
-  const name = keyName(key);
+  const name = keyName(useGlobalKey());
   const { width, fontScale } = useWindow();
   const fit = (lines: string[], icons: number) =>
     lines.every(
@@ -25,6 +33,14 @@ export function KeyButton({ grow }: { grow?: boolean }) {
     );
   const words = name.split(' ');
   const [choosing, setChoosing] = useState(false);
+  const sheet = useMemo(
+    () => (
+      <Sheet title="Key and scale" low onClose={() => setChoosing(false)}>
+        <GlobalKeyChooser />
+      </Sheet>
+    ),
+    [],
+  );
   return (
     <>
       <Button
@@ -36,14 +52,7 @@ export function KeyButton({ grow }: { grow?: boolean }) {
         grow={grow}
         onPress={() => setChoosing(true)}
       />
-      {choosing && (
-        <Sheet title="Key and scale" low onClose={() => setChoosing(false)}>
-          <KeyChooser
-            value={key}
-            onChange={chosen => dispatch({ type: 'setKey', key: chosen })}
-          />
-        </Sheet>
-      )}
+      {choosing && sheet}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import styled from 'styled-components/native';
 import { usePlan } from '../../contexts/session';
-import { useSummaries } from '../../contexts/shelf';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
 import { onDemand } from '../../controls/onDemand';
@@ -25,6 +24,7 @@ import { DashboardMenu } from './DashboardMenu';
 import { DashboardRow } from './DashboardRow';
 import { useCreate } from './useCreate';
 import { useOwnRows, useStarterRows } from './useRows';
+import { useShownSummaries } from './useShownSummaries';
 
 const BuildWatch = onDemand(() => import('../ai/BuildWatch'), {
   waiting: null,
@@ -46,7 +46,7 @@ export function HomeScreen() {
   useWelcome();
   const navigation = useNavigation();
   const wide = useWide();
-  const summaries = useSummaries();
+  const summaries = useShownSummaries();
   const create = useCreate();
   const gate = useGate();
   const plan = usePlan();
@@ -57,7 +57,7 @@ export function HomeScreen() {
   const [menuId, setMenuId] = useState<string>();
 
   const wanted = useDeferredValue(search);
-  const own = useOwnRows(order, setMenuId);
+  const own = useOwnRows(summaries, order, setMenuId);
   const sections = [
     { items: own ?? [] },
     { title: 'Shared with me', items: useSharedRows() },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useSummaries } from '../../contexts/shelf';
 import { counted, whenText } from '../../controls/words';
 import { starterCover, STARTERS } from '../../model/starters';
 import type { Summary } from '../../services/shelf/types';
@@ -16,9 +15,12 @@ const warningOf = ({ damaged, locked }: Summary) =>
   damaged ? "Damaged: it can't be opened" : locked && 'Read-only';
 
 /** Nothing until the store has been read. */
-export function useOwnRows(order: Order, onMenu: (id: string) => void) {
+export function useOwnRows(
+  summaries: Summary[] | undefined,
+  order: Order,
+  onMenu: (id: string) => void,
+) {
   const navigation = useNavigation();
-  const summaries = useSummaries();
   return useMemo(
     () =>
       summaries
