@@ -1,6 +1,8 @@
 const phoneProject = require('./__tests__/phone/project');
 
 module.exports = {
+  // A mounted app has no way to stop its timers, since a phone just ends it.
+  forceExit: true,
   testTimeout: 300_000,
   projects: [
     {

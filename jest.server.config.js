@@ -5,6 +5,8 @@ module.exports = {
   globalTeardown: '<rootDir>/__tests__/server/stopStack.ts',
   // The nightly job works on every account, so no two files run at once.
   maxWorkers: 1,
+  // A mounted app has no way to stop its timers, since a phone just ends it.
+  forceExit: true,
   testTimeout: 300_000,
   projects: [
     {
