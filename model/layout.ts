@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { wholeNumber } from '../widgets/fields';
 import { keySchema } from '../widgets/schemas';
 import type { Content, Widget } from './content';
 import { fromJson } from './json';
@@ -19,18 +20,16 @@ export const DAMAGED =
 export const TOO_NEW =
   'This dashboard was saved by a newer Tonequilt. Update the app to open it.';
 
-const between = (min: number, max: number) =>
-  z.int().check(z.gte(min), z.lte(max));
 const name = z.string().check(z.minLength(1), z.maxLength(64));
 
 const widgetSchema = z
   .looseObject({
     id: name,
     type: name,
-    x: between(0, COLUMNS - 1),
-    y: between(0, LOWEST),
-    w: between(1, COLUMNS),
-    h: between(1, TALLEST),
+    x: wholeNumber({ min: 0, max: COLUMNS - 1 }),
+    y: wholeNumber({ min: 0, max: LOWEST }),
+    w: wholeNumber({ min: 1, max: COLUMNS }),
+    h: wholeNumber({ min: 1, max: TALLEST }),
     followGlobal: z.boolean(),
     key: z.optional(keySchema),
     caption: z.optional(z.string().check(z.maxLength(LIMITS.caption))),
