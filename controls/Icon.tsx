@@ -1,4 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import glyphs from '../assets/fonts/icons.json';
 import type { Paint } from '../Palette';
@@ -17,6 +18,6 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the name. */
-export function Icon({ name, tone = 'ink', size = 24 }: Props) {
-  return <Glyph aria-hidden name={name} size={size} color={useTheme()[tone]} />;
-}
+export const Icon = memo(({ name, tone = 'ink', size = 24 }: Props) => (
+  <Glyph aria-hidden name={name} size={size} color={useTheme()[tone]} />
+));

@@ -35,7 +35,9 @@ export function onDemand<Props extends object>(
     const Loaded = useWatch(loaded);
     const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
-      lastWanted = load().catch(setFailure);
+      if (!loaded.get()) {
+        lastWanted = load().catch(setFailure);
+      }
     }, []);
     if (failure) {
       throw new Refusal(NOT_LOADED, { cause: failure });

@@ -18,14 +18,21 @@ export interface Lettering {
 /** `id` stays the same from one drawing to the next, so that elements are reused. */
 export type Merged = (Outline | Lettering) & { id: string; order: number };
 
-function addOutline(groups: Map<string, Merged>, outline: Outline) {
-  const { layer = 0, fill, stroke, width, dashed, opacity } = outline;
-  const id = `${layer} ${fill} ${stroke} ${width} ${dashed} ${opacity}`;
+const OVER_OUTLINES = 0.5;
+
+function addOutline(
+  groups: Map<string, Merged>,
+  outline: Outline,
+  colour: string | undefined = outline.fill,
+) {
+  const { d, layer = 0, fill, stroke, width, dashed, opacity } = outline;
+  const id = `${layer} ${colour} ${stroke} ${width} ${dashed} ${opacity}`;
   const group = groups.get(id);
   if (group && 'd' in group) {
-    group.d += outline.d;
+    group.d += d;
   } else {
-    groups.set(id, { ...outline, id, order: layer });
+    const order = layer;
+    groups.set(id, { id, order, d, fill, stroke, width, dashed, opacity });
   }
 }
 
@@ -47,7 +54,7 @@ function addLabel(
   const id = measured ? shared : `${groups.size}`;
   let group = groups.get(id);
   if (!group || 'd' in group) {
-    const order = layer + 0.5;
+    const order = layer + OVER_OUTLINES;
     group = { id, order, text: '', x: [], y: [], size, fill, typeface };
     groups.set(id, group);
   }
@@ -65,14 +72,26 @@ function addLabel(
 /**
  * Joins shapes of one style, in painting order. On a phone each result is a native view.
  * With a palette, labels whose paints come out as one colour are joined too.
+ * A label for which `trace` gives path data becomes an outline.
  */
-export function merge(shapes: readonly Shape[], palette?: Palette): Merged[] {
+export function merge(
+  shapes: readonly Shape[],
+  palette?: Palette,
+  trace?: (label: Label) => string | undefined,
+): Merged[] {
   const groups = new Map<string, Merged>();
   for (const shape of shapes) {
     if ('d' in shape) {
       addOutline(groups, shape);
     } else if (shape.text) {
-      addLabel(groups, shape, palette);
+      const { layer = 0, fill = 'ink' } = shape;
+      const d = trace?.(shape);
+      if (d) {
+        const traced = { d, fill, layer: layer + OVER_OUTLINES };
+        addOutline(groups, traced, palette?.[fill]);
+      } else {
+        addLabel(groups, shape, palette);
+      }
     }
   }
   return [...groups.values()].sort((a, b) => a.order - b.order);

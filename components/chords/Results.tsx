@@ -7,9 +7,7 @@ import type { FilterProps } from './FilterSheet';
 import { FilteredOut, Unreadable } from './NoChords';
 import { searchChords } from './search';
 import { usePages } from './usePages';
-import { VoicingList } from './VoicingList';
-
-const PAGE = 24;
+import { useScreenful, VoicingList } from './VoicingList';
 
 interface Props extends FilterProps {
   search: string;
@@ -30,7 +28,7 @@ export function Results({ search, onSearch, ...filtering }: Props) {
       () => browse(instrument, symbols, filters),
       [instrument, symbols, filters],
     ),
-    PAGE,
+    useScreenful(instrument).tiles,
   );
   const nothing =
     symbols.length > 0 ? (
@@ -43,7 +41,7 @@ export function Results({ search, onSearch, ...filtering }: Props) {
       instrument={instrument}
       sections={[{ items }]}
       subject={JSON.stringify([instrument, search, filters])}
-      onLastDrawn={more}
+      onWantsMore={more}
       onPress={({ id }) =>
         navigation.navigate('Chord', { instrument, voicing: id })
       }

@@ -1,8 +1,13 @@
-import { useEffect, useMemo, useReducer } from 'react';
-import { useStable } from '../../controls/useStable';
+import {
+  startTransition,
+  useEffect,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 
-/** Work stops after this long, and after the first few items, so that a frame can be drawn. */
-const SLICE = { ms: 8, firstItems: 6 };
+/** Work stops after this long, so that a frame can be drawn. */
+const SLICE_MS = 8;
 
 function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
   const pager = {
@@ -11,16 +16,14 @@ function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
     done: false,
     isShort: () => !pager.done && pager.items.length < pager.wanted,
     work() {
-      const until = performance.now() + SLICE.ms;
-      const enough = pager.items.length > 0 ? pager.wanted : SLICE.firstItems;
-      while (
-        !pager.done &&
-        pager.items.length < enough &&
-        performance.now() < until
-      ) {
+      const until = performance.now() + SLICE_MS;
+      pager.items = [...pager.items];
+      while (pager.isShort() && performance.now() < until) {
         const { value, done = false } = steps.next();
         pager.done = done;
-        pager.items = pager.items.concat(value ?? []);
+        if (value) {
+          pager.items.push(value);
+        }
       }
     },
   };
@@ -28,25 +31,29 @@ function pagerOf<Item>(steps: Iterator<Item | undefined>, size: number) {
   return pager;
 }
 
-/** Takes a page at a time from a slow source, without holding up the screen. */
+/** Takes a page at a time from a slow source, without holding up the screen. `more` is absent while it works. */
 export function usePages<Item>(
   source: () => Iterator<Item | undefined>,
   size: number,
 ) {
-  const pager = useMemo(() => pagerOf(source(), size), [source, size]);
+  // Another size must not start it again.
+  const [first] = useState(size);
+  const pager = useMemo(() => pagerOf(source(), first), [source, first]);
   const [, refresh] = useReducer((count: number) => count + 1, 0);
+  const { items, done } = pager;
+  const working = pager.isShort();
   useEffect(() => {
-    if (pager.isShort()) {
+    if (working) {
       const timer = setTimeout(() => {
         pager.work();
-        refresh();
+        startTransition(refresh);
       });
       return () => clearTimeout(timer);
     }
   });
-  const more = useStable(() => {
-    pager.wanted = pager.items.length + size;
-    refresh();
-  });
-  return { items: pager.items, done: pager.done, more };
+  function more() {
+    pager.wanted = items.length + size;
+    startTransition(refresh);
+  }
+  return { items, done, more: done || working ? undefined : more };
 }

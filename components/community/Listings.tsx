@@ -3,8 +3,10 @@ import { useOnline } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { Empty, Loading } from '../../controls/States';
 import { TileList } from '../../controls/TileList';
+import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
 import { Stack } from '../../Elements';
+import type { Listing } from '../../model/community/card';
 import type { Search } from '../../model/community/search';
 import { Awaiting } from './Awaiting';
 import { Failure } from './Failure';
@@ -32,13 +34,18 @@ const noneYet = (
   />
 );
 
+const cardOf = (listing: Listing, width: number) => (
+  <ListingCard listing={listing} width={width} />
+);
+
 export function Listings({ search }: { search: Search }) {
   const { listings, subject, pages, awaited } = useListings(search);
   const tileWidth = useWide() ? 280 : 380;
+  const more = useStable(() => pages.fetchNextPage({ cancelRefetch: false }));
   if (!useOnline() || !listings) {
     return <Awaiting query={awaited} name="Community" />;
   }
-  const more = () => pages.fetchNextPage({ cancelRefetch: false });
+  const hasMore = pages.hasNextPage && !pages.isFetching && !pages.error;
   const none = search.text.trim() || search.tag ? noMatch : noneYet;
   const empty = pages.isPlaceholderData ? <Loading /> : none;
   const footer = (
@@ -54,11 +61,8 @@ export function Listings({ search }: { search: Search }) {
       sections={[{ items: listings }]}
       subject={subject}
       tileWidth={tileWidth}
-      keyOf={({ id }) => id}
-      renderTile={(listing, width) => (
-        <ListingCard listing={listing} width={width} />
-      )}
-      onEndReached={() => pages.hasNextPage && !pages.error && more()}
+      renderTile={cardOf}
+      onWantsMore={hasMore ? more : undefined}
       ListEmptyComponent={pages.hasNextPage ? null : empty}
       ListFooterComponent={footer}
     />

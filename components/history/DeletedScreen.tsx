@@ -82,7 +82,6 @@ export default function DeletedScreen() {
       <TileList
         sections={[{ items: deleted ?? [] }]}
         tileWidth={380}
-        keyOf={({ id }) => id}
         ListEmptyComponent={deleted ? nothing : <Loading />}
         renderTile={summary => <DeletedRow summary={summary} />}
       />

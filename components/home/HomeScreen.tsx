@@ -21,7 +21,7 @@ import { useGate } from '../plans/useGate';
 import { CloudButton } from '../sync/CloudButton';
 import { matching, ORDERS, type Order } from './arrange';
 import { DashboardMenu } from './DashboardMenu';
-import { DashboardRow } from './DashboardRow';
+import { DashboardRow, type Row } from './DashboardRow';
 import { useCreate } from './useCreate';
 import { useOwnRows, useStarterRows } from './useRows';
 import { useShownSummaries } from './useShownSummaries';
@@ -41,6 +41,8 @@ const ORDER_OPTIONS = (Object.keys(ORDERS) as Order[]).map(value => ({
 const Footer = styled(Line)`
   padding: 8px 16px 16px;
 `;
+
+const tileOf = (row: Row) => <DashboardRow {...row} />;
 
 export function HomeScreen() {
   useWelcome();
@@ -154,8 +156,7 @@ export function HomeScreen() {
       <TileList
         sections={own ? sections : []}
         tileWidth={380}
-        keyOf={({ id }) => id}
-        renderTile={row => <DashboardRow {...row} />}
+        renderTile={tileOf}
         ListHeaderComponent={
           own?.length === 0 && !wanted.trim() ? noneYet : null
         }

@@ -31,6 +31,7 @@ export default function Miniature({ cover, blank, width, height }: Props) {
   );
   return (
     <Painting
+      traced
       picture={picture}
       within={{ width: width - 4, height: height - 4 }}
     />

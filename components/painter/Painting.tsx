@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { bandsOf } from '../../drawing/bands';
+import { outlineOf } from '../../drawing/glyphs';
 import { merge, type Merged } from '../../drawing/merge';
 import { penAttributes } from '../../drawing/pen';
 import type { Picture, Size } from '../../drawing/types';
@@ -37,12 +38,15 @@ interface Props {
   picture: Picture;
   /** The room to scale it into. Its own size unless given. */
   within?: Size;
+  /** Note names and numbers are drawn as outlines, which a long list lays out much sooner than text. */
+  traced?: boolean;
 }
 
 /** Shows a picture in the current theme. */
-export const Painting = memo(({ picture, within }: Props) => {
+export const Painting = memo(({ picture, within, traced }: Props) => {
   const theme = useTheme();
   const { width } = picture;
+  const trace = traced ? outlineOf : undefined;
   return bandsOf(picture, within ? Infinity : BAND_HEIGHT).map(
     ({ top, height, shapes }) => {
       const size = within ?? { width, height };
@@ -56,7 +60,7 @@ export const Painting = memo(({ picture, within }: Props) => {
           height={size.height}
           viewBox={`0 ${top} ${width} ${height}`}
         >
-          {merge(shapes, theme).map(shape => element(shape, theme))}
+          {merge(shapes, theme, trace).map(shape => element(shape, theme))}
         </Svg>
       );
     },

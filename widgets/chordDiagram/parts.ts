@@ -24,7 +24,8 @@ export type Reshape = (shape: HandShape) => Partial<ChordConfig>;
 /** What differs between the guitar's and the piano's chord diagrams. */
 export interface Parts<Played extends Voicing = Voicing> {
   instrument: Played['instrument'];
-  figure(subject: Subject<Played>, room: Size): Figure;
+  /** `from` is the x at which its room starts, for a row of figures in one picture. */
+  figure(subject: Subject<Played>, room: Size, from?: number): Figure;
   editor: {
     hint: string;
     height: number;

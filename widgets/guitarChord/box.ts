@@ -19,7 +19,7 @@ const LEAST_FRETS = 4;
 /** Where things stand in a chord box. Strings count from 0, the thickest. */
 export function layOut(
   frets: Span,
-  { width, height }: Size,
+  { width, height, from = 0 }: Size & { from?: number },
   leftHanded: boolean,
   squat = 1.1,
 ) {
@@ -28,7 +28,7 @@ export function layOut(
   const step = Math.min(gap * 1.3, (height - gap * (HEAD + FOOT)) / rows);
   const top = (height - rows * step + gap * (HEAD - FOOT)) / 2;
   const at = (string: number, fret: number): Point => ({
-    x: width / 2 + (string - 2.5) * (leftHanded ? -gap : gap),
+    x: from + width / 2 + (string - 2.5) * (leftHanded ? -gap : gap),
     y: fret > 0 ? top + (fret - frets[0] + 0.5) * step : top - gap * 0.66,
   });
   const radius = Math.min(gap, step) * 0.44;
@@ -166,13 +166,17 @@ export function drawBox(
 }
 
 /** Four frets or as many as the shape needs, from the nut if it lies there. */
-export function chordBox(subject: Subject<GuitarVoicing>, room: Size) {
+export function chordBox(
+  subject: Subject<GuitarVoicing>,
+  room: Size,
+  from = 0,
+) {
   const { low, high } = heldRange(subject.voicing.frets);
   const first = high <= LEAST_FRETS ? 1 : low;
   const last = Math.max(high, first + LEAST_FRETS - 1);
   const squat = (1.1 * LEAST_FRETS) / Math.min(last - first + 1, 6);
   return drawBox(
     subject,
-    layOut([first, last], room, subject.leftHanded, squat),
+    layOut([first, last], { ...room, from }, subject.leftHanded, squat),
   );
 }

@@ -110,7 +110,11 @@ function row(subject: Subject<PianoVoicing>, notes: number[], room: Box) {
 }
 
 /** A voicing on the keys. In a narrow card each hand has its own keyboard, the right above the left. */
-export function chordKeys(subject: Subject<PianoVoicing>, room: Size): Figure {
+export function chordKeys(
+  subject: Subject<PianoVoicing>,
+  room: Size,
+  from = 0,
+): Figure {
   const { notes, left } = subject.voicing;
   const width = room.width - 2 * MARGIN;
   const isCramped =
@@ -123,7 +127,7 @@ export function chordKeys(subject: Subject<PianoVoicing>, room: Size): Figure {
   const height = (room.height - MARGIN / 2) / parts.length;
   const rows = parts.map((part, index) =>
     row(subject, part, {
-      x: MARGIN,
+      x: from + MARGIN,
       y: MARGIN / 2 + index * height,
       width,
       height,
