@@ -10,7 +10,7 @@ import {
 import { v4 as newId } from 'uuid';
 import { BLANK, type Content } from '../model/content';
 import { draftReducer, startDraft, type DraftAction } from '../reducers/draft';
-import { watchable } from '../services/watchable';
+import { derived, watchable } from '../services/watchable';
 import type { Seed } from '../widgets/kind';
 import { usePicked, useServices, useWatch } from './services';
 
@@ -18,7 +18,7 @@ function createStore(base: Content) {
   const draft = watchable(startDraft(base));
   const dispatch = (action: DraftAction) =>
     draft.set(draftReducer(draft.get(), action));
-  return { draft, dispatch };
+  return { draft, dispatch, key: derived(draft, ({ content }) => content.key) };
 }
 
 // Its value never changes, or React would search every card's views at each edit.
@@ -31,6 +31,9 @@ export const useContent = <Part extends keyof Content>(part: Part) =>
   usePicked(use(StoreContext).draft, ({ content }) => content[part]);
 
 export const useGlobalKey = () => useContent('key');
+
+/** The dashboard's key for a card, of which only the parts that show it are to render. */
+export const useWatchableKey = () => use(StoreContext).key;
 
 /** Never causes a render, so cards use it and not the draft itself. */
 export const useDispatch = () => use(StoreContext).dispatch;

@@ -38,8 +38,10 @@ export const BLANK: Content = {
   widgets: [],
 };
 
-export const keyOf = (widget: Widget, globalKey: Key) =>
-  widget.followGlobal ? globalKey : (widget.key ?? globalKey);
+export const keyOf = (
+  widget: Pick<Widget, 'followGlobal' | 'key'>,
+  globalKey: Key,
+) => (widget.followGlobal ? globalKey : (widget.key ?? globalKey));
 
 export const inReadingOrder = <T extends Cell>(cells: readonly T[]) =>
   [...cells].sort((a, b) => a.y - b.y || a.x - b.x);

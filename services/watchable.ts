@@ -27,3 +27,21 @@ export function watchable<T>(initial: T): Settable<T> {
     },
   };
 }
+
+/** Worked out from another when it is asked for, and once for each of that one's values. */
+export function derived<From, To>(
+  { get, subscribe }: Watchable<From>,
+  compute: (from: From) => To,
+): Watchable<To> {
+  let last: { from: From; to: To } | undefined;
+  return {
+    subscribe,
+    get() {
+      const from = get();
+      if (!last || last.from !== from) {
+        last = { from, to: compute(from) };
+      }
+      return last.to;
+    },
+  };
+}

@@ -7,15 +7,18 @@ import {
 } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
+import { usePicked } from '../../contexts/services';
 import { Callout } from '../../controls/Callout';
 import type { Size } from '../../drawing/types';
 import { Detail } from '../../Elements';
+import { derived } from '../../services/watchable';
 import type { WidgetType } from '../../widgets';
+import type { Frame } from '../../widgets/kind';
 import { nativeBodies } from '../lessons/nativeBodies';
 import { CardHeader, HEADER_HEIGHT } from './CardHeader';
 import { useBoard, type LiveWidget } from './context';
 import { BORDER, DrawingWindow, overflows } from './DrawingWindow';
-import { useReadyNotes } from './useReadyNotes';
+import { ReadyNotes } from './ReadyNotes';
 
 const ONE_LINE_CAPTION = 27;
 
@@ -72,29 +75,27 @@ export function CardFace(props: Props) {
   // A drawing is given the room that the layout stores, or growing would change what it needs.
   const given = Math.max(HEADER_HEIGHT, height - grown);
   const NativeBody = nativeBodies[widget.type as WidgetType];
-  const drawing = useMemo(
+  const heading = useMemo(
     () =>
-      NativeBody
-        ? undefined
-        : kind.draw(config, scene, {
-            width,
-            height: given,
-            use: 'screen',
-            editable,
-          }),
-    [NativeBody, kind, config, scene, width, given, editable],
-  );
-  const { title, detail, silent } = useMemo(
-    () => ({
-      ...kind.heading(config, scene),
-      silent: kind.isSilent?.(config, scene),
-    }),
+      derived(scene, now => ({
+        ...kind.heading(config, now),
+        silent: kind.isSilent?.(config, now),
+      })),
     [kind, config, scene],
   );
-  useReadyNotes(onScreen ? drawing : undefined);
+  const drawing = useMemo(() => {
+    const frame: Frame = { width, height: given, use: 'screen', editable };
+    return NativeBody
+      ? undefined
+      : derived(scene, now => ({
+          ...kind.draw(config, now, frame),
+          label: heading.get().title,
+        }));
+  }, [NativeBody, kind, config, scene, heading, width, given, editable]);
+  const bodyScene = usePicked(scene, now => NativeBody && now);
 
   const [textHeight, setTextHeight] = useState(0);
-  const whole = drawing?.height ?? textHeight;
+  const whole = usePicked(scene, () => drawing?.get().height) ?? textHeight;
   const needed = overflows(whole, given) ? whole + chrome + 2 * BORDER : 0;
   useLayoutEffect(() => {
     if (!fullScreen) {
@@ -102,26 +103,24 @@ export function CardFace(props: Props) {
     }
   }, [need, id, needed, fullScreen]);
 
-  const swipes = drawing && overflows(drawing.width, width);
+  const swipes = usePicked(scene, () =>
+    overflows(drawing?.get().width ?? 0, width),
+  );
   const body = { width, height, onAction: act };
   return (
     <>
       <CardHeader
-        {...{ title, width, fullScreen, helping }}
-        live={silent ? { ...live, togglePlay: undefined } : live}
-        detail={[detail, swipes && 'swipe'].filter(Boolean).join(' · ')}
+        {...{ live, heading, swipes, width, fullScreen, helping }}
         onHelp={toggleHelp}
         onLayout={measureHeader}
       />
       <Well>
-        {drawing && (
-          <DrawingWindow {...body} label={title} drawing={drawing} owner={id} />
-        )}
-        {NativeBody && (
+        {drawing && <DrawingWindow {...body} drawing={drawing} owner={id} />}
+        {NativeBody && bodyScene && (
           <NativeBody
             {...body}
             config={config}
-            scene={scene}
+            scene={bodyScene}
             editable={editable}
             onHeight={setTextHeight}
           />
@@ -133,6 +132,7 @@ export function CardFace(props: Props) {
         )}
       </Well>
       {caption ? <Caption onLayout={measureCaption}>{caption}</Caption> : null}
+      {drawing && onScreen && <ReadyNotes drawing={drawing} />}
     </>
   );
 }

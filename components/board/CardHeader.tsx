@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
+import { usePicked, useWatch } from '../../contexts/services';
 import { Icon, type IconName } from '../../controls/Icon';
 import { useStable } from '../../controls/useStable';
 import { useWindow } from '../../controls/useWindow';
 import { textWidth } from '../../drawing/measure';
 import { Body, Detail, Touch, TOUCH_SIZE } from '../../Elements';
 import type { Paint } from '../../Palette';
+import type { Watchable } from '../../services/watchable';
 import { useBoard, type LiveWidget } from './context';
 
 export const HEADER_HEIGHT = TOUCH_SIZE;
@@ -65,10 +67,30 @@ const HeaderButton = memo((props: ButtonProps) => (
   </Square>
 ));
 
-interface Props {
+interface NameProps {
+  heading: Watchable<{ title: string; detail?: string; silent?: boolean }>;
+  /** The drawing is wider than its card. */
+  swipes: boolean;
+}
+
+function CardName(props: NameProps & { opens: string; onPress: () => void }) {
+  const { heading, swipes, opens, onPress } = props;
+  const { title, detail: own } = useWatch(heading);
+  const detail = [own, swipes && 'swipe'].filter(Boolean).join(' · ');
+  return (
+    <Name
+      role="button"
+      aria-label={`${`${title} ${detail}`.trim()}: ${opens.toLowerCase()}`}
+      onPress={onPress}
+    >
+      <CardTitle>{title}</CardTitle>
+      {detail ? <Detail numberOfLines={1}>{detail}</Detail> : null}
+    </Name>
+  );
+}
+
+interface Props extends NameProps {
   live: LiveWidget;
-  title: string;
-  detail: string;
   width: number;
   fullScreen?: boolean;
   helping: boolean;
@@ -77,7 +99,7 @@ interface Props {
 }
 
 export function CardHeader(props: Props) {
-  const { live, title, detail, width, fullScreen, helping } = props;
+  const { live, heading, swipes, width, fullScreen, helping } = props;
   const { widget, playing, togglePlay } = live;
   const { editable, openPanel } = useBoard();
   const { fontScale } = useWindow();
@@ -90,24 +112,24 @@ export function CardHeader(props: Props) {
   const withHelp = width >= ROOM_FOR.help || helping || fullScreen;
   const withFullScreen = width >= ROOM_FOR.fullScreen || fullScreen;
   // The title opens the sheet too, so that button gives way to it.
-  const titleWidth = Math.min(
-    textWidth(title, TITLE_SIZE * fontScale),
-    ROOM_FOR.title,
-  );
+  const forTitle = width - GRIP_WIDTH - 2 * TOUCH_SIZE;
   const withSheet =
-    !fullScreen && width >= GRIP_WIDTH + titleWidth + 2 * TOUCH_SIZE;
+    usePicked(
+      heading,
+      ({ title }) =>
+        forTitle >= ROOM_FOR.title ||
+        forTitle >= textWidth(title, TITLE_SIZE * fontScale),
+    ) && !fullScreen;
+  const silent = usePicked(heading, now => now.silent);
 
   return (
     <HeaderBar $gripped={editable && !fullScreen} onLayout={props.onLayout}>
-      <Name
-        role="button"
-        aria-label={`${`${title} ${detail}`.trim()}: ${sheetName.toLowerCase()}`}
+      <CardName
+        {...{ heading, swipes }}
+        opens={sheetName}
         onPress={openSheet}
-      >
-        <CardTitle>{title}</CardTitle>
-        {detail ? <Detail numberOfLines={1}>{detail}</Detail> : null}
-      </Name>
-      {togglePlay && (
+      />
+      {togglePlay && !silent && (
         <HeaderButton
           label={playing ? 'Stop' : 'Play'}
           icon={playing ? 'stop' : 'play'}

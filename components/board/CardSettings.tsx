@@ -1,5 +1,6 @@
 import { memo, useId, type ReactNode } from 'react';
 import { duplicating, useDispatch, useDraft } from '../../contexts/draft';
+import { useWatch } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
 import { SwitchRow } from '../../controls/SwitchRow';
@@ -42,7 +43,8 @@ interface Props {
 
 /** A widget's own fields, and those that every widget has. */
 export function CardSettings({ live, commands }: Props) {
-  const { widget, kind, config, scene, act } = live;
+  const { widget, kind, config, act } = live;
+  const scene = useWatch(live.scene);
   const { id, followGlobal, caption = '' } = widget;
   const { openPanel } = useBoard();
   const { content, refused } = useDraft();

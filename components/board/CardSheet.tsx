@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from '../../contexts/services';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
 import { Sheet } from '../../controls/Sheet';
@@ -9,7 +10,8 @@ import { useBoard, type LiveWidget } from './context';
 
 /** A card's settings, where they can be changed, and all that its header may have no room for. */
 export function CardSheet({ live, side }: { live: LiveWidget; side?: Side }) {
-  const { widget, kind, config, scene, act } = live;
+  const { widget, kind, config, act } = live;
+  const scene = useWatch(live.scene);
   const { editable, openPanel } = useBoard();
   const [helping, setHelping] = useState(!editable);
   const close = () => openPanel(widget.id);

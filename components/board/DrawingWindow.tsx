@@ -9,10 +9,11 @@ import {
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import styled from 'styled-components/native';
-import { useServices } from '../../contexts/services';
+import { usePicked, useServices } from '../../contexts/services';
 import { useStable } from '../../controls/useStable';
-import type { Drawing, Size } from '../../drawing/types';
+import type { Size } from '../../drawing/types';
 import type { Action } from '../../widgets/kind';
+import { useSizeOf, type LiveDrawing } from '../painter/liveDrawing';
 import { Playable } from '../painter/Playable';
 import { OrderContext } from './order';
 
@@ -31,8 +32,7 @@ const Middle = styled.View`
 `;
 
 interface Props extends Size {
-  label: string;
-  drawing: Drawing<Action>;
+  drawing: LiveDrawing<Action>;
   owner?: string;
   onAction: (action: Action) => void;
 }
@@ -46,11 +46,12 @@ function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
   const offset = useRef(0);
   const axis = sideways ? 'x' : 'y';
   const room = sideways ? width : height;
-  const focus = sideways ? drawing.focusX : undefined;
+  const size = useSizeOf(drawing);
+  const focus = usePicked(drawing, now => (sideways ? now.focusX : undefined));
 
   const showFocus = useStable(() => {
     if (focus !== undefined) {
-      const x = Math.max(0, Math.min(focus - room / 2, drawing.width - room));
+      const x = Math.max(0, Math.min(focus - room / 2, size.width - room));
       scroller.current?.scrollTo({ x, animated: false });
     }
   });
@@ -66,7 +67,8 @@ function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
 
   const follow = useStable(() => {
     const now = sounding.get();
-    const box = now.cue && now.owner === owner && drawing.cueBox?.(now.cue);
+    const box =
+      now.cue && now.owner === owner && drawing.get().cueBox?.(now.cue);
     if (!box) {
       return;
     }
@@ -85,7 +87,7 @@ function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
       horizontal={sideways}
       nestedScrollEnabled
       persistentScrollbar={!sideways}
-      style={sideways ? { width, maxHeight: drawing.height } : { width }}
+      style={sideways ? { width, maxHeight: size.height } : { width }}
       contentContainerStyle={sideways ? undefined : CENTRED}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
@@ -101,9 +103,10 @@ function Scroller(props: Props & { sideways: boolean; children: ReactNode }) {
 /** Shows a drawing in the room that there is: centred if it is smaller, and scrolling if it is larger. */
 export const DrawingWindow = memo((props: Props) => {
   const { width, height, ...playable } = props;
+  const size = useSizeOf(props.drawing);
   const scrolled = (sideways: boolean, content: ReactNode) => {
     const side = sideways ? 'width' : 'height';
-    return overflows(props.drawing[side], props[side]) ? (
+    return overflows(size[side], props[side]) ? (
       <Scroller {...props} sideways={sideways}>
         {content}
       </Scroller>

@@ -1,17 +1,16 @@
-import { memo, useMemo } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import { useGlobalKey } from '../../contexts/draft';
+import { memo, useEffect, useMemo } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import type { Side } from '../../controls/sheet/SidePanel';
 import type { Size } from '../../drawing/types';
-import { BLANK, keyOf, type Widget } from '../../model/content';
+import type { Widget } from '../../model/content';
 import { openWidget, type OpenWidget } from '../../model/openWidget';
-import type { Key } from '../../theory/types';
 import { BrokenCard } from './BrokenCard';
 import { CardFace } from './CardFace';
 import { CardSheet } from './CardSheet';
-import type { Panel } from './context';
+import type { LiveWidget, Panel } from './context';
 import { FullScreen } from './FullScreen';
 import { useLiveWidget } from './useLiveWidget';
+import { useScene } from './useScene';
 
 export interface CardProps extends Size {
   widget: Widget;
@@ -22,10 +21,11 @@ export interface CardProps extends Size {
   sheetSide?: Side;
 }
 
-function ReadableCard(props: CardProps & { open: OpenWidget; inKey: Key }) {
-  const { widget, open, inKey, panel, sheetSide, ...face } = props;
-  // A widget without a key is not drawn again for a new one.
-  const live = useLiveWidget(widget, open, open.kind.keyed ? inKey : BLANK.key);
+type InScene = CardProps & Pick<LiveWidget, 'scene'>;
+
+function ReadableCard(props: InScene & { open: OpenWidget }) {
+  const { widget, open, scene, panel, sheetSide, ...face } = props;
+  const live = useLiveWidget(widget, open, scene);
   return (
     <>
       <CardFace live={live} {...face} />
@@ -35,23 +35,34 @@ function ReadableCard(props: CardProps & { open: OpenWidget; inKey: Key }) {
   );
 }
 
+/** Another key gets another try. */
+function FailedCard(props: InScene & FallbackProps) {
+  const { widget, scene, error, resetErrorBoundary } = props;
+  useEffect(() => {
+    const failedIn = scene.get();
+    return scene.subscribe(
+      () => scene.get() !== failedIn && resetErrorBoundary(),
+    );
+  }, [scene, resetErrorBoundary]);
+  return <BrokenCard widget={widget} error={error} />;
+}
+
 /** All that is inside a card's border. A widget that fails takes down only this. */
 export const WidgetCard = memo((props: CardProps) => {
   const { widget, width, height } = props;
-  const inKey = keyOf(widget, useGlobalKey());
   const { type, config } = widget;
   const open = useMemo(() => openWidget({ type, config }), [type, config]);
-  const broken = ({ error }: { error?: unknown }) => (
-    <BrokenCard widget={widget} error={error} />
-  );
+  const scene = useScene(widget, open?.kind.keyed);
   return open ? (
     <ErrorBoundary
-      fallbackRender={broken}
-      resetKeys={[open, inKey, width, height]}
+      fallbackRender={failure => (
+        <FailedCard {...props} {...failure} scene={scene} />
+      )}
+      resetKeys={[open, scene, width, height]}
     >
-      <ReadableCard {...props} open={open} inKey={inKey} />
+      <ReadableCard {...props} open={open} scene={scene} />
     </ErrorBoundary>
   ) : (
-    broken({})
+    <BrokenCard widget={widget} />
   );
 });

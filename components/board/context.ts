@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { Widget } from '../../model/content';
 import type { Pull } from '../../model/gridView';
 import type { OpenWidget } from '../../model/openWidget';
+import type { Watchable } from '../../services/watchable';
 import type { Action, Scene } from '../../widgets/kind';
 
 /** What a card can open over the board. */
@@ -23,7 +24,8 @@ export const useBoard = () => use(BoardContext);
 /** A readable widget as the parts of its card see it. */
 export interface LiveWidget extends OpenWidget {
   widget: Widget;
-  scene: Scene;
+  /** Watched only by what shows it, so that a change of key leaves the card's frame alone. */
+  scene: Watchable<Scene>;
   playing: boolean;
   /** Absent if it has nothing to play. */
   togglePlay?: () => void;

@@ -1,34 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { adding, useDispatch } from '../../contexts/draft';
 import { usePicked, useServices } from '../../contexts/services';
-import { useViewpoint } from '../../contexts/session';
 import { useStable } from '../../controls/useStable';
 import type { Widget } from '../../model/content';
 import type { OpenWidget } from '../../model/openWidget';
 import type { Run } from '../../reducers/draft';
 import type { Phrase } from '../../theory/phrase';
-import type { Key } from '../../theory/types';
 import type { Action } from '../../widgets/kind';
 import type { LiveWidget } from './context';
 
-/** Gives a widget its scene and its sound, and carries out its actions. */
+let tap: symbol | undefined;
+
+/** The actions of one tap come together, and undo as one. */
+function thisTap() {
+  if (!tap) {
+    tap = Symbol();
+    queueMicrotask(() => (tap = undefined));
+  }
+  return tap;
+}
+
+/** Gives a widget its sound, and carries out its actions. */
 export function useLiveWidget(
   widget: Widget,
   { kind, config }: OpenWidget,
-  { root, scale }: Key,
+  scene: LiveWidget['scene'],
 ): LiveWidget {
   const { id } = widget;
   const { sound } = useServices();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showBoundary } = useErrorBoundary();
-  const viewpoint = useViewpoint();
-  const scene = useMemo(
-    () => ({ ...viewpoint, key: { root, scale } }),
-    [viewpoint, root, scale],
-  );
   const playing = usePicked(sound.sounding, ({ owner }) => owner === id);
 
   // The card's own phrase as it last sounded. A tap may start another, which is left to finish.
@@ -36,30 +40,30 @@ export function useLiveWidget(
   function play(phrase: Phrase, from?: number) {
     sound.play(phrase, { owner: id, from });
     if (phrase.steps.length > 1 || phrase.loop) {
-      const own = JSON.stringify(kind.phrase?.(config, scene));
+      const own = JSON.stringify(kind.phrase?.(config, scene.get()));
       sounded.current = JSON.stringify(phrase) === own ? own : undefined;
     }
   }
+  const playingIn = usePicked(scene, now => playing && now);
   useEffect(() => {
-    const phrase = playing && sounded.current && kind.phrase?.(config, scene);
+    const phrase =
+      playingIn && sounded.current && kind.phrase?.(config, playingIn);
     if (phrase && JSON.stringify(phrase) !== sounded.current) {
       sounded.current = JSON.stringify(phrase);
       sound.revise(phrase);
     }
-  }, [playing, kind, config, scene, sound]);
+  }, [playingIn, kind, config, sound]);
 
   const togglePlay = useStable(() => {
     try {
-      const phrase = !playing && kind.phrase?.(config, scene);
+      const phrase = !playing && kind.phrase?.(config, scene.get());
       return phrase ? play(phrase) : sound.stop();
     } catch (error) {
       showBoundary(error);
     }
   });
 
-  // The actions of one tap all come before the next render, and undo as one.
-  const tap = Symbol();
-  const act = useStable((action: Action, run: Run = tap) => {
+  const act = useStable((action: Action, run: Run = thisTap()) => {
     switch (action.type) {
       case 'play':
         return play(action.phrase, action.from);

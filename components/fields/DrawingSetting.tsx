@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Card } from '../../Elements';
+import { watchable } from '../../services/watchable';
 import type { Action, Field } from '../../widgets/kind';
 import { BORDER, DrawingWindow } from '../board/DrawingWindow';
 
@@ -21,8 +22,7 @@ export function DrawingSetting({ field, onAction }: Props) {
     >
       {drawing && (
         <DrawingWindow
-          label={field.label}
-          drawing={drawing}
+          drawing={watchable({ ...drawing, label: field.label })}
           width={width}
           height={Math.max(field.height, drawing.height)}
           onAction={onAction}

@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo } from 'react';
 import styled from 'styled-components/native';
 import { useServices } from '../../contexts/services';
 import { useViewpoint } from '../../contexts/session';
+import { watchable } from '../../services/watchable';
 import { strike } from '../../theory/phrase';
 import type { Place } from '../../theory/places';
 import { midiIn, type Drill } from '../../widgets/drill';
@@ -41,10 +42,13 @@ export const Neck = memo((props: Props) => {
   const drawing = useMemo(
     () =>
       room &&
-      (height
-        ? drawNeck(drill, pins, viewpoint, { ...room, height })
-        : drawNeck(drill, pins, viewpoint, room, 'play')),
-    [drill, pins, viewpoint, room, height],
+      watchable({
+        label,
+        ...(height
+          ? drawNeck(drill, pins, viewpoint, { ...room, height })
+          : drawNeck(drill, pins, viewpoint, room, 'play')),
+      }),
+    [label, drill, pins, viewpoint, room, height],
   );
 
   useEffect(() => {
@@ -61,7 +65,7 @@ export const Neck = memo((props: Props) => {
 
   return (
     <Room $fills={!height} onLayout={measure} testID="neck">
-      {drawing && <Playable label={label} drawing={drawing} onAction={touch} />}
+      {drawing && <Playable drawing={drawing} onAction={touch} />}
     </Room>
   );
 });

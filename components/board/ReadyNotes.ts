@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { useServices } from '../../contexts/services';
+import { useServices, useWatch } from '../../contexts/services';
 import type { Drawing } from '../../drawing/types';
+import type { Watchable } from '../../services/watchable';
 import type { Action } from '../../widgets/kind';
 
 /** A new drawing is shown first, and a run of them loads nothing in between. */
@@ -8,15 +9,12 @@ const SETTLE_MS = 120;
 const OPENING_STEPS = 4;
 
 /** Loads the notes that a drawing on screen can play. A phone has room for few, so the marked ones come first. */
-export function useReadyNotes(drawing: Drawing<Action> | undefined) {
+export function ReadyNotes(props: { drawing: Watchable<Drawing<Action>> }) {
+  const { spots } = useWatch(props.drawing);
   const { sound } = useServices();
   useEffect(() => {
-    if (!drawing) {
-      return;
-    }
     let release: (() => void) | undefined;
     const timer = setTimeout(() => {
-      const { spots } = drawing;
       const phrases = [...spots.filter(spot => spot.marked), ...spots]
         .flatMap(({ actions }) => actions)
         .flatMap(action => (action.type === 'play' ? action.phrase : []));
@@ -31,5 +29,6 @@ export function useReadyNotes(drawing: Drawing<Action> | undefined) {
       clearTimeout(timer);
       release?.();
     };
-  }, [drawing, sound]);
+  }, [spots, sound]);
+  return null;
 }
