@@ -2,11 +2,11 @@ import { rootsFor } from '../keys';
 import { pitchClass, withSigns } from '../notes';
 import { scaleTones } from '../scales';
 import type { Chord, Key } from '../types';
-import { QUALITIES } from './qualities';
+import { listedQuality } from './qualities';
 
 /** For display: `B♭ minor seventh over F`. */
 export function fullName({ root, quality, bass }: Chord) {
-  const name = QUALITIES.find(({ symbol }) => symbol === quality)?.name;
+  const name = listedQuality(quality)?.name;
   const over = bass === root ? '' : ` over ${withSigns(bass)}`;
   return `${withSigns(root)} ${name ?? withSigns(quality)}${over}`;
 }

@@ -1,3 +1,5 @@
+import { listedQuality } from './qualities';
+
 type Rewrite = [pattern: RegExp, replacement: string];
 
 const SIGNS: Rewrite[] = [
@@ -67,8 +69,16 @@ const PARTS = new RegExp(`^${NOTE}(.*?)(?:/${NOTE})?$`, 'i');
 const noteFrom = (letter: string, sign = '') =>
   letter.toUpperCase().replace('H', 'B') + sign.toLowerCase();
 
-/** Splits a name as any chart writes it: `(h-7/5b)` is B and `m7/b5`. */
-export function splitName(text: string) {
+/** A name as our own lists write it needs no rewriting. */
+function splitListed(text: string) {
+  const [root] = /^[A-G][#b]?/.exec(text) ?? [''];
+  const quality = text.slice(root.length);
+  return root && listedQuality(quality)
+    ? { root, quality: quality.toLowerCase(), bass: root }
+    : undefined;
+}
+
+function splitTyped(text: string) {
   const parts = PARTS.exec(rewrite(text, SIGNS));
   if (!parts) {
     return undefined;
@@ -81,3 +91,7 @@ export function splitName(text: string) {
     bass: bassLetter ? noteFrom(bassLetter, bassSign) : root,
   };
 }
+
+/** Splits a name as any chart writes it: `(h-7/5b)` is B and `m7/b5`. */
+export const splitName = (text: string) =>
+  splitListed(text) ?? splitTyped(text);

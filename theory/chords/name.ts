@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { rootsFor } from '../keys';
 import { mod12 } from '../notes';
 import { scaleTones } from '../scales';
@@ -18,13 +19,15 @@ function homeScale(quality: string) {
   return /^m(?!aj)/.test(quality) ? 'minor' : 'major';
 }
 
+const usualRoots = cached(rootsFor);
+
 /** The twelve roots from C as the key spells them, or else as charts do for a quality: Db but C#m. */
 export const chordRoots = (
   quality: string,
   accidentals: Accidentals,
   key?: Key,
 ) =>
-  rootsFor(homeScale(quality), accidentals).map((root, pitch) => {
+  usualRoots(homeScale(quality), accidentals).map((root, pitch) => {
     const own = key && scaleTones(key).find(tone => tone.pitchClass === pitch);
     return own && own.note.length < 3 ? own.note : root;
   });

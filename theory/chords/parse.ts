@@ -6,15 +6,23 @@ import { degreesOf, INTERVALS, qualityOf } from './formula';
 
 export const CHORD_NAME_LIMIT = 48;
 
+/** The same on every root, so it is read once. */
+const readQuality = cached((words: string) => {
+  const degrees = degreesOf(words);
+  return degrees && degrees.length > 1
+    ? { degrees, quality: qualityOf(degrees) }
+    : undefined;
+});
+
 const read = cached((text: string): Chord | null => {
   const name = splitName(text);
-  const degrees = name && degreesOf(name.quality);
-  if (!degrees || degrees.length < 2) {
+  const formula = name && readQuality(name.quality);
+  if (!formula) {
     return null;
   }
+  const { degrees, quality } = formula;
   const { root } = name;
   const bass = pitchClass(name.bass) === pitchClass(root) ? root : name.bass;
-  const quality = qualityOf(degrees);
   const symbol = root + quality + (bass === root ? '' : `/${bass}`);
   const tones = degrees.map(degree => toneOf(root, INTERVALS.get(degree)!));
   const notes = tones.map(tone => tone.note);

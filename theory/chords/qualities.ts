@@ -69,3 +69,6 @@ export interface Quality {
 export const QUALITIES: Quality[] = (Object.keys(NAMES) as Family[]).flatMap(
   family => NAMES[family].map(([symbol, name]) => ({ symbol, name, family })),
 );
+
+export const listedQuality = (symbol: string) =>
+  QUALITIES.find(quality => quality.symbol === symbol);

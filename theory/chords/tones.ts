@@ -35,9 +35,9 @@ export function definingTones(chord: Chord): Tone[][] {
 
 /** What a pitch is to a chord. A bass or any other note from outside it has the role `other`. */
 export function toneIn(chord: Chord, pitch: number): Tone {
-  const own = chord.tones.find(tone => tone.pitchClass === mod12(pitch));
-  if (own) {
-    return own;
+  const own = inversionOf(chord, pitch);
+  if (own >= 0) {
+    return chord.tones[own];
   }
   const above = mod12(pitch - pitchClass(chord.root));
   const tone = toneOf(chord.root, PLAIN_INTERVALS[above]);
@@ -46,8 +46,10 @@ export function toneIn(chord: Chord, pitch: number): Tone {
 }
 
 /** 0 with the root in the bass, 1 with the next tone, and so on. -1 if the bass is not of the chord. */
-export const inversionOf = ({ tones }: Chord, bass: number) =>
-  tones.findIndex(tone => tone.pitchClass === mod12(bass));
+export function inversionOf({ tones }: Chord, bass: number) {
+  const pitch = mod12(bass);
+  return tones.findIndex(tone => tone.pitchClass === pitch);
+}
 
 /** Whether some MIDI notes are the chord: its defining tones, its slash bass lowest, and nothing foreign. */
 export function spells(chord: Chord, notes: readonly number[]) {

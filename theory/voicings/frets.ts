@@ -32,10 +32,15 @@ export function notesOf(frets: Frets) {
 }
 
 /** `x32010`, or `8-10-10-9-8-8` where a fret has two digits. */
-export const writeFrets = (frets: Frets) =>
-  frets
-    .map(fret => (fret === MUTED ? 'x' : fret))
-    .join(frets.some(fret => fret > 9) ? '-' : '');
+export function writeFrets(frets: Frets) {
+  const separator = Math.max(...frets) > 9 ? '-' : '';
+  let text = '';
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
+    text += (string ? separator : '') + (fret === MUTED ? 'x' : fret);
+  }
+  return text;
+}
 
 /** Frets as people type them: `x32010`, `X 3 2 O 1 O`, `8(10)(10)988`. Whatever else is there gives NaN. */
 export function readFrets(text: string): Frets {

@@ -54,36 +54,42 @@ const TAUGHT_LATER = `
   x43121:043121 431114:321114 xxx331:000341 xxx211:000211 xxx121:000132
   xxx321:000321 xxx111:000111 xxx231:000231 1x1233:102344 1x1113:203334 xx1232:001243`;
 
-interface Grip {
-  fingers: number[];
+interface Entry {
+  text: string;
   /** 0 for a shape that is taught first. */
   stage: number;
 }
 
-/** One number for a shape, and for a movable one the same at every fret. */
-function codeOf(frets: Frets) {
-  const shift = frets.includes(0) ? 0 : heldRange(frets).low - 1;
-  return frets.reduce(
-    (code, fret) => code * 16 + (fret === MUTED ? 0 : fret - shift + 1),
-    0,
-  );
+/** A hexadecimal digit for each string, with f for a muted one. A movable shape has the same code at every fret. */
+export function codeOf(frets: Frets, low = heldRange(frets).low) {
+  const shift = frets.includes(0) ? 0 : low - 1;
+  let code = 0;
+  for (let string = 0; string < frets.length; string++) {
+    code = code * 16 + (frets[string] === MUTED ? 0xf : frets[string] - shift);
+  }
+  return code;
 }
 
-function readGrips() {
-  const found = new Map<number, Grip>();
-  const digits = (text: string) =>
-    text.split('').map(sign => (sign === 'x' ? MUTED : Number(sign)));
-  [FIRST_TAUGHT, TAUGHT_NEXT, TAUGHT_LATER].forEach((table, stage) => {
-    for (const entry of table.trim().split(/\s+/)) {
-      const [frets, fingers] = entry.split(':').map(digits);
-      found.set(codeOf(frets), { fingers, stage });
-    }
-  });
+function readEntries() {
+  const found = new Map<number, Entry>();
+  [FIRST_TAUGHT, TAUGHT_NEXT, TAUGHT_LATER].forEach((table, stage) =>
+    table
+      .replace(/x/g, 'f')
+      .match(/\S+/g)
+      ?.forEach(text => found.set(parseInt(text, 16), { text, stage })),
+  );
   return found;
 }
 
-let grips: Map<number, Grip> | undefined;
+let entries: Map<number, Entry> | undefined;
 
 /** The usual fingers of a familiar shape, and how early it is taught. */
-export const gripOf = (frets: Frets) =>
-  (grips ??= readGrips()).get(codeOf(frets));
+export function gripOf(code: number) {
+  const entry = (entries ??= readEntries()).get(code);
+  return (
+    entry && {
+      fingers: Array.from(entry.text.split(':')[1], Number),
+      stage: entry.stage,
+    }
+  );
+}

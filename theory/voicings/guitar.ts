@@ -3,17 +3,13 @@ import { parseChord } from '../chords';
 import { inversionOf, toneIn } from '../chords/tones';
 import { STRINGS } from '../neck';
 import type { Chord } from '../types';
-import { fingeringOf } from './fingering';
-import { MUTED, notesOf, writeFrets } from './frets';
-import { gripOf } from './grips';
-import { costOf, flawsOf, varied } from './rank';
+import { heldRange, MUTED, notesOf, writeFrets } from './frets';
+import { fingersFor, holdOf } from './hold';
+import { costOf, varied } from './rank';
 import { shapesOf } from './search';
 import type { Frets, GuitarVoicing } from './types';
 
 const LAST_OPEN_FRET = 4;
-
-/** Nobody would choose an inversion or a rich chord's shape that has this many more flaws than the best. */
-const TOLERANCE = 6.5;
 
 /** Four different notes that would lie within an octave if the bass went up one. */
 function dropForm(notes: number[]) {
@@ -38,7 +34,7 @@ function isShell(chord: Chord, notes: number[]) {
 
 function formOf(
   chord: Chord,
-  { notes, fingers, isOpen, isTriad }: GuitarVoicing,
+  { notes, fingers, inversion, isOpen, isTriad }: GuitarVoicing,
 ) {
   if (chord.quality === '5') {
     return 'power';
@@ -55,22 +51,20 @@ function formOf(
   if (notes.length === 3 && isShell(chord, notes)) {
     return 'shell';
   }
-  if (!notes.some(note => note % 12 === chord.tones[0].pitchClass)) {
+  const root = chord.tones[0].pitchClass;
+  if (inversion !== 0 && !notes.some(note => note % 12 === root)) {
     return 'rootless';
   }
   return notes.length === 4 ? dropForm(notes) : undefined;
 }
-
-const fingersFor = (frets: Frets) =>
-  (gripOf(frets) ?? fingeringOf(frets))?.fingers ?? frets.map(() => 0);
 
 /** Any shape as a voicing of a chord, with its usual fingers unless others are given. */
 export function guitarVoicing(
   chord: Chord,
   frets: Frets,
   fingers: readonly number[] = fingersFor(frets),
+  notes = notesOf(frets),
 ) {
-  const notes = notesOf(frets);
   const voicing: GuitarVoicing = {
     id: `${chord.symbol}_${writeFrets(frets)}`,
     instrument: 'guitar',
@@ -81,7 +75,7 @@ export function guitarVoicing(
     fingers,
     notes,
     inversion: inversionOf(chord, Math.min(...notes)),
-    isOpen: frets.includes(0) && frets.every(fret => fret <= LAST_OPEN_FRET),
+    isOpen: frets.includes(0) && heldRange(frets).high <= LAST_OPEN_FRET,
     isTriad: chord.tones.length === 3 && notes.length === 3,
     startingString: STRINGS[frets.findIndex(fret => fret !== MUTED)],
     form: undefined,
@@ -96,22 +90,14 @@ export const guitarVoicings = cached((symbol: string): GuitarVoicing[] => {
   if (!chord) {
     return [];
   }
-  const shapes = shapesOf(chord).map(frets => {
-    const notes = notesOf(frets);
-    const isPlain =
-      chord.tones.length < 5 && inversionOf(chord, notes[0]) === 0;
-    return { frets, isPlain, flaws: flawsOf(chord, frets, notes) };
-  });
-  const tolerated = Math.min(...shapes.map(({ flaws }) => flaws)) + TOLERANCE;
-  const ranked = [];
-  for (const { frets, flaws, isPlain } of shapes) {
-    const found = (isPlain || flaws <= tolerated) && fingeringOf(frets);
-    if (found) {
-      const grip = gripOf(frets);
-      const voicing = guitarVoicing(chord, frets, (grip ?? found).fingers);
-      const cost = costOf(chord, voicing, flaws + found.effort, grip?.stage);
-      ranked.push({ voicing, cost });
+  const ranked: { voicing: GuitarVoicing; cost: number }[] = [];
+  shapesOf(chord).forEach(shape => {
+    const hold = holdOf(shape);
+    if (hold) {
+      const { frets, notes } = shape;
+      const voicing = guitarVoicing(chord, frets, hold.fingers, notes);
+      ranked.push({ voicing, cost: costOf(chord, shape, voicing, hold) });
     }
-  }
+  });
   return varied(ranked.sort((a, b) => a.cost - b.cost).map(it => it.voicing));
 });

@@ -1,4 +1,5 @@
 import { chordRoots, parseChord, QUALITIES, type Family } from '../chords';
+import { listedQuality } from '../chords/qualities';
 import { inversionOf } from '../chords/tones';
 import { mod12, pitchClass } from '../notes';
 import type { Accidentals, Chord, Instrument } from '../types';
@@ -64,17 +65,16 @@ const allows = <T>(wanted: T | undefined, value: T) =>
 const admitsChord = (filters: Filters, chord: Chord) =>
   allows(filters.root, pitchClass(chord.root)) &&
   allows(filters.quality, chord.quality) &&
-  allows(
-    filters.family,
-    QUALITIES.find(it => it.symbol === chord.quality)?.family,
-  ) &&
+  (filters.family === undefined ||
+    filters.family === listedQuality(chord.quality)?.family) &&
   allows(filters.triads, chord.tones.length === 3) &&
   (filters.topNote === undefined || inversionOf(chord, filters.topNote) >= 0);
 
 const admitsVoicing = (filters: Filters, voicing: Voicing) =>
   allows(filters.triads, voicing.isTriad) &&
   allows(filters.form, voicing.form) &&
-  allows(filters.topNote, mod12(Math.max(...voicing.notes))) &&
+  (filters.topNote === undefined ||
+    filters.topNote === mod12(Math.max(...voicing.notes))) &&
   (voicing.instrument === 'piano' ||
     (allows(filters.open, voicing.isOpen) &&
       allows(filters.startingString, voicing.startingString)));

@@ -1,6 +1,5 @@
 import type { Chord } from '../types';
-import { heldRange, MUTED } from './frets';
-import type { Frets, GuitarVoicing } from './types';
+import type { Candidate, Frets, GuitarVoicing, Hold } from './types';
 
 // Costs are in the units of a fingering's effort. The lower, the sooner a teacher would show it.
 
@@ -13,47 +12,41 @@ const STRETCH = [0, 0, 0.2, 1, 5];
 const MUDDY_BELOW = 50;
 const VARIED_COUNT = 40;
 
-/** Doubled strings add nothing, and wide or low, close intervals sound poor. */
-function roughness(notes: number[]) {
-  let cost = 0;
-  for (let index = 1; index < notes.length; index++) {
-    const step = notes[index] - notes[index - 1];
-    if (step <= 0 || (step <= 2 && notes[index] < MUDDY_BELOW)) {
-      cost += 3;
-    } else if (step === 1 || step > (index === 1 ? 12 : 9)) {
-      cost += 1.5;
-    }
+/** The flaw between a note and the one below it. Doubled strings add nothing, and wide or low, close intervals sound poor. */
+export function roughness(below: number, note: number, isOverBass: boolean) {
+  const step = note - below;
+  if (step <= 0 || (step <= 2 && note < MUDDY_BELOW)) {
+    return 3;
   }
-  return cost;
+  return step === 1 || step > (isOverBass ? 12 : 9) ? 1.5 : 0;
 }
 
-function awkwardness(frets: Frets, sounding: number) {
-  const { low, high } = heldRange(frets);
-  const first = frets.findIndex(fret => fret !== MUTED);
-  const gap = frets.indexOf(MUTED, first);
-  const skips = gap > 0 && gap < first + sounding;
-  return (
-    STRETCH[high - low] +
-    (high > 4 && frets.includes(0) ? 2.5 : 0) +
-    (skips ? (gap === first + 1 ? 0.8 : 2.5) : 0)
-  );
-}
+/** The flaws of a stretch, of open strings far from the hand, and of a skip after `gapAfter` notes. */
+export const awkwardness = (
+  frets: Frets,
+  low: number,
+  high: number,
+  gapAfter: number,
+) =>
+  STRETCH[high - low] +
+  (high > 4 && frets.includes(0) ? 2.5 : 0) +
+  (gapAfter === 0 ? 0 : gapAfter === 1 ? 0.8 : 2.5);
 
-/** The root matters most. The third of an eleventh chord is better left out. */
-function thinness({ tones, quality }: Chord, notes: number[]) {
+/** `heard` counts each pitch class. The root matters most, and the third of an eleventh chord is better left out. */
+export function thinness({ tones, quality }: Chord, heard: number[]) {
   let cost = 0;
-  for (const { pitchClass, degree } of tones) {
-    const sounds = notes.some(note => note % 12 === pitchClass);
+  for (let index = 0; index < tones.length; index++) {
+    const { pitchClass, degree } = tones[index];
     if (degree === '3' && quality.startsWith('11')) {
-      cost += sounds ? 2 : 0;
-    } else if (!sounds) {
+      cost += heard[pitchClass] ? 2 : 0;
+    } else if (!heard[pitchClass]) {
       cost += degree === '1' ? 2 : degree === '5' ? 0.3 : 0.8;
     }
   }
   return cost;
 }
 
-function bassCost({ root, bass, tones }: Chord, lowest: number) {
+export function bassCost({ root, bass, tones }: Chord, lowest: number) {
   const role = tones.find(tone => tone.pitchClass === lowest % 12)?.role;
   if (bass !== root || role === 'root') {
     return 0;
@@ -62,28 +55,20 @@ function bassCost({ root, bass, tones }: Chord, lowest: number) {
   return (role === 'other' ? 1.5 : 0) + tones.length * 0.75;
 }
 
-/** What is wrong with a shape, whoever fingers it and wherever it lies. */
-export const flawsOf = (chord: Chord, frets: Frets, notes: number[]) =>
-  awkwardness(frets, notes.length) +
-  roughness(notes) +
-  bassCost(chord, notes[0]);
-
-/** `trouble` is a voicing's flaws and effort, and `stage` is how early it is taught, if at all. */
 export function costOf(
   chord: Chord,
-  voicing: GuitarVoicing,
-  trouble: number,
-  stage?: number,
+  { low, flaws, thin }: Candidate,
+  { notes, form, isOpen, isTriad, startingString }: GuitarVoicing,
+  { effort, stage }: Hold,
 ) {
-  const { frets, notes, form = '', isOpen, isTriad, startingString } = voicing;
-  const { low } = heldRange(frets);
-  const thin = thinness(chord, notes);
   if (stage !== undefined && bassCost(chord, notes[0]) === 0) {
     return thin + (isOpen ? 0 : 1 + low * 0.4) - FAMILIARITY[stage];
   }
   const known = stage !== undefined && chord.tones.length === 3 ? 2.5 : 0;
-  const odd = SYSTEMATIC.includes(form) ? 0 : notes.length < 4 ? 3 : 1.5;
+  const odd =
+    form && SYSTEMATIC.includes(form) ? 0 : notes.length < 4 ? 3 : 1.5;
   const growl = isTriad ? startingString - 3 : 0;
+  const trouble = flaws + effort;
   return thin + trouble + low * 0.2 + odd + growl - known;
 }
 
@@ -96,11 +81,13 @@ function firstHolding(id: string, voicings: GuitarVoicing[]) {
 /** Moves back those that only drop the top strings of a better one, so that the first few all differ. */
 export function varied(ranked: GuitarVoicing[]) {
   const first = ranked.slice(0, VARIED_COUNT);
-  const repeats = first.filter(
-    ({ id, form }, index) =>
-      form !== 'shell' && form !== 'power' && firstHolding(id, first) < index,
-  );
-  return first
-    .filter(voicing => !repeats.includes(voicing))
-    .concat(repeats, ranked.slice(VARIED_COUNT));
+  const fresh: GuitarVoicing[] = [];
+  const repeats: GuitarVoicing[] = [];
+  first.forEach((voicing, index) => {
+    const { id, form } = voicing;
+    const mayRepeat = form !== 'shell' && form !== 'power' && id.endsWith('x');
+    const isRepeat = mayRepeat && firstHolding(id, first) < index;
+    (isRepeat ? repeats : fresh).push(voicing);
+  });
+  return fresh.concat(repeats, ranked.slice(VARIED_COUNT));
 }

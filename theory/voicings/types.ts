@@ -1,6 +1,32 @@
 /** From string 6 to string 1: -1 is muted and 0 is open. */
 export type Frets = readonly number[];
 
+/** A shape that the search has found, before it is fingered. */
+export interface Candidate {
+  frets: Frets;
+  notes: number[];
+  /** The lowest fret that is held down, or 0. */
+  low: number;
+  /** What is wrong with it, whoever fingers it and wherever it lies. */
+  flaws: number;
+  /** What it loses by the tones that it leaves out. */
+  thin: number;
+  /** A chord of up to four notes in root position. */
+  isPlain: boolean;
+}
+
+export interface Fingering {
+  fingers: number[];
+  /** 0 for a shape that lies under the hand, and about 5 for a hard one. */
+  effort: number;
+}
+
+/** How a shape is usually held. */
+export interface Hold extends Fingering {
+  /** How early it is taught, if at all: 0 is first. */
+  stage?: number;
+}
+
 interface Voiced {
   /** The same in every release: `Am_x02210`, `Am_57-60-64`. */
   id: string;

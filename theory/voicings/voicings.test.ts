@@ -56,6 +56,24 @@ describe('guitar', () => {
     expect(new Set(best.map(it => it.inversion)).size).toBe(3);
   });
 
+  test('a listed shape is the same voicing when it is typed, on every root', () => {
+    const listed = ['E7', 'F7', 'Bb7', 'Am9', 'C#m9', 'D/F#'].flatMap(symbol =>
+      guitarVoicings(symbol),
+    );
+    expect(
+      listed.map(({ name, frets }) => guitarVoicing(parseChord(name), frets)),
+    ).toEqual(listed);
+  });
+
+  test.each([
+    ['C', 199],
+    ['Em7', 508],
+    ['G6/9', 188],
+    ['E11', 870],
+  ])('%s has %i voicings', (symbol, count) => {
+    expect(guitarVoicings(symbol)).toHaveLength(count);
+  });
+
   test('a shape that no hand holds gets no fingers', () => {
     expect(
       isPlayable(guitarVoicing(parseChord('C'), readFrets('x32018'))),
