@@ -1,13 +1,16 @@
 import { parseChord } from './chords';
 import { fifthsOf, noteAtFifths, writable } from './keys';
+import { pitchClass } from './notes';
 import { scaleNotes } from './scales';
-import type { Key } from './types';
+import type { Chord, Key } from './types';
 
 // A bare numeral is the scale's own degree. A sign counts from the major scale, unless it undoes
 // the scale's own: in A minor, VII and bVII are both G, and #vi is F#.
 
-const ROMAN = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
-const NUMERAL = /^(##?|bb?)?(VII|VI|V|IV|III|II|I)(.*?)(?:\/([#b]?)([1-7]))?$/i;
+export const ROMAN = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
+const NUMERAL =
+  /^(##?|bb?)?(VII|VI|V|IV|III|II|I)(.*?)(?:\/(##?|b)?([1-7]))?$/i;
+const SUBSTITUTE = /^sub[ -]?V(?!I)/i;
 const DIMINISHED = /^(dim|m\d+b5)/;
 const MINOR = /^(m(?!aj)|dim)/;
 
@@ -48,7 +51,24 @@ export function writeNumeral(root: string, quality: string, key: Key) {
   return (sign ?? '') + roman + suffix;
 }
 
-function readSimple(text: string, key: Key) {
+/** A note's number in a key of seven notes, as the root of a quality: Bb in C major is `b7`. */
+export function degreeOf(note: string, quality: string, key: Key) {
+  const alike = ['', 'b', '#', '##']
+    .flatMap(sign =>
+      ROMAN.map((_, step) => ({
+        degree: sign + (step + 1),
+        name: noteOn(key, step, sign, quality),
+      })),
+    )
+    .filter(({ name }) => pitchClass(name) === pitchClass(note));
+  return (alike.find(({ name }) => name === note) ?? alike[0]).degree;
+}
+
+function readSimple(text: string, key: Key): Chord | null {
+  if (SUBSTITUTE.test(text)) {
+    const major = { root: key.root, scale: 'major' };
+    return readSimple(text.replace(SUBSTITUTE, 'bII'), major);
+  }
   const parts = NUMERAL.exec(text);
   if (!parts) {
     return null;
@@ -58,7 +78,7 @@ function readSimple(text: string, key: Key) {
   const plain = parseChord(`C${suffix}`);
   const lowered = roman === roman.toLowerCase() && plain?.notes.includes('E');
   const shape = lowered ? parseChord(`Cm${suffix}`) : plain;
-  if (!shape || /\/[a-h][#b]*$/i.test(suffix)) {
+  if (shape?.root !== 'C' || /\/[a-h][#b]*$/i.test(suffix)) {
     return null;
   }
   const step = ROMAN.indexOf(roman.toUpperCase());
@@ -67,7 +87,7 @@ function readSimple(text: string, key: Key) {
   return parseChord(`${writable(root)}${shape.quality}/${writable(bass)}`);
 }
 
-/** In C major, `ii7` is Dm7, `V7/V` is D7 and `I/3` is C/E. Null if the text is no numeral. */
+/** In C major, `ii7` is Dm7, `V7/V` is D7, `subV7` is Db7 and `I/3` is C/E. Null if the text is no numeral. */
 export function readNumeral(text: string, key: Key) {
   const [numeral, of, ...more] = text.split(/\/(?=[#b]*[iv])/i);
   if (of === undefined) {

@@ -72,6 +72,7 @@ describe('reading a name', () => {
     'C77',
     'Cadd',
     'dom7',
+    '♭7',
     'A/C#m',
     'C G',
     'Am Dm',

@@ -80,7 +80,8 @@ function splitListed(text: string) {
 
 function splitTyped(text: string) {
   const parts = PARTS.exec(rewrite(text, SIGNS));
-  if (!parts) {
+  // The flat of `♭7` is not the note B.
+  if (!parts || /^[\s([]*(♭|flat)/i.test(text)) {
     return undefined;
   }
   const [, letter, sign, quality, bassLetter, bassSign] = parts;

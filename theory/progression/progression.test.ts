@@ -6,6 +6,7 @@ import { allScales } from '../scales';
 import { followKey } from '../transpose';
 import { likeliestKey } from './likeliestKey';
 import { chordsIn, MOST_CHORDS, readProgression } from './read';
+import { wordRefusal } from './refusal';
 import { voiceChords } from './voiceLeading';
 import { restate, transposeText, withBar, withoutChord } from './write';
 
@@ -55,9 +56,52 @@ test.each([
   ['Key: G minor\n[A]\n| C |\nB: F\n*A C\nB section: G', 'C|F|C|G'],
   ['[A] [D]\n[B7] E\n|: D\nA:|', 'A|D|B7|E|D|A|D|A'],
   ['C7 (b9) F7 alt Am7 b5 D7 #9 e5 b5', 'C7b9|F7alt|Am7b5|D7#9|E5|B5'],
+  ['ii7-subV7-I subV7/ii Sub V9/V', 'Dm7|Db7|C|Eb7|Ab9'],
+  ['I VII flat', 'C|?VII flat'],
+  ['1 4 5 6m', 'C|F|G|Am'],
+  ['1-5-6m-4 2m7-5-1 1-7-b6', 'C|G|Am|F|Dm7|G|C|C|B|Ab'],
+  ['1/3 5/7 2/#4 1/b7 5/4', 'C/E|G/B|D/F#|C/Bb|G/F'],
+  ['5⁷ 5(7) 4maj7 6- 2-11 5 7°', 'G7|G7|Fmaj7|Am|Dm11|G|Bdim'],
+  ['b7 4 1', 'Bb|F|C'],
+  ['♭7', 'Bb'],
+  ['b7', 'B7'],
+  ['e7 b7 2', 'E7|B7|?2'],
+  ['Verse 1: 1 4 2x\nChorus 2\n1) 5 NC', 'C|F|C|F|G|_'],
+  ['|: 1 | 1. 4 :| 2. 5 |', 'C|F|C|G'],
+  ['C F Fine G D.C. al Fine', 'C|F|G|C|F'],
+  ['1 4 fine 5 (da capo)', 'C|F|G|C|F'],
+  ['C G x2 D.C. F', 'C|G|C|G|C|G|F'],
+  ['C Segno F To Coda G D. S. al Coda\nCoda: Am', 'C|F|G|F|Am'],
+  ['| C |𝄋F | G 𝄌 | Am D.S. al 𝄌 |\n𝄌 | E |', 'C|F|G|Am|F|G|E'],
+  ['|: C | 1. G :| 2. F Fine |\nAm DC al fine', 'C|G|C|F|Am|C|F'],
+  ['|: C | 𝄋 F :| G | % | D.S.', 'C|F|C|F|G|G|F|G|G'],
   ['', ''],
 ])('%j is read as %s', (text, bars) => {
   expect(barsOf(text)).toBe(bars);
+});
+
+test.each([
+  ['1 57', '57', /one chord or several/],
+  ['1 145', '145', /one chord or several/],
+  ['2-7 1', '2-7', /one chord or several/],
+  ['7m7-5 1', '7m7-5', /one chord or several/],
+  ['1 6--4', '6--4', /one chord or several/],
+  ['1 1/4/5', '1/4/5', /one chord or several/],
+  ['1 3/4', '3/4', /time signature.*3maj\/4/],
+  ['5/4 1', '5/4', /time signature/],
+  ['6/8 C', '6/8', /time signature. Set Beats per bar.$/],
+  ['Intro 4 1', 'Intro 4', /Can’t tell/],
+  ['Capo 2\n1', 'Capo 2', /Can’t tell/],
+  ['1 2.', '2.', /as a number chord/],
+  ['C 4', '4', /without chord names/],
+  ['C ♭7', '♭7', /without chord names/],
+  ['C D.S.', 'D.S.', /Segno/],
+  ['C D.C. al Coda', 'D.C. al Coda', /To Coda/],
+  ['C Fine D.C. al 2nd', 'D.C. al 2nd', /Can’t follow/],
+  ['C DC', 'DC', /as a chord/],
+])('%j plays only C, and says why not %j', (text, word, reason) => {
+  expect(barsOf(text)).toBe(`C|?${word}`);
+  expect(wordRefusal(word, readProgression(text, C).numbered)).toMatch(reason);
 });
 
 test('numerals in minor take either usual spelling', () => {
@@ -81,9 +125,21 @@ test('another key keeps the layout, and numerals stay numerals', () => {
   expect(restate('vi Dm E7', C, Am)).toBe('i Dm E7');
 });
 
+test('numbers stay numbers, and directions stay as typed', () => {
+  const chart = '1-5⁷ Fine ♭7 6- D.C. al Fine';
+  expect(transposeText(chart, C, D)).toBe(chart);
+  expect(barsOf(chart, D)).toBe('D|A7|C|Bm|D|A7');
+  expect(transposeText('C sub V7/ii D.C.', C, D)).toBe('D sub V7/ii D.C.');
+  expect(transposeText('1-4-6m b7 2-6m', C, Am)).toBe('1m-4m-6 b7 2 6');
+  expect(restate('6m 3(7) 4/2 b7', C, Am)).toBe('1m 5⁷ 6maj/4 ♭2');
+  expect(withBar('1 4', parseChord('G7'), C)).toBe('1 4 5⁷');
+});
+
 test('adding a chord leaves the other bars alone', () => {
   expect(
-    ['', 'C', 'C G | F', '| C G |'].map(it => barsOf(withBar(it, 'Am'))),
+    ['', 'C', 'C G | F', '| C G |'].map(it =>
+      barsOf(withBar(it, parseChord('Am'), C)),
+    ),
   ).toEqual(['Am', 'C|Am', 'C G|F|Am', 'C G|Am']);
 });
 
@@ -99,6 +155,10 @@ test.each([
   ['C % % %', 3, 'C % %'],
   ['| C G | % | % |', 3, '| C G | C | C G |'],
   ['| G / / N.C. |', 0, '| G / N.C. |'],
+  ['C F Fine G D.C. al Fine', 3, 'F Fine G D.C. al Fine'],
+  ['1-5-6m-4', 1, '1-6m-4'],
+  ['1-4-7 2-7', 1, '1 7 2-7'],
+  ['b6-b7-1', 2, '♭6-♭7'],
 ])('%j without chord %i is %j', (text, index, expected) => {
   const { bars } = readProgression(text, C);
   expect(withoutChord(text, bars, bars.flat()[index])).toBe(expected);
@@ -174,14 +234,34 @@ test('smooth voices move by a step at most, over each chord’s own bass', () =>
 });
 
 const PIECES = [
-  ...'ABCDEFGabdm#♭79/-–|:%()[]°ø+ \n,',
-  ...'I V ii vii maj sus Verse'.split(' '),
+  ...'ABCDEFGabdm#♭14579⁷𝄋𝄌/-–|:%()[]°ø+ \n,',
+  ...'I V ii vii maj sus sub Verse D.C. D.S. Fine'.split(' '),
   ' ',
   ' ',
 ];
 const keys = fc.record({
   root: fc.constantFrom('C', 'F#', 'Bb', 'Cb', 'B#', 'Fb'),
   scale: fc.constantFrom(...allScales()),
+});
+
+test('every root and bass has a number in every scale', () => {
+  const notes = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
+  for (const scale of allScales()) {
+    const key = { root: 'Eb', scale };
+    const text = notes
+      .map((root, at) =>
+        parseChord(`${root}${at % 2 ? 'dim' : ''}/${notes.at(at - 1)}`),
+      )
+      .concat(notes.map(root => parseChord(root)))
+      .reduce((so, chord) => withBar(so, chord, key), '1');
+    const read = chordsOf(text, key).map(({ root, bass }) =>
+      [root, bass].map(it => pitchClass(it)),
+    );
+    expect(read.slice(1)).toEqual([
+      ...notes.map((_, at) => [at, (at + 11) % 12]),
+      ...notes.map((_, at) => [at, at]),
+    ]);
+  }
 });
 
 test('any text is read and moved without a throw, within the limit', () => {
@@ -203,14 +283,15 @@ test('any text is read and moved without a throw, within the limit', () => {
   );
 });
 
-test('the moved text holds exactly the moved chords', () => {
+test.each([
+  'C am F#m7b5 Bb/D D-7 G7b9 ii7 V7/V subV7/vi bVII vii° I/3 Bdim %',
+  '1 2 2m7 3m 4 5⁷ 5(7)b9 6m ♭7 b6 #4m7b5 7° 1/3 5/7 2m/4 4/2 1⁶/9 %',
+])('a moved text of %s holds exactly the moved chords', words => {
   const sound = ({ bass, notes }) => [bass, ...notes].map(pitchClass);
-  const word = fc.constantFrom(
-    ...'C am F#m7b5 Bb/D D-7 G7b9 ii7 V7/V bVII vii° I/3 Bdim %'.split(' '),
-  );
+  const word = fc.constantFrom(...words.split(' '));
   const texts = fc
     .array(fc.tuple(word, fc.constantFrom(' ', '-', ' | ', '\n', ', ')))
-    .map(it => `${it.flat().join('')}C`);
+    .map(it => it.flat().join('') + words[0]);
   fc.assert(
     fc.property(texts, keys, keys, (text, from, to) => {
       expect(chordsOf(transposeText(text, from, to), to).map(sound)).toEqual(

@@ -3,7 +3,9 @@ import { parseChord } from '../chords';
 import { chordKey } from '../diatonic';
 import { readNumeral } from '../roman';
 import type { Chord, Key } from '../types';
-import { linesOf, type Word } from './words';
+import { jumpSpan, signOf, type Places } from './jumps';
+import { chartOf, FIVE_OVER_FOUR, readNumber } from './numbers';
+import type { Word } from './words';
 
 export const MOST_CHORDS = 256;
 
@@ -25,13 +27,18 @@ export interface Progression {
   bars: Entry[][];
   /** The words that are neither chord nor numeral. */
   unread: string[];
+  /** Whether the chart is in Nashville numbers. */
+  numbered: boolean;
   /** Whether the text goes on past `MOST_CHORDS`. */
   tooLong: boolean;
 }
 
-export function readChord(typed: string, key: Key) {
-  const numbered = readNumeral(typed, chordKey(key));
-  return numbered ? readable(numbered, key) : parseChord(typed);
+export function readChord(typed: string, key: Key, numbered: boolean) {
+  const onDegree = (numbered ? readNumber : readNumeral)(typed, chordKey(key));
+  if (onDegree) {
+    return readable(onDegree, key);
+  }
+  return numbered ? null : parseChord(typed);
 }
 
 export const chordsIn = (entries: Entry[]) =>
@@ -47,6 +54,9 @@ const numberIn = (pattern: RegExp, typed: string) =>
 
 /** `C Am | F G | %` is three bars of two chords, and `I-vi-IV-V` four bars of one. */
 export function readProgression(text: string, key: Key): Progression {
+  const { lines, numbered } = chartOf(text);
+  // Among numbers, `1.` is an ending only if something repeats.
+  const hasEndings = !numbered || /:[|‖│]|𝄇/u.test(text);
   const bars: Entry[][] = [];
   const unread: string[] = [];
   let bar: Entry[] = [];
@@ -54,6 +64,8 @@ export function readProgression(text: string, key: Key): Progression {
   let repeat: { from: number; to?: number } = { from: 0 };
   /** Where the bars that `x3` counts begin, and how often they have been played. */
   let passage = { from: 0, played: 1 };
+  const places: Places = {};
+  const firstEndings: Entry[][] = [];
   let count = 0;
 
   function add(entries: Entry[]) {
@@ -67,6 +79,7 @@ export function readProgression(text: string, key: Key): Progression {
     bar = [];
     if (line.startsWith(':')) {
       passage = { from: bars.length, played: 2 };
+      firstEndings.push(...bars.slice(repeat.to ?? bars.length));
       bars.slice(repeat.from, repeat.to).forEach(add);
     }
     if (line.includes(':')) {
@@ -81,9 +94,35 @@ export function readProgression(text: string, key: Key): Progression {
     }
     passage = { from: bars.length, played: 1 };
   }
+  /** After D.C. or D.S., nothing repeats and the last ending is taken. */
+  function goBack(from: number, to: number) {
+    endBar();
+    bars
+      .slice(from, to)
+      .filter((it, index) => bars.indexOf(it) === from + index)
+      .filter(it => !firstEndings.includes(it))
+      .forEach(add);
+    passage = { from: bars.length, played: 1 };
+  }
+  /** Endings, signs and jumps. Any other word is unread. */
+  function follow(typed: string) {
+    const end = bars.length + Math.sign(bar.length);
+    const sign = signOf(typed);
+    const span = jumpSpan(typed, places, end);
+    if (sign) {
+      places[sign] = sign === 'segno' ? bars.length : end;
+    } else if (span) {
+      goBack(span.from, span.to);
+    } else if (!hasEndings || !ENDING.test(typed)) {
+      unread.push(typed);
+    } else if (numberIn(ENDING, typed) === 1) {
+      repeat.to = bars.length;
+    }
+  }
   function take(word: Word) {
     const { typed } = word;
-    const chord = readChord(typed, key);
+    const isMetre = typed === FIVE_OVER_FOUR && count + bar.length === 0;
+    const chord = isMetre ? null : readChord(typed, key, numbered);
     const copy = (entry: Entry) => ({ ...entry, mark: word });
     if (chord || NO_CHORD.test(typed)) {
       if (passage.played > 1) {
@@ -99,14 +138,12 @@ export function readProgression(text: string, key: Key): Progression {
       add(bars.at(-1)?.map(copy) ?? []);
     } else if (TIMES.test(typed) && bars.length + bar.length > passage.from) {
       play(numberIn(TIMES, typed));
-    } else if (numberIn(ENDING, typed) === 1) {
-      repeat.to = bars.length;
-    } else if (!ENDING.test(typed)) {
-      unread.push(typed);
+    } else {
+      follow(typed);
     }
   }
 
-  for (const words of linesOf(text)) {
+  for (const words of lines) {
     passage = { from: bars.length, played: 1 };
     const groups = words.some(isBarLine) ? [words] : words.map(word => [word]);
     for (const group of groups) {
@@ -114,5 +151,5 @@ export function readProgression(text: string, key: Key): Progression {
       endBar();
     }
   }
-  return { bars, unread, tooLong: count > MOST_CHORDS };
+  return { bars, unread, numbered, tooLong: count > MOST_CHORDS };
 }

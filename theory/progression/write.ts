@@ -1,11 +1,13 @@
 import { inStep } from '../chartSpelling';
 import { parseChord } from '../chords';
+import { chordKey } from '../diatonic';
 import { pitchClass } from '../notes';
 import { numeralOf } from '../numerals';
 import { followKey } from '../transpose';
 import type { Chord, Key } from '../types';
+import { chartOf, isSureNumber, writeNumber } from './numbers';
 import { chordsIn, readChord, readProgression, type Entry } from './read';
-import type { Word } from './words';
+import { keptApart, type Word } from './words';
 
 const SEPARATOR_AFTER = /^ *(?:[,;→]|[-–—]+>?)? *(?=[\w#♭♯%[(])/;
 const SEPARATOR_BEFORE = /(?:[-–—]{1,2}>?|(?: [-–—]{1,2}>?| ?[,;→])? ?)$/;
@@ -20,12 +22,16 @@ const soundOf = (chord: Chord | null) =>
   [pitchClass(chord.root), chord.quality, pitchClass(chord.bass)].join();
 
 /** The same word if it still means the chord, and otherwise one of its kind. */
-function reword(typed: string, chord: Chord, key: Key) {
+function reword(typed: string, chord: Chord, key: Key, numbered: boolean) {
+  const means = (it: string) =>
+    soundOf(readChord(it, key, numbered)) === soundOf(chord);
+  if (numbered) {
+    return means(typed) ? typed : writeNumber(chord, chordKey(key));
+  }
   const named = parseChord(typed);
   if (named) {
     return named.symbol === chord.symbol ? typed : chord.symbol;
   }
-  const means = (it: string) => soundOf(readChord(it, key)) === soundOf(chord);
   return [typed, numeralOf(chord, key)].find(means) ?? chord.symbol;
 }
 
@@ -36,14 +42,16 @@ export function restate(
   to: Key,
   change = (chords: Chord[]) => chords,
 ) {
-  const written = [...new Set(readProgression(text, from).bars.flat())].filter(
+  const { bars, numbered } = readProgression(text, from);
+  const written = [...new Set(bars.flat())].filter(
     ({ chord, mark }) => chord && !mark,
   );
   const chords = change(chordsIn(written));
-  return written.reduceRight((so, word, index) => {
-    const typed = text.slice(word.at, word.at + word.typed.length);
-    return around(so, word).join(reword(typed, chords[index], to));
+  const edited = written.reduceRight((so, word, index) => {
+    const typed = reword(word.typed, chords[index], to, numbered);
+    return typed === word.typed ? so : around(so, word).join(typed);
   }, text);
+  return numbered ? keptApart(edited, text) : edited;
 }
 
 /** `C-Am | IV` in C major is `D-Bm | IV` in D major. */
@@ -55,8 +63,11 @@ export function transposeText(text: string, from: Key, to: Key) {
     : restate(text, from, to, chords => inStep(chords.map(follow), to));
 }
 
-/** The text with one more bar. */
-export function withBar(text: string, symbol: string) {
+/** The text with one more bar, as a number in a chart of numbers. */
+export function withBar(text: string, chord: Chord, key: Key) {
+  const symbol = chartOf(text).numbered
+    ? writeNumber(chord, chordKey(key))
+    : chord.symbol;
   const kept = text.trimEnd();
   const lastLine = kept.slice(kept.lastIndexOf('\n') + 1);
   const open = lastLine.includes('|') && !lastLine.endsWith('|');
@@ -85,6 +96,10 @@ function writeOut(text: string, word: Word, entries: Entry[]) {
     : erase(text, word);
 }
 
+/** Without another number beside it `b7` would be B7, so it takes a real flat. */
+const withRealFlats = (text: string) =>
+  text.replace(/(^|[^\w/])b(?=[1-7])/g, '$1♭');
+
 /** The text less one entry of its bars. A `%` or `/` that copied it is written out, and all else stays as typed. */
 export function withoutChord(text: string, bars: Entry[][], gone: Entry) {
   const entries = [...new Set(bars.flat())];
@@ -94,5 +109,9 @@ export function withoutChord(text: string, bars: Entry[][], gone: Entry) {
     .slice(entries.indexOf(gone) + 1)
     .find(({ at }) => at === gone.at)?.mark;
   const kept = copy ? writeOut(text, copy, standingFor(copy)) : text;
-  return writeOut(kept, gone.mark ?? gone, standingFor(gone.mark));
+  const edited = writeOut(kept, gone.mark ?? gone, standingFor(gone.mark));
+  if (entries.some(it => it !== gone && isSureNumber(it))) {
+    return keptApart(edited, text);
+  }
+  return isSureNumber(gone) ? withRealFlats(edited) : edited;
 }

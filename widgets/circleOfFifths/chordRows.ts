@@ -36,7 +36,7 @@ export function keyRows(
       numeral: chord.numeral,
       prefix: adds ? 'Add' : undefined,
       actions: adds
-        ? [play, retype(withBar(text, chord.symbol), scene.key)]
+        ? [play, retype(withBar(text, chord, scene.key), scene.key)]
         : [play],
     };
   });

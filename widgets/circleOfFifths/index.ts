@@ -1,10 +1,6 @@
-import { chordRefusal } from '../../theory/chords';
 import { keyName } from '../../theory/keys';
-import {
-  isRepeatMark,
-  MOST_CHORDS,
-  readProgression,
-} from '../../theory/progression/read';
+import { MOST_CHORDS, readProgression } from '../../theory/progression/read';
+import { wordRefusal } from '../../theory/progression/refusal';
 import { fieldsOf, INSTRUMENT_LABELS } from '../fields';
 import type { Field, Scene, WidgetKind } from '../kind';
 import { TEMPO_RANGE } from '../schemas';
@@ -21,20 +17,15 @@ import { phraseOf, progressionOf, rehear, retype, seedsOf } from './music';
 
 const PROBLEMS_SHOWN = 3;
 
-const problemWith = (word: string) =>
-  isRepeatMark(word)
-    ? `There is no bar before ${word} to repeat.`
-    : (chordRefusal(word) ?? []);
-
 function progressionFields(config: Config, scene: Scene) {
   const { key } = scene;
-  const { text, unread, likelier } = progressionOf(config, scene);
+  const { text, unread, numbered, likelier } = progressionOf(config, scene);
   const fields: Field<Config>[] = [
     {
       kind: 'text',
       format: 'chart',
       label: 'Progression',
-      hint: 'Chords or numerals, a bar each. Chords between | marks share a bar, % repeats a bar and x2 a line.',
+      hint: 'Chords, numerals or Nashville numbers, a bar each. Chords between | marks share a bar, % repeats a bar and x2 a line.',
       placeholder: 'C Am F G, or ii7 V7 Imaj7',
       limit: TYPED_LIMIT,
       value: text,
@@ -48,7 +39,7 @@ function progressionFields(config: Config, scene: Scene) {
   if (unread.length > 0) {
     const lines = [...new Set(unread)]
       .slice(0, PROBLEMS_SHOWN)
-      .flatMap(problemWith);
+      .flatMap(word => wordRefusal(word, numbered) ?? []);
     fields.push({
       kind: 'problems',
       label: 'Left out of the progression',
