@@ -1,8 +1,14 @@
-import { ActivityIndicator, type PressableProps } from 'react-native';
+import { memo } from 'react';
+import {
+  ActivityIndicator,
+  type GestureResponderEvent,
+  type PressableProps,
+} from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Body, Touch, TOUCH_SIZE } from '../Elements';
 import type { Paint } from '../Palette';
 import { Icon, type IconName } from './Icon';
+import { useStable } from './useStable';
 
 const LOOKS = {
   outlined: { edge: 'accent', ink: 'ink' },
@@ -73,55 +79,65 @@ export interface ButtonProps extends Omit<
   busy?: boolean;
 }
 
-export function Button({
-  label,
-  icon,
-  iconOnly,
-  trailingIcon,
-  look = 'outlined',
-  tone = LOOKS[look].ink,
-  grow,
-  lines,
-  locked,
-  busy,
-  onPress,
-  ...rest
-}: ButtonProps) {
-  const theme = useTheme();
-  return (
-    <Frame
-      role="button"
-      aria-label={label}
-      aria-busy={busy}
-      onPress={busy ? undefined : onPress}
-      $look={LOOKS[look]}
-      $padding={iconOnly ? 0 : 12}
-      $grow={grow}
-      {...rest}
-    >
-      {busy ? (
-        <Progress aria-hidden $over={!icon}>
-          <ActivityIndicator color={theme[tone]} />
-        </Progress>
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
-      {!iconOnly && (
-        <Words
-          $tone={tone}
-          $centred
-          $unseen={busy && !icon}
-          numberOfLines={lines}
-        >
-          {label}
-        </Words>
-      )}
-      {trailingIcon && <Icon name={trailingIcon} tone={tone} />}
-      {locked && (
-        <Badge>
-          <Icon name="lock" tone="inkMuted" size={13} />
-        </Badge>
-      )}
-    </Frame>
+const Face = memo(
+  ({
+    label,
+    icon,
+    iconOnly,
+    trailingIcon,
+    look = 'outlined',
+    tone = LOOKS[look].ink,
+    grow,
+    lines,
+    locked,
+    busy,
+    onPress,
+    ...rest
+  }: ButtonProps) => {
+    const theme = useTheme();
+    return (
+      <Frame
+        role="button"
+        aria-label={label}
+        aria-busy={busy}
+        onPress={busy ? undefined : onPress}
+        $look={LOOKS[look]}
+        $padding={iconOnly ? 0 : 12}
+        $grow={grow}
+        {...rest}
+      >
+        {busy ? (
+          <Progress aria-hidden $over={!icon}>
+            <ActivityIndicator color={theme[tone]} />
+          </Progress>
+        ) : (
+          icon && <Icon name={icon} tone={tone} />
+        )}
+        {!iconOnly && (
+          <Words
+            $tone={tone}
+            $centred
+            $unseen={busy && !icon}
+            numberOfLines={lines}
+          >
+            {label}
+          </Words>
+        )}
+        {trailingIcon && <Icon name={trailingIcon} tone={tone} />}
+        {locked && (
+          <Badge>
+            <Icon name="lock" tone="inkMuted" size={13} />
+          </Badge>
+        )}
+      </Frame>
+    );
+  },
+);
+
+/** A screen that renders again, as at each typed letter, leaves its unchanged buttons alone. */
+export function Button(props: ButtonProps) {
+  const press = useStable((event: GestureResponderEvent) =>
+    props.onPress?.(event),
   );
+  return <Face {...props} onPress={press} />;
 }
