@@ -2,7 +2,7 @@ import type { Paint } from '../Palette';
 import type { Role } from '../theory/types';
 import { sizeToFit } from './measure';
 import { around, circle, rect } from './paths';
-import type { Label, Outline, Point } from './types';
+import type { Outline, Point, Shape } from './types';
 
 /** The colour of lettering on each role's fill. */
 export const INK_ON: Record<Role, Paint> = {
@@ -20,7 +20,7 @@ export function marker(
   role: Role,
   text = '',
   layer = 1,
-): [Outline, Label] {
+): Shape[] {
   const { x, y } = centre;
   const d =
     role === 'root'

@@ -46,12 +46,9 @@ function addLabel(
   const characters = [...label.text];
   // Other scripts need the platform's shaping, so they keep an element to themselves.
   const measured = characters.every(character => advanceOf(character));
-  const face = `${layer} ${size} ${typeface}`;
-  // Steady labels go by their text, so that a new colour needs no new layout.
-  const byText = `${face} "${label.text}"`;
-  const steady = label.steady && (groups.get(byText)?.fill ?? fill) === fill;
-  const shared = steady ? byText : `${face} ${palette?.[fill] ?? fill}`;
-  const id = measured ? shared : `${groups.size}`;
+  const id = measured
+    ? `${layer} ${size} ${typeface} ${palette?.[fill] ?? fill}`
+    : `${groups.size}`;
   let group = groups.get(id);
   if (!group || 'd' in group) {
     const order = layer + OVER_OUTLINES;

@@ -48,8 +48,6 @@ export interface LabelStyle extends Layered {
 /** One line of text. `y` is the middle of its capitals. */
 export interface Label extends LabelStyle, Point {
   text: string;
-  /** The next drawing is likely to have it here again, in another colour. */
-  steady?: boolean;
 }
 
 export type Shape = Outline | Label;
@@ -58,6 +56,8 @@ export interface Picture extends Size {
   shapes: Shape[];
   /** The heights, in order, at which a page may end. Without any it stays whole. */
   breaks?: number[];
+  /** On screen its note names and numbers are outlines, which are laid out much sooner than text. */
+  traced?: boolean;
 }
 
 /** A place that answers a tap, a key or a screen reader. Of two that overlap, the later wins. */

@@ -1,3 +1,4 @@
+import glyphs from '../../assets/fonts/glyphs.json';
 import {
   addWidget,
   choose,
@@ -17,35 +18,45 @@ const spot = (scope, start) =>
 
 /** The dots that are really painted, with their letters, by string and fret: `{ '5/3': 'C' }`. */
 const paintedOn = (neck, picture = 'svg') =>
-  neck.evaluate((card, selector) => {
-    const svg = card.querySelector(selector);
-    const origin = svg?.getBoundingClientRect();
-    const painted = {};
-    for (const fret of svg
-      ? card.querySelectorAll('[aria-label^="String"]')
-      : []) {
-      const { x, y, width, height } = fret.getBoundingClientRect();
-      const centre = new DOMPoint(
-        x + width / 2 - origin.x,
-        y + height / 2 - origin.y,
-      );
-      const dots = [...svg.querySelectorAll('path[stroke]')];
-      const letters = [...svg.querySelectorAll('text')].flatMap(text =>
-        [...text.textContent].filter((_, index) => {
-          const at = text.getStartPositionOfChar(index);
-          return (
-            Math.abs(at.x - centre.x) < width / 2 &&
-            Math.abs(at.y - centre.y) < height / 2
-          );
-        }),
-      );
-      if (dots.some(path => path.isPointInFill(centre))) {
-        const [string, number] = fret.ariaLabel.match(/\d+/g);
-        painted[`${string}/${number}`] = letters.join('');
+  neck.evaluate(
+    (card, [selector, outlines]) => {
+      const svg = card.querySelector(selector);
+      const origin = svg?.getBoundingClientRect();
+      const strokesOf = d => d.replace(/[^mlq]/g, '');
+      const painted = {};
+      for (const fret of svg
+        ? card.querySelectorAll('[aria-label^="String"]')
+        : []) {
+        const { x, y, width, height } = fret.getBoundingClientRect();
+        const centre = new DOMPoint(
+          x + width / 2 - origin.x,
+          y + height / 2 - origin.y,
+        );
+        const dots = [...svg.querySelectorAll('path[stroke]')];
+        const letters = [...svg.querySelectorAll('path')]
+          .flatMap(
+            path => path.getAttribute('d').match(/M[\d. ]+m[^M]+/g) ?? [],
+          )
+          .filter(traced => {
+            const [left, foot] = traced.match(/[\d.]+/g);
+            return (
+              Math.abs(left - centre.x) < width / 2 &&
+              Math.abs(foot - centre.y) < height / 2
+            );
+          })
+          .flatMap(traced =>
+            outlines.filter(([, d]) => strokesOf(d) === strokesOf(traced)),
+          )
+          .map(([letter]) => letter);
+        if (dots.some(path => path.isPointInFill(centre))) {
+          const [string, number] = fret.ariaLabel.match(/\d+/g);
+          painted[`${string}/${number}`] = letters.join('');
+        }
       }
-    }
-    return painted;
-  }, picture);
+      return painted;
+    },
+    [picture, Object.entries(glyphs)],
+  );
 
 /** From now on, lists every change to a picture and every write to the device's store. */
 const watchChanges = page =>

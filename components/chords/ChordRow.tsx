@@ -83,6 +83,7 @@ export function ChordRow(props: Props) {
   const picture = {
     width: width * tiles.length,
     height: room.height,
+    traced: true,
     shapes: tiles.flatMap(
       ({ chord, voicing }, place) =>
         PARTS[instrument].figure(
@@ -106,7 +107,7 @@ export function ChordRow(props: Props) {
           </Name>
         ))}
       </Strip>
-      <Painting traced picture={picture} />
+      <Painting picture={picture} />
       <Strip aria-hidden>
         {tiles.map(({ traits }, place) => (
           <Traits key={place} $centred>

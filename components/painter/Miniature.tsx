@@ -31,8 +31,7 @@ export default function Miniature({ cover, blank, width, height }: Props) {
   );
   return (
     <Painting
-      traced
-      picture={picture}
+      picture={{ ...picture, traced: true }}
       within={{ width: width - 4, height: height - 4 }}
     />
   );

@@ -38,14 +38,12 @@ interface Props {
   picture: Picture;
   /** The room to scale it into. Its own size unless given. */
   within?: Size;
-  /** Note names and numbers are drawn as outlines, which a long list lays out much sooner than text. */
-  traced?: boolean;
 }
 
 /** Shows a picture in the current theme. */
-export const Painting = memo(({ picture, within, traced }: Props) => {
+export const Painting = memo(({ picture, within }: Props) => {
   const theme = useTheme();
-  const { width } = picture;
+  const { width, traced } = picture;
   const trace = traced ? outlineOf : undefined;
   return bandsOf(picture, within ? Infinity : BAND_HEIGHT).map(
     ({ top, height, shapes }) => {

@@ -1,7 +1,7 @@
 import { marker } from '../../drawing/markers';
 import { sizeToFit } from '../../drawing/measure';
 import { circle } from '../../drawing/paths';
-import type { Label, Outline, Point, Shape } from '../../drawing/types';
+import type { Point, Shape } from '../../drawing/types';
 import { cached } from '../../theory/cached';
 import { nameInKey } from '../../theory/keys';
 import { everyIn } from '../../theory/neck';
@@ -21,11 +21,7 @@ const namesIn = cached(
     ),
 );
 
-function faintMarker(
-  { x, y }: Point,
-  radius: number,
-  text: string,
-): [Outline, Label] {
+function faintMarker({ x, y }: Point, radius: number, text: string): Shape[] {
   const size = sizeToFit(text, Math.round(radius * 0.85), radius * 1.4);
   return [
     {
@@ -53,11 +49,11 @@ export function annotate(
     const { tone, faint } = marksById.get(placeOf(cell)) ?? {};
     if (tone) {
       const text = labelOf(tone, labels);
-      const [dot, label] = faint
-        ? faintMarker(centre, radius, text)
-        : marker(centre, radius, tone.role, text);
-      label.steady = labels === 'note';
-      shapes.push(dot, label);
+      shapes.push(
+        ...(faint
+          ? faintMarker(centre, radius, text)
+          : marker(centre, radius, tone.role, text)),
+      );
     } else if (fret === 0) {
       const text = withSigns(names[mod12(midi - capo)]);
       shapes.push({ ...centre, text, size: 12, fill: 'inkMuted' });

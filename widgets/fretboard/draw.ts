@@ -95,6 +95,7 @@ export function draw(
   return {
     width,
     height: height + foot,
+    traced: true,
     shapes: [
       ...board.shapes,
       ...(patternOf(config) === 'neck' ? [] : tintOf(board, marks)),
