@@ -36,9 +36,13 @@ function evenBars(bodies: string[]) {
 }
 
 /** The rows' bodies in plain hyphens, read in whichever way lines them up best. */
-export function align(rows: Row[]) {
-  const margin = Math.min(...rows.map(row => row.label.length));
+function bestReading(rows: Row[]) {
   const fromLabels = rows.map(row => row.body);
+  const [{ length }] = fromLabels;
+  if (fromLabels.every(body => body.length === length)) {
+    return fromLabels.map(body => body.replace(/[–—]/g, '-'));
+  }
+  const margin = Math.min(...rows.map(row => row.label.length));
   const fromMargin = rows.map(
     row => '-'.repeat(row.label.length - margin) + row.body,
   );
@@ -50,7 +54,12 @@ export function align(rows: Row[]) {
     ),
   );
   const costs = readings.map(raggedness);
-  const best = readings[costs.indexOf(Math.min(...costs))];
+  return readings[costs.indexOf(Math.min(...costs))];
+}
+
+/** Each row's text, lined up with the others, and whether it is too far out to be trusted. */
+export function align(rows: Row[]) {
+  const best = bestReading(rows);
   const slips = slipsOf(best);
   const shared = best.filter(body => /\d/.test(body)).length > 1;
   return evenBars(best).map((text, index) => ({

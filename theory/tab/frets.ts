@@ -14,7 +14,7 @@ const split = (run: Mark, pattern: RegExp): Mark[] =>
     text: match[0],
   }));
 
-const fretsOf = (run: Mark) => split(run, FRET).map(({ text }) => Number(text));
+const fretsOf = (run: Mark) => run.text.match(FRET)?.map(Number) ?? [];
 
 /** `12`, `1012` and `810` can hold two-digit frets. `35` cannot, and no hand would play `0230` so. */
 function mayBeHigh(run: Mark) {
@@ -25,13 +25,17 @@ function mayBeHigh(run: Mark) {
 
 /** Cuts a stave's runs of digits into frets, telling `12` from a 1 and a 2 by what is around it. */
 export function splitFrets(runs: Mark[]): Mark[] {
-  const high = new Set(runs.filter(mayBeHigh));
+  const long = runs.filter(run => run.text.length > 1);
+  if (long.length === 0) {
+    return runs;
+  }
+  const high = new Set(long.filter(mayBeHigh));
   const joins = (run: Mark) =>
     [...run.text.slice(1)].map((_, index) => run.column + index);
   const wide = new Set([...high].flatMap(joins));
   const isPadded = (run: Mark) => PADDED.test(run.text) && wide.has(run.column);
   const squashed = new Set(
-    runs.filter(run => !high.has(run) && !isPadded(run)).flatMap(joins),
+    long.filter(run => !high.has(run) && !isPadded(run)).flatMap(joins),
   );
   const climbs = [...high].some(run => fretsOf(run).some(fret => fret < 20));
   const isHigh = (run: Mark) =>
@@ -39,6 +43,8 @@ export function splitFrets(runs: Mark[]): Mark[] {
     !joins(run).some(column => squashed.has(column)) &&
     (climbs || (squashed.size === 0 && run.text.length === 2));
   return runs.flatMap(run =>
-    split(run, isPadded(run) ? WHOLE : isHigh(run) ? FRET : DIGIT),
+    run.text.length === 1
+      ? run
+      : split(run, isPadded(run) ? WHOLE : isHigh(run) ? FRET : DIGIT),
   );
 }

@@ -1,12 +1,10 @@
 import { STANDARD_TUNING, STRINGS } from '../neck';
-import { align } from './align';
-import { readBars } from './bars';
 import { attachProse, readProse } from './prose';
-import { linesOf, strangeSignIn } from './rows';
+import { linesOf } from './rows';
 import { sectionsOf } from './sections';
-import { adjust, shifted, type Setup } from './setup';
-import { stringingOf } from './strings';
-import type { Block, Line, Problem, Row, Stave, Tab } from './types';
+import { adjust, type Setup } from './setup';
+import { readStave } from './stave';
+import type { Block, Line, Problem, Row, Tab } from './types';
 
 function problem(lines: Line[], cause: string): Problem {
   const [first, last] = [lines[0].number, lines[lines.length - 1].number];
@@ -30,41 +28,16 @@ function unplaced(rows: Row[]): Block[] {
   return meant ? [problem(rows, cause)] : rows.map(row => readProse(row.text));
 }
 
-function readStave(written: Row[], setup: Setup): Block[] {
-  const stringing = stringingOf(written, setup.tuning);
-  if (!stringing) {
-    return unplaced(written);
+function blocksOf(rows: Row[], setup: Setup): Block[] {
+  const reading = readStave(rows, setup);
+  if (!reading) {
+    return unplaced(rows);
   }
-  const { rows, first, names, tuning } = stringing;
-  const courses = align(rows).map((course, index) => ({
-    ...course,
-    string: first + index,
-  }));
-  const stave: Stave = {
-    kind: 'stave',
-    names,
-    margin: Math.min(...rows.map(row => row.label.length)),
-    bars: readBars(courses, shifted(tuning, setup.capo)),
-    above: [],
-    below: [],
-    remark: [...new Set(rows.flatMap(row => row.remark || []))].join(' '),
-  };
-  const problems = rows.flatMap((row, index) => {
-    const sign = strangeSignIn(row.body);
-    if (sign) {
-      return problem(
-        [row],
-        `“${sign}” is not a tab sign, so it is not played.`,
-      );
-    }
-    return courses[index].adrift
-      ? problem(
-          [row],
-          'its length differs from the other strings, so its notes may be out of step.',
-        )
-      : [];
-  });
-  return [stave, ...problems];
+  const { names, margin, bars, remark, faults } = reading;
+  return [
+    { kind: 'stave', names, margin, bars, above: [], below: [], remark },
+    ...faults.map(({ row, cause }) => problem([rows[row]], cause)),
+  ];
 }
 
 export const stavesOf = (blocks: Block[]) =>
@@ -84,7 +57,7 @@ export function parseTab(text: string): Tab {
   const blocks = attachProse(
     sections.flatMap(section => {
       if (Array.isArray(section)) {
-        return readStave(section, setup);
+        return blocksOf(section, setup);
       }
       setup = adjust(setup, section.text);
       return readProse(section.text);

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { parseChord } from '../chords';
 import type { Block, Prose, Stave, Word } from './types';
 
@@ -14,13 +15,13 @@ const wordsOf = (text: string, pattern: RegExp, margin = 0): Word[] =>
     text: word[0],
   }));
 
-function isChordLine(text: string) {
+const isChordLine = cached((text: string) => {
   const words = text.split(' ').filter(word => word && !FILLER.test(word));
   return (
     words.length > 0 &&
     words.every(word => /^[A-H]/.test(word) && parseChord(word))
   );
-}
+});
 
 export function readProse(text: string): Prose {
   const words = text.trim();

@@ -1,24 +1,27 @@
 import type { Phrase, Step } from '../phrase';
 import { stavesOf } from '.';
 import { commonest } from './commonest';
-import type { Bar, Stave, Tab, TabStep } from './types';
+import { unfold } from './repeats';
+import type { Bar, Tab, TabStep } from './types';
 
 const WIDEST_EIGHTH = 4;
 /** In eighths. Dashes that only fill out a line are no long rest. */
 const LONGEST_WAIT = 8;
-const MOST_PASSES = 16;
 const SPREAD = 0.012;
 
 /** In a grid a fret's second digit takes time like any column. Typed freely, only the dashes do. */
 type Spacing = (step: TabStep) => number;
 const SPACINGS: Spacing[] = [step => step.from, step => step.to - 1];
 
-const gapsIn = (bars: Bar[], leave: Spacing) =>
-  bars.flatMap(({ steps }) =>
-    steps
-      .slice(1)
-      .map((step, index) => Math.max(1, step.from - leave(steps[index]))),
-  );
+function gapsIn(bars: Bar[], leave: Spacing) {
+  const gaps: number[] = [];
+  for (const { steps } of bars) {
+    for (let index = 1; index < steps.length; index++) {
+      gaps.push(Math.max(1, steps[index].from - leave(steps[index - 1])));
+    }
+  }
+  return gaps;
+}
 
 /** How many columns beside each bar line are there only for looks. */
 function paddingOf(bars: Bar[], leave: Spacing, usualGap: number) {
@@ -28,37 +31,6 @@ function paddingOf(bars: Bar[], leave: Spacing, usualGap: number) {
   const lead = least(({ steps, from }) => steps[0].from - from);
   const tail = least(({ steps, to }) => to - leave(steps[steps.length - 1]));
   return played.length ? Math.max(0, lead + Math.min(0, tail - usualGap)) : 0;
-}
-
-function passesOf({ remark }: Stave) {
-  const [, after, before] =
-    /(?:\bx|×) ?(\d+)|\b(\d+) ?(?:x\b|×|times)/i.exec(remark) ?? [];
-  return Math.min(Number(after ?? before ?? 0), MOST_PASSES);
-}
-
-/** The bars as they are played. A count beside a stave is for its last repeat mark, or else for all of it. */
-function unfold(staves: Stave[]) {
-  const passages: Bar[][] = [];
-  let passage: Bar[] = [];
-  const repeat = (bars: Bar[], passes: number) => {
-    passages.push(...Array.from({ length: passes - 1 }, () => bars));
-    passage = [];
-  };
-  for (const stave of staves) {
-    const counted = stave.bars.findLast(bar => bar.closesRepeat);
-    for (const bar of stave.bars) {
-      passage = bar.opensRepeat ? [] : passage;
-      passage.push(bar);
-      passages.push([bar]);
-      if (bar.closesRepeat) {
-        repeat(passage, (bar === counted && passesOf(stave)) || 2);
-      }
-    }
-    if (!counted && passesOf(stave)) {
-      repeat(stave.bars, passesOf(stave));
-    }
-  }
-  return passages.flat();
 }
 
 /** A tab in time: its commonest gap is an eighth note. Each step's cue is its index in `tab.steps`. */
@@ -73,34 +45,41 @@ export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
   const eighth = Math.min(usualGap, WIDEST_EIGHTH);
   const seconds = (columns: number) =>
     (Math.min(columns / eighth, LONGEST_WAIT) * 30) / tempo;
-  const starts = new Map(
-    staves.flatMap(stave => {
-      const padding = paddingOf(stave.bars, leave, usualGap);
-      return stave.bars.map(bar => [bar, Math.min(bar.from + padding, bar.to)]);
-    }),
-  );
-  const cues = new Map(tab.steps.map((step, index) => [step, String(index)]));
+  let written = 0;
+  const measures = staves.flatMap(stave => {
+    const padding = paddingOf(stave.bars, leave, usualGap);
+    return stave.bars.map(bar => ({
+      bar,
+      start: Math.min(bar.from + padding, bar.to),
+      firstCue: (written += bar.steps.length) - bar.steps.length,
+    }));
+  });
 
   const steps: Step[] = [];
   let at = 0;
-  for (const bar of unfold(staves)) {
-    at += seconds(
-      (bar.steps[0]?.from ?? bar.to) - (starts.get(bar) ?? bar.from),
-    );
-    for (const [index, step] of bar.steps.entries()) {
+  // The wait before the first note belongs to a loop, but not to its start.
+  let lead: number | undefined;
+  for (const measure of unfold(staves)) {
+    const { bar, start, firstCue } = measures[measure];
+    at += seconds((bar.steps[0]?.from ?? bar.to) - start);
+    bar.steps.forEach((step, index) => {
       const length = seconds(
         Math.max(1, (bar.steps[index + 1]?.from ?? bar.to) - leave(step)),
       );
-      const notes = step.notes.map(note => note.midi);
-      steps.push({ at, notes, length, spread: SPREAD, cue: cues.get(step) });
+      lead ??= at;
+      steps.push({
+        at: at - lead,
+        notes: step.notes.map(note => note.midi),
+        length,
+        spread: SPREAD,
+        cue: String(firstCue + index),
+      });
       at += length;
-    }
+    });
   }
-  // The wait before the first note belongs to a loop, but not to its start.
-  const lead = steps[0]?.at;
   return {
     instrument: 'guitar',
-    steps: steps.map(step => ({ ...step, at: step.at - lead })),
+    steps,
     loop: loop && steps.length ? at : undefined,
   };
 }

@@ -25,7 +25,7 @@ const TAB_STOP = 8;
 
 /** The markup that tab sites, ChordPro and chats put around tab. */
 const WRAPPERS =
-  /\[\/?(?:tab|ch)\]|\{(?:sot|eot|(?:start|end)_of_tab)\}|^```\w*/gi;
+  /\[\/?(?:tab|ch)\]|\{(?:sot|eot|(?:start|end)_of_tab)\}|^```\w*/gim;
 
 const expandTabs = (text: string) =>
   text
@@ -36,25 +36,29 @@ const expandTabs = (text: string) =>
     );
 
 export const linesOf = (text: string): Line[] =>
-  text.split(/\r\n|[\r\n\u2028\u2029]/).map((line, index) => ({
-    number: index + 1,
-    text: expandTabs(
-      line.replace(/[\uFEFF\u200B\u00AD]/g, '').replace(WRAPPERS, ''),
-    )
-      .replace(/\s/g, ' ')
-      .trimEnd(),
-  }));
+  text
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/[\uFEFF\u200B\u00AD]/g, '')
+    .replace(WRAPPERS, '')
+    .replace(/[^\S\n\t ]/g, ' ')
+    .split('\n')
+    .map((line, index) => ({
+      number: index + 1,
+      text: (line.includes('\t') ? expandTabs(line) : line).trimEnd(),
+    }));
 
 /** Look-alikes as the characters they stand for. Long dashes stay, since their width is still open. */
 export const plainly = (text: string) =>
-  text
-    .normalize('NFKC')
-    .replace(/[‐‒−─━]/g, '-')
-    .replace(/―/g, '—')
-    .replace(/[│┃¦‖├┤┼]/g, '|')
-    .replace(/♯/g, '#')
-    .replace(/♭/g, 'b')
-    .replace(/⁄/g, '/');
+  /[^ -~]/.test(text)
+    ? text
+        .normalize('NFKC')
+        .replace(/[‐‒−─━]/g, '-')
+        .replace(/―/g, '—')
+        .replace(/[│┃¦‖├┤┼]/g, '|')
+        .replace(/♯/g, '#')
+        .replace(/♭/g, 'b')
+        .replace(/⁄/g, '/')
+    : text;
 
 function nameIn(label: string) {
   const [, letter, sign] = NAME.exec(label.toLowerCase()) ?? [];
@@ -90,7 +94,7 @@ const partsOf = cached((written: string) => {
 /** Reads a line as one string of a stave, if it could be one. Its neighbours decide whether it is. */
 export function readRow(line: Line): Row | undefined {
   const parts = partsOf(line.text);
-  return parts && { ...line, ...parts };
+  return parts && { number: line.number, text: line.text, ...parts };
 }
 
 /** The first characters on a string that mean nothing in tab. */

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { STANDARD_TUNING, TUNINGS, type Tuning } from '../neck';
 import { mod12, pitchClass } from '../notes';
 import { plainly } from './rows';
@@ -105,11 +106,13 @@ const tuningIn = (line: string) =>
     ? (spelledTuning(line) ?? namedTuning(line))
     : undefined;
 
+const statedIn = cached((text: string) => {
+  const line = plainly(text).toLowerCase().replace(/ +/g, ' ').trim();
+  return { capo: capoIn(line), tuning: tuningIn(line) };
+});
+
 /** The setup after a line such as `Capo on 2nd fret` or `Tuning: drop D`. */
 export function adjust(setup: Setup, text: string): Setup {
-  const line = plainly(text).toLowerCase().replace(/ +/g, ' ').trim();
-  return {
-    capo: capoIn(line) ?? setup.capo,
-    tuning: tuningIn(line) ?? setup.tuning,
-  };
+  const { capo = setup.capo, tuning = setup.tuning } = statedIn(text);
+  return { capo, tuning };
 }

@@ -6,6 +6,12 @@ export interface Word {
   text: string;
 }
 
+/** One string of a stave, lined up with the others. */
+export interface Course {
+  string: number;
+  text: string;
+}
+
 /** Something written on a string. */
 export interface Mark extends Word {
   string: number;
@@ -40,6 +46,7 @@ export interface Stave {
   names: string[];
   /** How many characters of each line come before column 0. */
   margin: number;
+  /** Shared between staves that are written alike. */
   bars: Bar[];
   /** Lines of chords, lyrics or hints that are lined up with it. */
   above: Word[][];

@@ -1,3 +1,4 @@
+import { shareOut } from '../../theory/tab/shareOut';
 import type {
   Bar,
   Columns,
@@ -20,6 +21,7 @@ export interface Piece extends Columns {
 
 /** One drawn line of a stave. */
 export interface System extends Columns {
+  names: string[];
   pieces: Piece[];
   steps: TabStep[];
   signs: Mark[];
@@ -29,40 +31,45 @@ export interface System extends Columns {
 }
 
 function measure({ bars }: Stave) {
-  const steps = bars.flatMap(bar => bar.steps);
-  const ends = new Set(steps.map(step => step.to));
-  const inked = new Set([
-    ...steps.flatMap(step => [step.from, step.to - 1]),
-    ...bars.flatMap(bar => bar.signs.map(sign => sign.column)),
-    ...bars.flatMap(bar => (bar.opensRepeat ? bar.from : [])),
-    ...bars.flatMap(bar => (bar.closesRepeat ? bar.to - 1 : [])),
-  ]);
-  const parted = new Set([
-    ...steps.map(step => step.from).filter(column => ends.has(column)),
-    ...bars.map(bar => bar.from),
-  ]);
+  const inked = new Set<number>();
+  const parted = new Set<number>();
+  const secondDigits = new Set<number>();
+  const ends = new Set<number>();
+  for (const bar of bars) {
+    parted.add(bar.from);
+    for (const { from, to } of bar.steps) {
+      inked.add(from).add(to - 1);
+      ends.add(to);
+      if (ends.has(from)) {
+        parted.add(from);
+      }
+      if (to - from > 1) {
+        secondDigits.add(to - 1);
+      }
+    }
+    bar.signs.forEach(sign => inked.add(sign.column));
+    if (bar.opensRepeat) {
+      inked.add(bar.from);
+    }
+    if (bar.closesRepeat) {
+      inked.add(bar.to - 1);
+    }
+  }
   const before = (column: number) => (parted.has(column) ? PARTING : 0);
-  return {
-    inked,
-    before,
-    secondDigits: new Set(
-      steps.filter(step => step.to - step.from > 1).map(step => step.to - 1),
-    ),
-    widthOf: (column: number, empty: number) =>
-      before(column) + (inked.has(column) ? INKED : empty),
-  };
+  const widthOf = (column: number, empty: number) =>
+    before(column) + (inked.has(column) ? INKED : empty);
+  return { inked, before, secondDigits, widthOf };
 }
 
 type Ruler = ReturnType<typeof measure>;
 
-const columnsOf = ({ from, to }: Columns) =>
-  Array.from({ length: to - from }, (_, index) => from + index);
-
-const spanOf = (columns: Columns, ruler: Ruler, empty: number) =>
-  columnsOf(columns).reduce(
-    (sum, column) => sum + ruler.widthOf(column, empty),
-    PARTING,
-  );
+function spanOf({ from, to }: Columns, ruler: Ruler, empty: number) {
+  let span = PARTING;
+  for (let column = from; column < to; column++) {
+    span += ruler.widthOf(column, empty);
+  }
+  return span;
+}
 
 /** Cuts a bar that no line can hold into even pieces, between its notes where it can. */
 function cut(bar: Bar, ruler: Ruler, room: number): Piece[] {
@@ -73,7 +80,7 @@ function cut(bar: Bar, ruler: Ruler, room: number): Piece[] {
   const share = whole / Math.ceil(whole / (room * 0.9));
   const pieces = [{ bar, from: bar.from, to: bar.to }];
   let used = PARTING;
-  for (const column of columnsOf(bar)) {
+  for (let column = bar.from; column < bar.to; column++) {
     const between = !ruler.inked.has(column) || ruler.before(column) > 0;
     const full = used > room - 2 * INKED - PARTING;
     if (
@@ -97,11 +104,11 @@ function justify(pieces: Piece[], ruler: Ruler, room: number) {
   const most = ruler.inked.size ? EMPTY.most : Infinity;
   const empty = Math.min(most, Math.max(0, room - fixed) / empties);
   let x = 0;
-  const lefts = columnsOf(columns).map(column => {
-    const left = x + ruler.before(column);
+  const lefts: number[] = [];
+  for (let column = columns.from; column < columns.to; column++) {
+    lefts.push(x + ruler.before(column));
     x += ruler.widthOf(column, empty);
-    return left;
-  });
+  }
   const width = x + PARTING;
   return {
     ...columns,
@@ -109,23 +116,6 @@ function justify(pieces: Piece[], ruler: Ruler, room: number) {
     width,
     xOf: (column: number) => lefts[Math.max(0, column - columns.from)] ?? width,
   };
-}
-
-/** Deals items, which are in order, to the lines that they stand in. The last line takes the rest. */
-export function shareOut<Item>(
-  items: Item[],
-  columnOf: (item: Item) => number,
-  lines: { to: number }[],
-) {
-  const shares = lines.map((): Item[] => []);
-  let index = 0;
-  for (const item of items) {
-    while (index < lines.length - 1 && columnOf(item) >= lines[index].to) {
-      index++;
-    }
-    shares[index]?.push(item);
-  }
-  return shares;
 }
 
 function pack(pieces: Piece[], ruler: Ruler, room: number, most = Infinity) {
@@ -146,7 +136,7 @@ function pack(pieces: Piece[], ruler: Ruler, room: number, most = Infinity) {
 }
 
 /** Wraps a stave at its bar lines: four bars as two and two, sooner than three and one. */
-export function systemsOf(stave: Stave, room: number): System[] {
+function wrapped(stave: Stave, room: number): System[] {
   const ruler = measure(stave);
   const all = stave.bars.flatMap(bar => cut(bar, ruler, room));
   const tight = pack(all, ruler, room);
@@ -165,7 +155,20 @@ export function systemsOf(stave: Stave, room: number): System[] {
   );
   return systems.map((system, index) => ({
     ...system,
+    names: stave.names,
     steps: steps[index],
     signs: signs[index],
   }));
+}
+
+const layouts = new WeakMap<Bar[], { room: number; systems: System[] }>();
+
+/** A stave that an edit left alone has the same bars as before, and gets the same systems. */
+export function systemsOf(stave: Stave, room: number) {
+  let layout = layouts.get(stave.bars);
+  if (layout?.room !== room) {
+    layout = { room, systems: wrapped(stave, room) };
+    layouts.set(stave.bars, layout);
+  }
+  return layout.systems;
 }

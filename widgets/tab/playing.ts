@@ -1,6 +1,7 @@
 import { glow } from '../../drawing/markers';
 import { rect } from '../../drawing/paths';
 import type { Box, Drawing, Spot } from '../../drawing/types';
+import type { Phrase } from '../../theory/phrase';
 import type { TabStep } from '../../theory/tab/types';
 import type { Action } from '../kind';
 import { INKED } from './layout';
@@ -18,26 +19,38 @@ const cursorAt = (step: TabStep, system: PlacedSystem): Box => ({
   height: SYSTEM_HEIGHT - 2,
 });
 
-function spotsOf(systems: PlacedSystem[], { steps, phrase }: Score) {
-  const stride = Math.ceil(steps.length / MOST_SPOTS);
-  const firstPasses = new Map(
-    phrase.steps
-      .map(({ cue }, index) => [steps[Number(cue)], index] as const)
-      .reverse(),
-  );
-  return systems.flatMap(system => {
-    const starts = system.steps.filter((_, index) => index % stride === 0);
-    const inner = starts.slice(1).map(step => cursorAt(step, system).x);
-    const edges = [system.x, ...inner, system.x + system.width];
-    return starts.map((step, index): Spot<Action> => ({
-      x: edges[index],
-      y: system.y,
-      width: edges[index + 1] - edges[index],
-      height: SYSTEM_HEIGHT,
-      name: `Play from ${step.notes.map(note => `string ${note.string} fret ${note.fret}`).join(', ')}`,
-      actions: [{ type: 'play', phrase, from: firstPasses.get(step) }],
-    }));
-  });
+/** For each written step, where in the phrase it is first played. */
+function firstPassesOf({ steps }: Phrase) {
+  const firsts: number[] = [];
+  steps.forEach(({ cue }, index) => (firsts[Number(cue)] ??= index));
+  return firsts;
+}
+
+function spotsOf(systems: PlacedSystem[], score: Score) {
+  const { phrase } = score;
+  const stride = Math.ceil(score.steps.length / MOST_SPOTS);
+  const firstPasses = firstPassesOf(phrase);
+  const spots: Spot<Action>[] = [];
+  let before = 0;
+  for (const system of systems) {
+    const { steps } = system;
+    let { x } = system;
+    for (let index = 0; index < steps.length; index += stride) {
+      const next = steps.at(index + stride);
+      const end = next ? cursorAt(next, system).x : system.x + system.width;
+      spots.push({
+        x,
+        y: system.y,
+        width: end - x,
+        height: SYSTEM_HEIGHT,
+        name: `Play from ${steps[index].notes.map(note => `string ${note.string} fret ${note.fret}`).join(', ')}`,
+        actions: [{ type: 'play', phrase, from: firstPasses[before + index] }],
+      });
+      x = end;
+    }
+    before += steps.length;
+  }
+  return spots;
 }
 
 /** What makes drawn tab an instrument: places to start from, a cursor, and frets that light up. */
@@ -45,10 +58,15 @@ export function playing(
   systems: PlacedSystem[],
   score: Score,
 ): Pick<Drawing<Action>, 'spots' | 'cueBox' | 'overlay'> {
-  const cursors = systems.flatMap(system =>
-    system.steps.map(step => cursorAt(step, system)),
-  );
-  const cueBox = (cue?: string): Box | undefined => cursors[Number(cue)];
+  function cueBox(cue?: string) {
+    let index = Number(cue);
+    for (const system of systems) {
+      if (index < system.steps.length) {
+        return cursorAt(system.steps[index], system);
+      }
+      index -= system.steps.length;
+    }
+  }
   const fretsOf = (notes: readonly number[]) =>
     systems.flatMap(system =>
       system.steps

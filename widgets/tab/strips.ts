@@ -8,6 +8,8 @@ import {
 } from '../../drawing/flow';
 import { textWidth } from '../../drawing/measure';
 import type { Paint } from '../../Palette';
+import { createMemory } from '../../theory/tab/memory';
+import { shareOut } from '../../theory/tab/shareOut';
 import type {
   Block,
   Problem,
@@ -15,8 +17,8 @@ import type {
   Stave,
   Word,
 } from '../../theory/tab/types';
-import { shareOut, systemsOf } from './layout';
-import { drawSystem, SYSTEM_HEIGHT, type PlacedSystem } from './system';
+import { systemsOf } from './layout';
+import { placeAt, SYSTEM_HEIGHT, type PlacedSystem } from './system';
 
 const NAMES_WIDTH = 18;
 const WORD_GAP = 6;
@@ -68,7 +70,7 @@ function staveStrips(stave: Stave, column: Column): TabStrip[] {
     lines.map(words => shareOut(words, columnOf, systems)),
   );
   return systems.flatMap((system, index) => {
-    const place = (y: number) => ({ ...system, x: column.x + NAMES_WIDTH, y });
+    const place = (y: number) => placeAt(system, column.x + NAMES_WIDTH, y);
     const beside = (lines: Word[][][], fill: Paint) =>
       lines.flatMap(shares =>
         wordStrips(
@@ -81,7 +83,7 @@ function staveStrips(stave: Stave, column: Column): TabStrip[] {
     const strings: TabStrip = {
       height: SYSTEM_HEIGHT,
       place,
-      draw: top => drawSystem(place(top), stave.names),
+      draw: top => place(top).shapes,
     };
     return [
       ...leadingOn([
@@ -119,10 +121,8 @@ const problemStrips = ({ message, lines }: Problem, column: Column) => [
   gap(8),
 ];
 
-export function stripsOf(block: Block, column: Column): TabStrip[] {
+function proseStrips(block: Prose | Problem, column: Column): Strip[] {
   switch (block.kind) {
-    case 'stave':
-      return staveStrips(block, column);
     case 'problem':
       return problemStrips(block, column);
     case 'heading':
@@ -136,3 +136,10 @@ export function stripsOf(block: Block, column: Column): TabStrip[] {
       return block.text ? lyricStrips(block, column) : [gap(8)];
   }
 }
+
+const recall = createMemory<Strip[]>();
+
+export const stripsOf = (block: Block, column: Column): TabStrip[] =>
+  block.kind === 'stave'
+    ? staveStrips(block, column)
+    : recall(JSON.stringify([block, column]), () => proseStrips(block, column));

@@ -1,5 +1,6 @@
 import { circle, line, rect } from '../../drawing/paths';
 import type { Box, Point, Shape } from '../../drawing/types';
+import { cached } from '../../theory/cached';
 import { withSigns } from '../../theory/notes';
 import type { Mark } from '../../theory/tab/types';
 import { INKED, type Piece, type System } from './layout';
@@ -22,20 +23,20 @@ export const boxOf = (mark: Mark, system: PlacedSystem, margin = 1): Box => ({
   height: STRING_GAP,
 });
 
-function written(mark: Mark, system: PlacedSystem): Shape[] {
+/** The stretch of string that is hidden behind a mark. */
+function gapFor(mark: Mark, system: PlacedSystem) {
+  const { x, width } = boxOf(mark, system);
+  return rect({ x, y: stringY(system, mark.string) - 2, width, height: 4 });
+}
+
+function written(mark: Mark, system: PlacedSystem): Shape {
+  const { text } = mark;
   const box = boxOf(mark, system);
-  const place = {
-    x: box.x + box.width / 2,
-    y: stringY(system, mark.string),
-    text: mark.text,
-    layer: 1,
-  };
-  return [
-    { d: rect({ ...box, y: place.y - 2, height: 4 }), fill: 'page', layer: 1 },
-    'fret' in mark
-      ? { ...place, size: 14, weight: 'bold' }
-      : { ...place, size: 13, fill: 'accent' },
-  ];
+  const x = box.x + box.width / 2;
+  const y = stringY(system, mark.string);
+  return 'fret' in mark
+    ? { x, y, text, layer: 1, size: 14, weight: 'bold' }
+    : { x, y, text, layer: 1, size: 13, fill: 'accent' };
 }
 
 function repeatSign(x: number, inward: number, system: PlacedSystem): Shape[] {
@@ -71,25 +72,43 @@ function drawPiece(
   ];
 }
 
-export function drawSystem(system: PlacedSystem, names: string[]): Shape[] {
-  const { x, width, pieces, xOf } = system;
+function drawSystem(system: PlacedSystem): Shape[] {
+  const { x, width, names, pieces, xOf } = system;
   const inner = pieces
     .slice(1)
     .map((piece, index) => (xOf(pieces[index].to) + xOf(piece.from)) / 2);
   const edges = [0, ...inner, width].map(edge => Math.round(x + edge) - 0.5);
   const marks = [...system.steps.flatMap(step => step.notes), ...system.signs];
+  const ys = names.map((_, index) => stringY(system, index + 1));
+  const gaps = marks.map(mark => gapFor(mark, system)).join('');
   return [
-    ...names.flatMap((name, index): Shape[] => {
-      const y = stringY(system, index + 1);
+    { d: ys.map(y => line(x, y, x + width, y)).join(''), stroke: 'line' },
+    ...names.map((name, index): Shape => {
       const text = index ? withSigns(name) : withSigns(name).toLowerCase();
-      return [
-        { d: line(x, y, x + width, y), stroke: 'line' },
-        { x: x - 12, y, text, size: 12, fill: 'inkMuted' },
-      ];
+      return { x: x - 12, y: ys[index], text, size: 12, fill: 'inkMuted' };
     }),
     ...pieces.flatMap((piece, index) =>
       drawPiece(piece, edges.slice(index, index + 2), system),
     ),
-    ...marks.flatMap(mark => written(mark, system)),
+    ...(gaps ? [{ d: gaps, fill: 'page', layer: 1 } as const] : []),
+    ...marks.map(mark => written(mark, system)),
   ];
+}
+
+type DrawnSystem = PlacedSystem & { shapes: Shape[] };
+
+const drawnAt = cached<[x: number, y: number], WeakMap<System, DrawnSystem>>(
+  () => new WeakMap(),
+);
+
+/** A system is drawn again only if an edit has changed or moved it. */
+export function placeAt(system: System, x: number, y: number) {
+  const here = drawnAt(x, y);
+  let drawn = here.get(system);
+  if (!drawn) {
+    const placed = { ...system, x, y };
+    drawn = { ...placed, shapes: drawSystem(placed) };
+    here.set(system, drawn);
+  }
+  return drawn;
 }

@@ -39,6 +39,45 @@ test('a tap on a fret plays from it, and the cursor stands on it', () => {
   expect(spotAt([drawing.cueBox(cue)], eight)).toBeDefined();
 });
 
+test('staves that are written alike each play from their own place', () => {
+  const drawing = draw(`${stave('-1-2-|')}\n\n${stave('-1-2-|')}`);
+  const starts = drawing.spots.map(({ actions: [{ phrase, from }] }) => [
+    from,
+    drawing.cueBox(phrase.steps[from].cue).y,
+  ]);
+  expect(starts).toEqual(drawing.spots.map(({ y }, index) => [index, y + 1]));
+  expect(new Set(drawing.spots.map(({ y }) => y)).size).toBe(2);
+});
+
+test('an edit draws only its own stave again', () => {
+  const [before, after] = ['-20-|', '-21-|'].map(row =>
+    draw(`${FOUR_BARS}\n\n${stave(row)}`),
+  );
+  expect(labelOf(after, '8')).toBe(labelOf(before, '8'));
+  expect(wordsOf(after)).toContain('21');
+});
+
+test('a drawing is the same whatever was drawn before it', () => {
+  const part = fc.constantFrom(
+    ...['', 'Capo 2', 'Drop D', 'x3', '  Am   G', 'la '.repeat(30), '[Solo]'],
+    ...[FOUR_BARS, stave('-7b9-?-|'), `${stave('-0-|')} x2`, stave('-0-|')],
+  );
+  const view = ({ shapes, spots }) => JSON.stringify([shapes, spots]);
+  fc.assert(
+    fc.property(fc.array(part), fc.constantFrom(280, 900), (parts, width) => {
+      const text = parts.join('\n');
+      jest.resetModules();
+      const fresh = require('./draw').drawTab(tab.schema.parse({ text }), {
+        width,
+        height: 0,
+        use: 'screen',
+      });
+      expect(view(draw(text, width))).toBe(view(fresh));
+    }),
+    { seed: 4, numRuns: 30 },
+  );
+});
+
 test('a note from another widget lights only the frets that have its pitch', () => {
   const { overlay } = draw(FOUR_BARS);
   expect(overlay({ notes: [72] })).not.toEqual([]);
