@@ -1,11 +1,16 @@
 import type { Instrument } from './types';
 
+/** A pitch that glides from each of these points to the next. `at` is in seconds from the pluck, and the first is 0. */
+export type Bend = { at: number; semitones: number }[];
+
 /** Notes that start together or as one strum. Times are in seconds. */
 export interface Step {
   /** From the start of the phrase. */
   at: number;
   /** MIDI numbers, in the order they are struck. None is a rest. */
   notes: number[];
+  /** One for each note, if any is bent. */
+  bends?: Bend[];
   /** Between one note and the next. */
   spread?: number;
   /** After which the notes are damped. Without it they ring out. */

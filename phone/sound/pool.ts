@@ -32,6 +32,7 @@ export function createPool(
   return {
     now,
     capacity: CAPACITY,
+    glides: false,
     keep(samples) {
       const all = players.get();
       const staying = all.filter(player => samples.includes(player.sample));

@@ -1,6 +1,7 @@
 import type { Phrase } from '../../theory/phrase';
 import type { Instrument } from '../../theory/types';
 import { watchable, type Watchable } from '../watchable';
+import { withoutGlides } from './bends';
 import { sampleOf, type Sample } from './samples';
 import { createSequence } from './sequence';
 import { createStock } from './stock';
@@ -105,6 +106,9 @@ export function createSound(
     tick();
   }
 
+  const playable = (phrase: Phrase) =>
+    output.glides ? phrase : withoutGlides(phrase);
+
   const explain = () =>
     silence.set(volume === 0 ? 'volume' : output.silence.get());
   output.silence.subscribe(explain);
@@ -113,13 +117,14 @@ export function createSound(
   return {
     play(phrase, { owner, from = 0 } = {}) {
       if (phrase.steps.length === 1 && !phrase.loop) {
-        strike(phrase);
+        strike(playable(phrase));
       } else {
         endSequence();
-        ask(phrase, from, owner);
+        ask(playable(phrase), from, owner);
       }
     },
-    revise: phrase => request && ask(phrase, request.from, request.owner),
+    revise: phrase =>
+      request && ask(playable(phrase), request.from, request.owner),
     stop,
     prepare: (instrument, notes) => stock.prepare(samplesOf(instrument, notes)),
     setVolume(level) {

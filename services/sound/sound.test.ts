@@ -63,6 +63,45 @@ test('a strum is 30 ms a note, and a seventh note ends the oldest', () => {
   expect(listOf('end')).toEqual([1, 3.03, 3.06, 3.09, 3.12, 3.15, 4]);
 });
 
+describe('a bend', () => {
+  const bendTo = semitones => [
+    { at: 0, semitones: 0 },
+    { at: 0.1, semitones },
+    { at: 0.4, semitones },
+    { at: 0.5, semitones: 0 },
+  ];
+  const lick = (...amounts) => ({
+    instrument: 'guitar',
+    steps: amounts.map((amount, at) => ({
+      at,
+      notes: [62],
+      bends: [bendTo(amount)],
+      length: 1,
+    })),
+  });
+
+  test('is one note that glides, and its light follows', () => {
+    const start = jest.fn(() => ({ endAt() {} }));
+    const { sound } = setUp({ glides: true, start });
+    sound.play(lick(2));
+    expect(start.mock.calls).toEqual([['guitar-62', 0, bendTo(2)]]);
+    const lit = [0, 0.3, 0.3].flatMap(seconds => {
+      pass(seconds);
+      return sound.sounding.get().notes;
+    });
+    expect(lit).toEqual([62, 64, 62]);
+  });
+
+  test('is plucked at its top by an output that cannot glide', () => {
+    const { sound, output, listOf } = setUp({ glides: false });
+    sound.play(lick(2, 0.5, 2));
+    expect(output.kept).toContain('guitar-64');
+    sound.revise(lick(2, 0.5, 3));
+    pass(3);
+    expect(listOf('sample')).toEqual(['guitar-64', 'guitar-62', 'guitar-65']);
+  });
+});
+
 test('a note struck again takes its own voice', () => {
   const { sound, listOf } = setUp();
   sound.play(strike('piano', [48, 60]));

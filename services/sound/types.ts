@@ -1,4 +1,4 @@
-import type { Phrase } from '../../theory/phrase';
+import type { Bend, Phrase } from '../../theory/phrase';
 import type { Instrument } from '../../theory/types';
 import type { Watchable } from '../watchable';
 import type { Sample } from './samples';
@@ -47,7 +47,9 @@ export interface Output {
   keep(samples: readonly Sample[]): void;
   /** True if these kept samples can start at once. If not, a promise of whether they came to be able to. */
   ready(samples: readonly Sample[]): true | Promise<boolean>;
-  start(sample: Sample, at: number): Voice;
+  /** Whether it can change a note's pitch as it sounds. If not, it is given no bends. */
+  glides: boolean;
+  start(sample: Sample, at: number, bend?: Bend): Voice;
   setGain(gain: number): void;
   silence: Watchable<Silence | undefined>;
 }

@@ -1,5 +1,6 @@
-import type { Step } from '../../theory/phrase';
+import type { Bend, Step } from '../../theory/phrase';
 import type { Instrument } from '../../theory/types';
+import { reached } from './bends';
 import { RING, sampleOf, type Sample } from './samples';
 import type { Output, Voice } from './types';
 
@@ -9,6 +10,7 @@ export const GLOW = 1;
 
 interface Note {
   midi: number;
+  bend?: Bend;
   sample: Sample;
   voice: Voice;
   /** The sequence that it belongs to, if any. */
@@ -58,13 +60,15 @@ export function createVoices(output: Output) {
       const { spread = 0, length } = step;
       step.notes.forEach((midi, index) => {
         const sample = sampleOf(instrument, midi);
+        const bend = step.bends?.[index];
         const start = beat + index * spread;
         const damped = beat + (length ?? Infinity);
         if (sample && start < damped) {
           notes.push({
             midi,
+            bend,
             sample,
-            voice: output.start(sample, start),
+            voice: output.start(sample, start, bend),
             part,
             beat,
             start,
@@ -96,7 +100,7 @@ export function createVoices(output: Output) {
     litAt: (time: number) =>
       notes
         .filter(note => note.start <= time && time < note.litUntil)
-        .map(note => note.midi),
+        .map(note => note.midi + reached(note.bend, time - note.start)),
     anyLitAfter: (time: number) => notes.some(note => note.litUntil > time),
     samples: () =>
       notes.filter(note => note.end > output.now()).map(note => note.sample),

@@ -1,4 +1,5 @@
 import { midiAt, type Tuning } from '../neck';
+import { turnsAfter } from './bends';
 import { splitFrets } from './frets';
 import type { Course, Mark, TabNote } from './types';
 
@@ -45,7 +46,8 @@ export function marksOf(courses: Course[], tuning: Tuning) {
     const fret = Number(text);
     const harmonic = written[column - 1] === '<' && HARMONICS[fret];
     const midi = midiAt({ string, fret: harmonic || fret }, tuning);
-    return { string, column, text, fret, midi };
+    const turns = turnsAfter(written, column + text.length, fret);
+    return { string, column, text, fret, midi, turns };
   });
   return { notes: notes.sort(byColumn), signs: signs.sort(byColumn) };
 }

@@ -1,5 +1,6 @@
 import type { Phrase, Step } from '../phrase';
 import { stavesOf } from '.';
+import { bendOf } from './bends';
 import { commonest } from './commonest';
 import { unfold } from './repeats';
 import type { Bar, Tab, TabStep } from './types';
@@ -63,13 +64,18 @@ export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
     const { bar, start, firstCue } = measures[measure];
     at += seconds((bar.steps[0]?.from ?? bar.to) - start);
     bar.steps.forEach((step, index) => {
-      const length = seconds(
-        Math.max(1, (bar.steps[index + 1]?.from ?? bar.to) - leave(step)),
-      );
+      const to = bar.steps[index + 1]?.from ?? bar.to;
+      const length = seconds(Math.max(1, to - leave(step)));
+      const bent = step.notes.some(note => note.turns.length > 0);
       lead ??= at;
       steps.push({
         at: at - lead,
         notes: step.notes.map(note => note.midi),
+        bends: bent
+          ? step.notes.map(note =>
+              bendOf(note.turns, { from: step.from, to }, length),
+            )
+          : undefined,
         length,
         spread: SPREAD,
         cue: String(firstCue + index),

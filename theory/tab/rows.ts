@@ -18,7 +18,7 @@ const LABEL_AT_BAR =
 /** Without one, only a note is: `e`, `F#:`, `(B)`, `1 e`, `E2 `. */
 const BARE_LABEL =
   /^[ >]*(?:(?:high |low |[1-6][ .)]+|[1-6](?=[ac-g]|b[ :]))?[([]?(?:sol|do|re|mi|fa|la|si|[a-h])[#b]?(?:'|\d(?=[ :]))?[)\]]? *[:.[]? *)?/i;
-const NO_NOTATION = /[^-–—|\d hpbrstvxo/\\~^*•.,':()<>[\]{}=_+]{1,12}/i;
+const NO_NOTATION = /[^-–—|\d hpbrstvxo/\\~^*•.,':()<>[\]{}=_+¼½¾]{1,12}/i;
 const TECHNIQUES = /let ring|full|hold|bend|slide|tap|harm|[anp]\.?h|p\.?m/gi;
 const TRAILING_COUNT = /[([]?[x×]\d{1,2}[)\]]?$/i;
 const TAB_STOP = 8;
@@ -75,10 +75,10 @@ function bodyOf(rest: string) {
 }
 
 const partsOf = cached((written: string) => {
-  const text = plainly(written).replace(
-    /(^ *[a-gA-G]? ?|[-\d])[I!l](?=[-\d]|$)/g,
-    '$1|',
-  );
+  // A fraction stays one column wide, or the notes after it would slip.
+  const text = written
+    .replace(/[^¼½¾]+/g, plainly)
+    .replace(/(^ *[a-gA-G]? ?|[-\d])[I!l](?=[-\d]|$)/g, '$1|');
   const [label] = LABEL_AT_BAR.exec(text) ?? BARE_LABEL.exec(text) ?? [''];
   const name = nameIn(label);
   const body = bodyOf(text.slice(label.length));

@@ -117,6 +117,7 @@ test.each([
   [['-5h7p5/9\\7s5~~-t12-'], '5 7 5 9 7 5 12'],
   [['-8b10r8p5-7b(9)-7b1/2-7b½-7pb9-7(9)-7bfull-'], '8 5 7 7 7 7 7 7'],
   [['-7b9--r7-5-'], '7 5'],
+  [['-7b½-5-', '-----5-'], '7 5+5'],
   [['-x-(5)-X-3--x4'], '5 3'],
 ])('%j is played as %s', (rows, played) => {
   expect(frets(stave(rows))).toBe(played);
@@ -229,6 +230,50 @@ test('headings, chords and lyrics go with what they belong to', () => {
     { text: '' },
     { text: 'Sing along', chords: [{ text: 'C' }, { text: 'G', column: 4 }] },
   ]);
+});
+
+describe('bends', () => {
+  const played = rows => tabPhrase(parseTab(stave(rows)), 60, false).steps;
+  /** The frets that each pluck passes through. */
+  const heard = row =>
+    played([row])
+      .map(({ notes: [note], bends = [[{ semitones: 0 }]] }) =>
+        bends[0]
+          .map(({ semitones }) => note - 64 + semitones)
+          .filter((fret, index, all) => fret !== all[index - 1])
+          .join('>'),
+      )
+      .join(' ');
+
+  test.each([
+    ['7b9 7B9 7b(9) 7(9) 7^(9) 7b 7bfull 7b(full) 7bend', '7>9'],
+    ['7b1 7--b9 (7)b9 7b9~~ 7b19', '7>9'],
+    ['7b8 7b1/2 7b½ 7b(1/2) 7^1/2 7b.5 7hb', '7>8'],
+    ['7b1/4 7b¼', '7>7.5'],
+    ['7b10 7b1.5 7b1½', '7>10'],
+    ['7b9r7 7b9r 7br 7b-r 7b9~~r7 7b(9)r(7) 7(9)r7 7b9rb7 7b9b7', '7>9>7'],
+    ['7b9r7b10', '7>9>7>10'],
+    ['7b9r7p5', '7>9>7 5'],
+    ['1b1', '1>3'],
+    ['2b4r2 2b4b2', '2>4>2'],
+    ['15b17r15', '15>17>15'],
+    ['7pb9 7pb', '9'],
+    ['7pb9r7 7pbr 9r7 (9)r7', '9>7'],
+    ['7(19) 7(7) 7(1) 7harm 7r', '7'],
+    ['7^9 7-(9) 7h9', '7 9'],
+    ['5-7b', '5 7>9'],
+  ])('%s sound as %s', (spellings, path) => {
+    for (const spelling of spellings.split(' ')) {
+      expect([spelling, heard(`--${spelling}--|`)]).toEqual([spelling, path]);
+    }
+  });
+
+  test('only the bent string moves, and it arrives before the next note', () => {
+    const [{ notes, bends, length }] = played(['-5--5-|', '-8b---|']);
+    expect(notes).toEqual([67, 69]);
+    expect(bends.map(bend => bend.at(-1).semitones)).toEqual([2, 0]);
+    expect(bends[0].at(-1).at).toBeLessThanOrEqual(length / 2);
+  });
 });
 
 describe('rhythm', () => {

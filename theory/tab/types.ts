@@ -17,8 +17,18 @@ export interface Mark extends Word {
   string: number;
 }
 
+/** A bend or a release. */
+export interface Turn {
+  column: number;
+  /** Where it arrives, over the fretted note. */
+  semitones: number;
+  beforePluck: boolean;
+}
+
 export interface TabNote extends Mark, Position {
+  /** As fretted. */
   midi: number;
+  turns: Turn[];
 }
 
 /** Columns, the last one left out. */

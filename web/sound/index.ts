@@ -2,12 +2,21 @@ import type { Parts } from '../../services/parts';
 import { createSound } from '../../services/sound';
 import type { Output, Silence } from '../../services/sound/types';
 import { watchable } from '../../services/watchable';
+import type { Bend } from '../../theory/phrase';
 import { createRecordings } from './recordings';
 import { createSpeaker } from './speaker';
 
 /** A whole piano or a neck and a keyboard, at 0.6 MB a note. */
 const CAPACITY = 96;
 const FADE = 0.09;
+
+function glide(cents: AudioParam, [first, ...rest]: Bend, begin: number) {
+  // A source reads its pitch once a block, so a pre-bend has to be there before the note's start.
+  cents.setValueAtTime(100 * first.semitones, 0);
+  for (const { at, semitones } of rest) {
+    cents.linearRampToValueAtTime(100 * semitones, begin + at);
+  }
+}
 
 function createOutput(): Output {
   const speaker = createSpeaker();
@@ -32,6 +41,7 @@ function createOutput(): Output {
   return {
     now: speaker.now,
     capacity: CAPACITY,
+    glides: true,
     keep(samples) {
       recordings.keep(samples);
       speaker.setWanted(samples.length > 0);
@@ -43,7 +53,7 @@ function createOutput(): Output {
       silence.set(undefined);
       return true;
     },
-    start(sample, at) {
+    start(sample, at, bend) {
       const [input, recording] = [speaker.input(), recordings.get(sample)];
       if (!input || !recording) {
         return { endAt() {} };
@@ -54,7 +64,11 @@ function createOutput(): Output {
       const damper = new GainNode(context);
       source.connect(damper).connect(input);
       source.onended = () => damper.disconnect();
-      source.start(Math.max(at, 0), lead);
+      const begin = Math.max(at, 0);
+      if (bend) {
+        glide(source.detune, bend, begin);
+      }
+      source.start(begin, lead);
       return {
         endAt(time) {
           damper.gain.cancelScheduledValues(0);

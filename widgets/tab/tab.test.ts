@@ -124,6 +124,15 @@ function expectSound(text) {
         at > (steps[index - 1]?.at ?? -1) && notes.every(Number.isInteger),
     ),
   ).toBe(true);
+  const strayPoints = steps.flatMap(({ bends = [], length }) =>
+    bends
+      .flat()
+      .filter(
+        ({ at, semitones }) =>
+          !(at >= 0 && at < length && Math.abs(semitones) <= 6),
+      ),
+  );
+  expect(strayPoints).toEqual([]);
   // Past the first few hundred, a drawn line is one spot.
   expect(spots.length).toBeLessThanOrEqual(300 + breaks.length);
 }
@@ -165,6 +174,7 @@ test.each([
   '-1',
   '—',
   '~',
+  '7b',
   '-1|',
   '\n',
   '\t',
