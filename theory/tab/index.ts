@@ -1,4 +1,5 @@
 import { STANDARD_TUNING, STRINGS } from '../neck';
+import { endingsOver } from './endings';
 import { attachProse, readProse } from './prose';
 import { linesOf } from './rows';
 import { sectionsOf } from './sections';
@@ -28,14 +29,24 @@ function unplaced(rows: Row[]): Block[] {
   return meant ? [problem(rows, cause)] : rows.map(row => readProse(row.text));
 }
 
-function blocksOf(rows: Row[], setup: Setup): Block[] {
+function blocksOf(rows: Row[], before: Line[], setup: Setup): Block[] {
   const reading = readStave(rows, setup);
   if (!reading) {
     return unplaced(rows);
   }
   const { names, margin, bars, remark, faults } = reading;
+  const endings = endingsOver(reading, before);
   return [
-    { kind: 'stave', names, margin, bars, above: [], below: [], remark },
+    {
+      kind: 'stave',
+      names,
+      margin,
+      bars,
+      endings,
+      above: [],
+      below: [],
+      remark,
+    },
     ...faults.map(({ row, cause }) => problem([rows[row]], cause)),
   ];
 }
@@ -54,11 +65,13 @@ export function parseTab(text: string): Tab {
       tuning: STANDARD_TUNING,
       capo: 0,
     });
+  const sinceStave: Line[] = [];
   const blocks = attachProse(
     sections.flatMap(section => {
       if (Array.isArray(section)) {
-        return blocksOf(section, setup);
+        return blocksOf(section, sinceStave.splice(0), setup);
       }
+      sinceStave.push(section);
       setup = adjust(setup, section.text);
       return readProse(section.text);
     }),

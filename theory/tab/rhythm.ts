@@ -60,7 +60,7 @@ export function tabPhrase(tab: Tab, tempo: number, loop: boolean): Phrase {
   let at = 0;
   // The wait before the first note belongs to a loop, but not to its start.
   let lead: number | undefined;
-  for (const measure of unfold(staves)) {
+  for (const measure of unfold(tab.blocks)) {
     const { bar, start, firstCue } = measures[measure];
     at += seconds((bar.steps[0]?.from ?? bar.to) - start);
     bar.steps.forEach((step, index) => {

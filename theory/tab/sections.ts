@@ -1,5 +1,6 @@
 import { STRINGS } from '../neck';
 import { commonest } from './commonest';
+import { endingLabelsIn } from './endings';
 import { readRow } from './rows';
 import type { Line, Row } from './types';
 
@@ -24,7 +25,13 @@ function withoutStrays(run: Row[]): Rows {
     !named &&
     (run.length < STRINGS.length ||
       (body.includes('|') === barred && Math.abs(body.length - width) < 3));
-  return run.map(row => (row.name || fits(row) ? row : undefined));
+  const isEndings = (row: Row) =>
+    row === run[0] &&
+    /\d\./.test(row.text) &&
+    endingLabelsIn(row.text).length > 0;
+  return run.map(row =>
+    row.name || (fits(row) && !isEndings(row)) ? row : undefined,
+  );
 }
 
 /** A paste may put blank lines inside a stave, or none between two. */

@@ -305,6 +305,106 @@ describe('rhythm', () => {
     expect(order(`${stave(['-0-1-|'])} x3`)).toBe('010101');
     expect(order(`${stave(['-0-1-|'])}\n(2 times)`)).toBe('0101');
   });
+
+  describe('endings', () => {
+    const marked = (row, labels) =>
+      stave([row, ...Array(5).fill(row.replace(/\d/g, '-'))], labels);
+    const TUNE = '-0-|:-1-|-2-------:|-3--------|-4-|';
+
+    test.each([
+      ['1.         2.', '012134'],
+      ['|1.--------|2.--------|', '012134'],
+      ['1.________ 2.________', '012134'],
+      ['[1.      ] [2.      ]', '012134'],
+      ['┌1─────────┌2────────', '012134'],
+      ['(1)        (2)', '012134'],
+      ['1st time   2nd time', '012134'],
+      ['Ending 1   Ending 2', '012134'],
+      ['1.         2.\n  Am   G', '012134'],
+      ['1.         2.\n   |-3-|', '012134'],
+      ['1, 2.      3.', '01212134'],
+      ['1.2.       3.', '01212134'],
+      ['1.-3.      4.', '0121212134'],
+      ['1          2', '0121234'],
+      ['1.  2.  3.  4.', '0121234'],
+      ['1.         3.', '0121234'],
+    ])('%j is played as %s', (labels, played) => {
+      const line = `${' '.repeat(10)}${labels}\n`;
+      expect(order(line + marked(TUNE))).toBe(played);
+      expect(order(line + marked(TUNE, Array(6).fill(' |')))).toBe(played);
+    });
+
+    test('a bracket as long as the stave is no seventh string', () => {
+      const bare = row => marked(row, Array(6).fill('|'));
+      expect(
+        order(`${bare(':-0-|')}\n\n|1.--|2.--|\n${bare('-1-:|-2--|')}`),
+      ).toBe('0102');
+    });
+
+    test('no labels and marks, however muddled, leave a note unplayed', () => {
+      const label = fc.constantFrom(
+        '1.',
+        '2.',
+        '1,3.',
+        '2,4.',
+        '3.',
+        '1st time',
+        '2nd time',
+        '',
+      );
+      const bar = fc.constantFrom('-5--|', ':-5-|', '-5-:|', ':-5:|');
+      const part = fc
+        .tuple(
+          fc.array(label, { maxLength: 2 }),
+          fc.array(bar, { minLength: 1, maxLength: 4 }),
+          fc.constantFrom('', ' x3'),
+        )
+        .map(
+          ([labels, bars, count]) =>
+            `  ${labels.join('   ')}\n${marked(bars.join(''))}${count}`,
+        );
+      fc.assert(
+        fc.property(fc.array(part), parts => {
+          const text = parts.join('\n\n');
+          const cues = new Set(play(text).steps.map(step => step.cue));
+          expect(cues.size).toBe(text.split('5').length - 1);
+        }),
+        { seed: 4, numRuns: 300 },
+      );
+    });
+
+    test('they may alternate, and a count takes the first again', () => {
+      expect(
+        order(`       1,3.  2,4.\n${marked(':-0-|-1--:|-2--:|-3-|')}`),
+      ).toBe('010201023');
+      expect(order(`       1.    2.\n${marked(':-0-|-1--:|-2-|')} x3`)).toBe(
+        '010102',
+      );
+    });
+
+    test.each([
+      ['1st ending:', '2nd ending:'],
+      ['[Ending 1]', '[Ending 2]'],
+      ['First time', 'Second time'],
+    ])(
+      '“%s” needs no repeat mark, and goes back to the heading',
+      (one, two) => {
+        const parts = ['Intro', 'Verse', one, two, 'Outro'];
+        expect(
+          order(parts.map(part => `${part}\n${stave(['-5-|'])}`).join('\n\n')),
+        ).toBe('012134');
+      },
+    );
+
+    test.each([
+      ['-5-|', '012'],
+      [':-5-:|', '01122'],
+    ])('numbered exercises of %s are none', (row, played) => {
+      expect(
+        order(`${stave(['-0-|'])}\n\n1.\n${marked(row)}\n\n2.\n${marked(row)}`),
+      ).toBe(played);
+    });
+  });
 });
 
 describe('properties', () => {

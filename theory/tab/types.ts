@@ -50,6 +50,16 @@ export interface Bar extends Columns {
   closesRepeat: boolean;
 }
 
+/** A label such as `1.` or `2nd ending`. Those around it decide whether it is one. */
+export interface Ending {
+  /** The index of the bar under it. */
+  bar: number;
+  /** The times round that it is played, from 1. */
+  passes: number[];
+  /** It says what it is, which a number alone does not. */
+  worded: boolean;
+}
+
 export interface Stave {
   kind: 'stave';
   /** From string 1 to string 6. */
@@ -58,6 +68,7 @@ export interface Stave {
   margin: number;
   /** Shared between staves that are written alike. */
   bars: Bar[];
+  endings: Ending[];
   /** Lines of chords, lyrics or hints that are lined up with it. */
   above: Word[][];
   below: Word[][];

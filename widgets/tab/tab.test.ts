@@ -144,6 +144,8 @@ test('any text is drawn inside the card and plays in order', () => {
     'Am  ',
     'capo 2',
     'x3',
+    '1. ',
+    '2nd time ',
     '漢',
   );
   const row = fc
@@ -175,6 +177,8 @@ test.each([
   '—',
   '~',
   '7b',
+  '1.',
+  '1, ',
   '-1|',
   '\n',
   '\t',
