@@ -35,34 +35,37 @@ function evenBars(bodies: string[]) {
   );
 }
 
+export const inHyphens = (text: string, [en, em]: number[]) =>
+  text.replace(/[–—]/g, dash => '-'.repeat(dash === '–' ? en : em));
+
 /** The rows' bodies in plain hyphens, read in whichever way lines them up best. */
 function bestReading(rows: Row[]) {
+  const reading = (written: string[], dashes: number[]) => ({
+    dashes,
+    bodies: written.map(body => inHyphens(body, dashes)),
+  });
   const fromLabels = rows.map(row => row.body);
   const [{ length }] = fromLabels;
   if (fromLabels.every(body => body.length === length)) {
-    return fromLabels.map(body => body.replace(/[–—]/g, '-'));
+    return reading(fromLabels, DASH_WIDTHS[0]);
   }
   const margin = Math.min(...rows.map(row => row.label.length));
   const fromMargin = rows.map(
     row => '-'.repeat(row.label.length - margin) + row.body,
   );
-  const readings = DASH_WIDTHS.flatMap(([en, em]) =>
-    [fromLabels, fromMargin].map(bodies =>
-      bodies.map(body =>
-        body.replace(/–/g, '-'.repeat(en)).replace(/—/g, '-'.repeat(em)),
-      ),
-    ),
+  const readings = DASH_WIDTHS.flatMap(dashes =>
+    [fromLabels, fromMargin].map(bodies => reading(bodies, dashes)),
   );
-  const costs = readings.map(raggedness);
+  const costs = readings.map(({ bodies }) => raggedness(bodies));
   return readings[costs.indexOf(Math.min(...costs))];
 }
 
 /** Each row's text, lined up with the others, and whether it is too far out to be trusted. */
 export function align(rows: Row[]) {
-  const best = bestReading(rows);
+  const { bodies: best, dashes } = bestReading(rows);
   const slips = slipsOf(best);
   const shared = best.filter(body => /\d/.test(body)).length > 1;
-  return evenBars(best).map((text, index) => ({
+  const aligned = evenBars(best).map((text, index) => ({
     text,
     adrift:
       shared &&
@@ -70,4 +73,5 @@ export function align(rows: Row[]) {
       best[index].endsWith('|') &&
       /\d/.test(text),
   }));
+  return { aligned, dashes };
 }

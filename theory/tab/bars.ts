@@ -27,8 +27,8 @@ function stepsOf(notes: TabNote[]) {
   return steps;
 }
 
-/** The stretches between the columns where most strings have a bar line. */
-function spansOf(courses: Course[]): Columns[] {
+/** The stretches between the columns where most strings have a bar line. A fret on a line opens the next bar. */
+function spansOf(courses: Course[], steps: TabStep[]): Columns[] {
   const counts = new Map<number, number>();
   const ends = [Math.max(...courses.map(({ text }) => text.length))];
   const most = Math.floor(courses.length / 2) + 1;
@@ -40,16 +40,19 @@ function spansOf(courses: Course[]): Columns[] {
       }
     }
   }
+  const plucked = new Set(steps.map(step => step.from));
+  const after = (end: number) => (plucked.has(end) ? end : end + 1);
   return ends
     .sort((a, b) => a - b)
-    .map((to, index) => ({ from: index && ends[index - 1] + 1, to }))
+    .map((to, index) => ({ from: index && after(ends[index - 1]), to }))
     .filter(({ from, to }) => from < to);
 }
 
 export function readBars(courses: Course[], tuning: Tuning): Bar[] {
-  const spans = spansOf(courses);
   const marks = marksOf(courses, tuning);
-  const steps = shareOut(stepsOf(marks.notes), step => step.from, spans);
+  const allSteps = stepsOf(marks.notes);
+  const spans = spansOf(courses, allSteps);
+  const steps = shareOut(allSteps, step => step.from, spans);
   const signs = shareOut(marks.signs, sign => sign.column, spans);
   /** Dots stand just inside a bar, or on every string as part of its line. */
   const dotted = (edge: number, outward: number) =>
@@ -66,7 +69,7 @@ export function readBars(courses: Course[], tuning: Tuning): Bar[] {
       return {
         from,
         to,
-        steps: steps[index].filter(step => within(step.from)),
+        steps: steps[index],
         signs: signs[index].filter(sign => within(sign.column) && !isDot(sign)),
         opensRepeat: dotted(from, -1),
         closesRepeat: dotted(to - 1, 1),

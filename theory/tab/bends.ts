@@ -1,4 +1,5 @@
 import type { Bend } from '../phrase';
+import { plainly } from './rows';
 import type { Columns, Turn } from './types';
 
 const WHOLE_STEP = 2;
@@ -7,20 +8,37 @@ const WIDEST = 6;
 /** The most seconds that a bend takes to arrive. */
 const GLIDE = 0.12;
 
-/** What holds the note until then, the sign, and its amount if it has one. No vowel follows, as in `ring`. */
-const TURN =
-  /([-~= )>]*)([ph]?b(?:end)?|r|\^(?=[(¼½¾]|[13]\/[24]|\d?\.\d)|(?=\(\d))(?:\(?(1?[¼½¾]|[13]\/[24]|\d?\.\d+|1\d|2[0-7]|\d|full)|(?![aeiu]))/iy;
+const FRACTION = '(?:1[- ]?)?[¼½¾]|(?:1[- ])?[13]/[24]|\\d{0,2}\\.\\d+';
+const OPENING = `(?:[([{+>]| (?=${FRACTION}))?`;
+/** A sign and its amount, if it has one. `^` needs a bracket or a fraction, and no vowel follows, as in `ring`. */
+const WRITTEN = `([ph]?b(?:end)?|r|\\^(?=\\(|${FRACTION}))(?:${OPENING}(${FRACTION}|1\\d|2[0-7]|\\d|full)|(?![aeiu]))`;
 
-const DECIMALS: Record<string, string> = { '¼': '.25', '½': '.5', '¾': '.75' };
+/** `b10`, `r8`, `b(9)` and `b1/2`, whose digits are no pluck. */
+export const BEND_SIGNS = new RegExp(WRITTEN, 'gi');
 
-/** Semitones over the fret, for an amount in steps (`7b1/2`, `7b1.5`, `7b1`) or as the fret that is to sound. */
-function semitonesOf(sign: string, written: string, fret: number) {
-  const amount = written.replace(/[¼½¾]/, part => DECIMALS[part]);
-  const [number, divisor = 1] = amount.split('/').map(Number);
+/** The next sign, after whatever holds the note until then. `7(9)` has an amount and no sign. */
+const TURN = new RegExp(`([-~= ()\\]}>]*)${WRITTEN}|\\((\\d\\d?)(?=\\))`, 'iy');
+
+/** `1 1/2` and `1½` are 1.5. */
+const valueOf = (amount: string) =>
+  plainly(amount.replace(/[¼½¾]/, ' $&'))
+    .split(/[- ]/)
+    .reduce((sum, part) => {
+      const [number, divisor = 1] = part.split('/').map(Number);
+      return sum + number / divisor;
+    }, 0);
+
+/** Semitones over the fret, for an amount in steps (`7b1/2`, `7b1.5`, `7b1`) or as the fret to sound (`7b9`, `7b7.5`). */
+function semitonesOf(sign: string, amount: string | undefined, fret: number) {
+  if (!amount || /full/i.test(amount)) {
+    return undefined;
+  }
+  const number = valueOf(amount);
   const inSteps =
-    /[/.]/.test(amount) ||
+    /[^\d.]/.test(amount) ||
+    (amount.includes('.') && number < Math.max(fret, 1)) ||
     (sign.includes('b') && (number === 1 || (number === 2 && fret > 4)));
-  const semitones = inSteps ? (WHOLE_STEP * number) / divisor : number - fret;
+  const semitones = inSteps ? WHOLE_STEP * number : number - fret;
   return Math.abs(semitones) <= WIDEST ? semitones : undefined;
 }
 
@@ -32,11 +50,10 @@ export function turnsAfter(text: string, from: number, fret: number) {
   const turns: Turn[] = [];
   TURN.lastIndex = from;
   for (let match = TURN.exec(text); match; match = TURN.exec(text)) {
-    const [, wait, written, amount = 'full'] = match;
+    const [, wait = '', written = '', amount, bracketed] = match;
     const sign = written.toLowerCase();
-    const stated = semitonesOf(sign, amount, fret);
-    // Brackets alone are a bend only in `7(9)`. Further on they hold a ghost note.
-    if (!sign && (wait || !stated || stated < 0)) {
+    const stated = semitonesOf(sign, amount ?? bracketed, fret);
+    if (bracketed && !(stated && stated > 0)) {
       break;
     }
     turns.push({

@@ -1,5 +1,7 @@
 import { cached } from '../cached';
-import type { Ending, Line, Stave } from './types';
+import { inHyphens } from './align';
+import type { Reading } from './stave';
+import type { Ending, Line } from './types';
 
 /** A chord line and a blank may stand between the labels and their stave. */
 const MOST_LINES_ABOVE = 3;
@@ -44,12 +46,12 @@ export const endingLabelsIn = cached((text: string) =>
 
 /** The endings that the lines of text before a stave put on its bars. */
 export const endingsOver = (
-  { bars, margin }: Pick<Stave, 'bars' | 'margin'>,
+  { bars, margin, dashes }: Reading,
   before: Line[],
 ): Ending[] =>
   before
     .slice(-MOST_LINES_ABOVE)
-    .flatMap(line => endingLabelsIn(line.text))
+    .flatMap(line => endingLabelsIn(inHyphens(line.text, dashes)))
     .map(({ column, worded, passes }) => ({
       bar: bars.findIndex(({ to }) => to > column - margin + 1),
       worded,

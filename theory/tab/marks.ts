@@ -1,11 +1,10 @@
 import { midiAt, type Tuning } from '../neck';
-import { turnsAfter } from './bends';
+import { BEND_SIGNS, turnsAfter } from './bends';
 import { splitFrets } from './frets';
 import type { Course, Mark, TabNote } from './types';
 
-/** Digits that are no pluck: where a bend or release goes (`8b10r8`, `7b(9)`, `7(9)`, `7b1/2`), and a count. */
-const UNPLUCKED =
-  /[br^]\(?(?:[13]\/[24]|\d?\.\d+)|[br]\(?(?:1\d|2[0-7]|\d)|[\d^]\(\d\d?\)|\(x\d\d?\)/gi;
+/** Bracketed digits that are no pluck: the pitch that a fret is brought to, as in `7(9)`, and a count. */
+const ASIDES = /\d\(\d\d?\)|\(x\d\d?\)/gi;
 /** Semitones above the open string, for the natural harmonics that differ from their fret. */
 const HARMONICS: Partial<Record<number, number>> = {
   3: 31,
@@ -15,6 +14,8 @@ const HARMONICS: Partial<Record<number, number>> = {
   9: 28,
 };
 
+const masked = (sign: string) => sign[0].padEnd(sign.length, '~');
+
 const isDigit = (character: string) => character >= '0' && character <= '9';
 
 /** Tells the runs of digits that are plucked from the other characters on the strings. */
@@ -23,7 +24,8 @@ function scan(courses: Course[]) {
   const signs: Mark[] = [];
   for (const { string, text } of courses) {
     const plucked = text
-      .replace(UNPLUCKED, target => target[0].padEnd(target.length, '~'))
+      .replace(BEND_SIGNS, masked)
+      .replace(ASIDES, masked)
       .replace(/-o(?=-)/gi, '-0');
     for (const { 0: found, index: column } of plucked.matchAll(/\d+|[^- |]/g)) {
       if (isDigit(found[0])) {

@@ -7,7 +7,12 @@ import { stringingOf } from './strings';
 import type { Row, Stave } from './types';
 
 /** What some rows say, wherever in a tab they stand. */
-interface Reading extends Pick<Stave, 'names' | 'margin' | 'bars' | 'remark'> {
+export interface Reading extends Pick<
+  Stave,
+  'names' | 'margin' | 'bars' | 'remark'
+> {
+  /** How many hyphens an en and an em dash stand for. */
+  dashes: number[];
   /** `row` counts from the first row as written. */
   faults: { row: number; cause: string }[];
 }
@@ -26,13 +31,14 @@ function read(written: Row[], setup: Setup): Reading | undefined {
     return undefined;
   }
   const { rows, first, names, tuning } = stringing;
-  const aligned = align(rows);
+  const { aligned, dashes } = align(rows);
   const courses = aligned.map(({ text }, index) => ({
     text,
     string: first + index,
   }));
   return {
     names,
+    dashes,
     margin: Math.min(...rows.map(row => row.label.length)),
     bars: readBars(courses, shifted(tuning, setup.capo)),
     remark: [...new Set(rows.flatMap(row => row.remark || []))].join(' '),

@@ -116,6 +116,8 @@ test.each([
   [['-12-|-3-|', '---|-5-|'], '12 5+3'],
   [['-5h7p5/9\\7s5~~-t12-'], '5 7 5 9 7 5 12'],
   [['-8b10r8p5-7b(9)-7b1/2-7b½-7pb9-7(9)-7bfull-'], '8 5 7 7 7 7 7 7'],
+  [['-1-|-3-|', '---2---|'], '1 2 3'],
+  [['-1-|', '---2'], '1 2'],
   [['-7b9--r7-5-'], '7 5'],
   [['-7b½-5-', '-----5-'], '7 5+5'],
   [['-x-(5)-X-3--x4'], '5 3'],
@@ -247,10 +249,13 @@ describe('bends', () => {
 
   test.each([
     ['7b9 7B9 7b(9) 7(9) 7^(9) 7b 7bfull 7b(full) 7bend', '7>9'],
+    ['7b[9] 7bend9 7(b9) 7b>9 7b+1', '7>9'],
+    ['7b{1/2} 7b_1/2', '7>8'],
     ['7b1 7--b9 (7)b9 7b9~~ 7b19', '7>9'],
     ['7b8 7b1/2 7b½ 7b(1/2) 7^1/2 7b.5 7hb', '7>8'],
-    ['7b1/4 7b¼', '7>7.5'],
-    ['7b10 7b1.5 7b1½', '7>10'],
+    ['7b1/4 7b¼ 7b7.5', '7>7.5'],
+    ['12b12.5', '12>12.5'],
+    ['7b10 7b1.5 7b1½ 7b1-1/2 7b1_1/2', '7>10'],
     ['7b9r7 7b9r 7br 7b-r 7b9~~r7 7b(9)r(7) 7(9)r7 7b9rb7 7b9b7', '7>9>7'],
     ['7b9r7b10', '7>9>7>10'],
     ['7b9r7p5', '7>9>7 5'],
@@ -263,7 +268,9 @@ describe('bends', () => {
     ['7^9 7-(9) 7h9', '7 9'],
     ['5-7b', '5 7>9'],
   ])('%s sound as %s', (spellings, path) => {
-    for (const spelling of spellings.split(' ')) {
+    for (const spelling of spellings
+      .split(' ')
+      .map(it => it.replace('_', ' '))) {
       expect([spelling, heard(`--${spelling}--|`)]).toEqual([spelling, path]);
     }
   });
@@ -332,6 +339,11 @@ describe('rhythm', () => {
       const line = `${' '.repeat(10)}${labels}\n`;
       expect(order(line + marked(TUNE))).toBe(played);
       expect(order(line + marked(TUNE, Array(6).fill(' |')))).toBe(played);
+    });
+
+    test('a bracket’s long dashes are as wide as the stave’s', () => {
+      const text = `${' '.repeat(10)}|1.--------|2.----|\n${marked(TUNE)}`;
+      expect(order(text.replace(/--/g, '—'))).toBe('012134');
     });
 
     test('a bracket as long as the stave is no seventh string', () => {
