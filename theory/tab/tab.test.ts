@@ -116,7 +116,10 @@ test.each([
   [['-12-|-3-|', '---|-5-|'], '12 5+3'],
   [['-5h7p5/9\\7s5~~-t12-'], '5 7 5 9 7 5 12'],
   [['-8b10r8p5-7b(9)-7b1/2-7b½-7pb9-7(9)-7bfull-'], '8 5 7 7 7 7 7 7'],
+  [['-1-|-3-|', '---2---|'], '1 2 3'],
+  [['-1-|', '---2'], '1 2'],
   [['-7b9--r7-5-'], '7 5'],
+  [['-7b½-5-', '-----5-'], '7 5+5'],
   [['-x-(5)-X-3--x4'], '5 3'],
 ])('%j is played as %s', (rows, played) => {
   expect(frets(stave(rows))).toBe(played);
@@ -231,6 +234,55 @@ test('headings, chords and lyrics go with what they belong to', () => {
   ]);
 });
 
+describe('bends', () => {
+  const played = rows => tabPhrase(parseTab(stave(rows)), 60, false).steps;
+  /** The frets that each pluck passes through. */
+  const heard = row =>
+    played([row])
+      .map(({ notes: [note], bends = [[{ semitones: 0 }]] }) =>
+        bends[0]
+          .map(({ semitones }) => note - 64 + semitones)
+          .filter((fret, index, all) => fret !== all[index - 1])
+          .join('>'),
+      )
+      .join(' ');
+
+  test.each([
+    ['7b9 7B9 7b(9) 7(9) 7^(9) 7b 7bfull 7b(full) 7bend', '7>9'],
+    ['7b[9] 7bend9 7(b9) 7b>9 7b+1', '7>9'],
+    ['7b{1/2} 7b_1/2', '7>8'],
+    ['7b1 7--b9 (7)b9 7b9~~ 7b19', '7>9'],
+    ['7b8 7b1/2 7b½ 7b(1/2) 7^1/2 7b.5 7hb', '7>8'],
+    ['7b1/4 7b¼ 7b7.5', '7>7.5'],
+    ['12b12.5', '12>12.5'],
+    ['7b10 7b1.5 7b1½ 7b1-1/2 7b1_1/2', '7>10'],
+    ['7b9r7 7b9r 7br 7b-r 7b9~~r7 7b(9)r(7) 7(9)r7 7b9rb7 7b9b7', '7>9>7'],
+    ['7b9r7b10', '7>9>7>10'],
+    ['7b9r7p5', '7>9>7 5'],
+    ['1b1', '1>3'],
+    ['2b4r2 2b4b2', '2>4>2'],
+    ['15b17r15', '15>17>15'],
+    ['7pb9 7pb', '9'],
+    ['7pb9r7 7pbr 9r7 (9)r7', '9>7'],
+    ['7(19) 7(7) 7(1) 7harm 7r', '7'],
+    ['7^9 7-(9) 7h9', '7 9'],
+    ['5-7b', '5 7>9'],
+  ])('%s sound as %s', (spellings, path) => {
+    for (const spelling of spellings
+      .split(' ')
+      .map(it => it.replace('_', ' '))) {
+      expect([spelling, heard(`--${spelling}--|`)]).toEqual([spelling, path]);
+    }
+  });
+
+  test('only the bent string moves, and it arrives before the next note', () => {
+    const [{ notes, bends, length }] = played(['-5--5-|', '-8b---|']);
+    expect(notes).toEqual([67, 69]);
+    expect(bends.map(bend => bend.at(-1).semitones)).toEqual([2, 0]);
+    expect(bends[0].at(-1).at).toBeLessThanOrEqual(length / 2);
+  });
+});
+
 describe('rhythm', () => {
   const play = (text, loop = false) => tabPhrase(parseTab(text), 60, loop);
   const order = text =>
@@ -259,6 +311,111 @@ describe('rhythm', () => {
     expect(order(stave(Array(6).fill('-0-|:-1-:|-2-|')))).toBe('0112');
     expect(order(`${stave(['-0-1-|'])} x3`)).toBe('010101');
     expect(order(`${stave(['-0-1-|'])}\n(2 times)`)).toBe('0101');
+  });
+
+  describe('endings', () => {
+    const marked = (row, labels) =>
+      stave([row, ...Array(5).fill(row.replace(/\d/g, '-'))], labels);
+    const TUNE = '-0-|:-1-|-2-------:|-3--------|-4-|';
+
+    test.each([
+      ['1.         2.', '012134'],
+      ['|1.--------|2.--------|', '012134'],
+      ['1.________ 2.________', '012134'],
+      ['[1.      ] [2.      ]', '012134'],
+      ['┌1─────────┌2────────', '012134'],
+      ['(1)        (2)', '012134'],
+      ['1st time   2nd time', '012134'],
+      ['Ending 1   Ending 2', '012134'],
+      ['1.         2.\n  Am   G', '012134'],
+      ['1.         2.\n   |-3-|', '012134'],
+      ['1, 2.      3.', '01212134'],
+      ['1.2.       3.', '01212134'],
+      ['1.-3.      4.', '0121212134'],
+      ['1          2', '0121234'],
+      ['1.  2.  3.  4.', '0121234'],
+      ['1.         3.', '0121234'],
+    ])('%j is played as %s', (labels, played) => {
+      const line = `${' '.repeat(10)}${labels}\n`;
+      expect(order(line + marked(TUNE))).toBe(played);
+      expect(order(line + marked(TUNE, Array(6).fill(' |')))).toBe(played);
+    });
+
+    test('a bracket’s long dashes are as wide as the stave’s', () => {
+      const text = `${' '.repeat(10)}|1.--------|2.----|\n${marked(TUNE)}`;
+      expect(order(text.replace(/--/g, '—'))).toBe('012134');
+    });
+
+    test('a bracket as long as the stave is no seventh string', () => {
+      const bare = row => marked(row, Array(6).fill('|'));
+      expect(
+        order(`${bare(':-0-|')}\n\n|1.--|2.--|\n${bare('-1-:|-2--|')}`),
+      ).toBe('0102');
+    });
+
+    test('no labels and marks, however muddled, leave a note unplayed', () => {
+      const label = fc.constantFrom(
+        '1.',
+        '2.',
+        '1,3.',
+        '2,4.',
+        '3.',
+        '1st time',
+        '2nd time',
+        '',
+      );
+      const bar = fc.constantFrom('-5--|', ':-5-|', '-5-:|', ':-5:|');
+      const part = fc
+        .tuple(
+          fc.array(label, { maxLength: 2 }),
+          fc.array(bar, { minLength: 1, maxLength: 4 }),
+          fc.constantFrom('', ' x3'),
+        )
+        .map(
+          ([labels, bars, count]) =>
+            `  ${labels.join('   ')}\n${marked(bars.join(''))}${count}`,
+        );
+      fc.assert(
+        fc.property(fc.array(part), parts => {
+          const text = parts.join('\n\n');
+          const cues = new Set(play(text).steps.map(step => step.cue));
+          expect(cues.size).toBe(text.split('5').length - 1);
+        }),
+        { seed: 4, numRuns: 300 },
+      );
+    });
+
+    test('they may alternate, and a count takes the first again', () => {
+      expect(
+        order(`       1,3.  2,4.\n${marked(':-0-|-1--:|-2--:|-3-|')}`),
+      ).toBe('010201023');
+      expect(order(`       1.    2.\n${marked(':-0-|-1--:|-2-|')} x3`)).toBe(
+        '010102',
+      );
+    });
+
+    test.each([
+      ['1st ending:', '2nd ending:'],
+      ['[Ending 1]', '[Ending 2]'],
+      ['First time', 'Second time'],
+    ])(
+      '“%s” needs no repeat mark, and goes back to the heading',
+      (one, two) => {
+        const parts = ['Intro', 'Verse', one, two, 'Outro'];
+        expect(
+          order(parts.map(part => `${part}\n${stave(['-5-|'])}`).join('\n\n')),
+        ).toBe('012134');
+      },
+    );
+
+    test.each([
+      ['-5-|', '012'],
+      [':-5-:|', '01122'],
+    ])('numbered exercises of %s are none', (row, played) => {
+      expect(
+        order(`${stave(['-0-|'])}\n\n1.\n${marked(row)}\n\n2.\n${marked(row)}`),
+      ).toBe(played);
+    });
   });
 });
 

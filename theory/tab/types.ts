@@ -6,13 +6,29 @@ export interface Word {
   text: string;
 }
 
+/** One string of a stave, lined up with the others. */
+export interface Course {
+  string: number;
+  text: string;
+}
+
 /** Something written on a string. */
 export interface Mark extends Word {
   string: number;
 }
 
+/** A bend or a release. */
+export interface Turn {
+  column: number;
+  /** Where it arrives, over the fretted note. */
+  semitones: number;
+  beforePluck: boolean;
+}
+
 export interface TabNote extends Mark, Position {
+  /** As fretted. */
   midi: number;
+  turns: Turn[];
 }
 
 /** Columns, the last one left out. */
@@ -34,13 +50,25 @@ export interface Bar extends Columns {
   closesRepeat: boolean;
 }
 
+/** A label such as `1.` or `2nd ending`. Those around it decide whether it is one. */
+export interface Ending {
+  /** The index of the bar under it. */
+  bar: number;
+  /** The times round that it is played, from 1. */
+  passes: number[];
+  /** It says what it is, which a number alone does not. */
+  worded: boolean;
+}
+
 export interface Stave {
   kind: 'stave';
   /** From string 1 to string 6. */
   names: string[];
   /** How many characters of each line come before column 0. */
   margin: number;
+  /** Shared between staves that are written alike. */
   bars: Bar[];
+  endings: Ending[];
   /** Lines of chords, lyrics or hints that are lined up with it. */
   above: Word[][];
   below: Word[][];
