@@ -16,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Detail, Fill } from '../Elements';
+import { sameItems } from './sameItems';
 
 const GROW = { flexGrow: 1 };
 
@@ -95,8 +96,7 @@ const KeptTiles = memo(
   (was, now) =>
     was.width === now.width &&
     was.renderRow === now.renderRow &&
-    was.items.length === now.items.length &&
-    was.items.every((item, place) => item === now.items[place]),
+    sameItems(was.items, now.items),
 ) as typeof Tiles;
 
 function rowsOf<Item>(

@@ -38,7 +38,9 @@ const Help = styled.ScrollView`
 const HELP_MARGIN = { paddingHorizontal: 8, paddingBottom: 8 };
 
 const Caption = styled(Detail).attrs({ $centred: true })`
+  flex-shrink: 1;
   padding: 0 12px 8px;
+  overflow: hidden;
 `;
 
 /** A view's height, which is taken to be the usual one so that the drawing need not wait. */

@@ -22,7 +22,9 @@ export const HeaderBar = styled.View<{ $gripped: boolean }>`
   align-items: center;
   min-height: ${HEADER_HEIGHT}px;
   padding-left: ${({ $gripped }) => ($gripped ? GRIP_WIDTH : 16)}px;
+  border-radius: 3px 3px 0 0;
   background-color: ${({ theme }) => theme.panel};
+  overflow: hidden;
 `;
 
 export const CardTitle = styled(Body).attrs({ numberOfLines: 1 })`

@@ -39,8 +39,10 @@ const { placed, lifted } = StyleSheet.create({
   },
 });
 
+/** Its parts clip themselves, since a rounded clip slows the painting of all that is inside. */
 const Border = styled(Card)<{ $marked: boolean }>`
   flex: 1;
+  overflow: visible;
   border-color: ${({ theme, $marked }) => ($marked ? theme.accent : theme.rule)};
 `;
 

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { sameItems } from '../../controls/sameItems';
 import { bandsOf } from '../../drawing/bands';
 import { outlineOf } from '../../drawing/glyphs';
 import { merge, type Merged } from '../../drawing/merge';
@@ -34,6 +35,28 @@ const element = (shape: Merged, palette: Palette) =>
     </KeptText>
   );
 
+interface BandProps extends Size, Pick<Picture, 'shapes' | 'traced'> {
+  viewBox: string;
+}
+
+function Band({ shapes, traced, ...frame }: BandProps) {
+  const theme = useTheme();
+  const merged = merge(shapes, theme, traced ? outlineOf : undefined);
+  return (
+    <Svg aria-hidden {...frame}>
+      {merged.map(shape => element(shape, theme))}
+    </Svg>
+  );
+}
+
+/** An edit in a long tab changes only one of its bands. */
+const KeptBand = memo(
+  Band,
+  ({ shapes: before, ...was }, { shapes, ...now }) =>
+    sameItems(Object.values(was), Object.values(now)) &&
+    sameItems(before, shapes),
+);
+
 interface Props {
   picture: Picture;
   /** The room to scale it into. Its own size unless given. */
@@ -42,24 +65,20 @@ interface Props {
 
 /** Shows a picture in the current theme. */
 export const Painting = memo(({ picture, within }: Props) => {
-  const theme = useTheme();
   const { width, traced } = picture;
-  const trace = traced ? outlineOf : undefined;
   return bandsOf(picture, within ? Infinity : BAND_HEIGHT).map(
     ({ top, height, shapes }) => {
       const size = within ?? { width, height };
+      const viewBox = `0 ${top} ${width} ${height}`;
       return shapes.length === 0 ? (
         <View key={top} style={size} />
       ) : (
-        <Svg
+        <KeptBand
           key={top}
-          aria-hidden
           width={size.width}
           height={size.height}
-          viewBox={`0 ${top} ${width} ${height}`}
-        >
-          {merge(shapes, theme, trace).map(shape => element(shape, theme))}
-        </Svg>
+          {...{ viewBox, shapes, traced }}
+        />
       );
     },
   );
