@@ -17,6 +17,7 @@ export function createTabs(): Tabs {
       put: (key, text) => texts.set(key, text),
       remove: key => texts.delete(key),
       entries: () => [...texts],
+      atRisk: () => texts.size > 0,
     },
   };
 }

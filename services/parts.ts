@@ -34,6 +34,8 @@ export interface Parts {
   remScale?: number;
   /** Listens to the keyboard until the result is called. */
   onShortcut?: (listener: (name: Shortcut) => void) => () => void;
+  /** Until the result is called, a page that is about to close asks first if it `wouldLose` something. */
+  guardClosing?: (wouldLose: () => boolean) => () => void;
   /** Called once the first screen is up. */
   onReady?: () => void;
 }

@@ -9,6 +9,8 @@ export interface Pocket {
   put(key: string, text: string): void;
   remove(key: string): void;
   entries(): [key: string, text: string][];
+  /** Whether any text is only in memory. */
+  atRisk(): boolean;
 }
 
 /** The other copies of the app that share this device's store, as browser tabs do. */

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { loadAhead } from '../controls/onDemand';
 import type { Parts } from '../services/parts';
 import { watchable } from '../services/watchable';
+import { guardClosing } from './closing';
 import { files } from './files';
 import { sharing } from './sharing';
 import { onShortcut } from './shortcuts';
@@ -33,6 +34,7 @@ export function webParts(): Parts {
     sharing,
     files,
     onShortcut,
+    guardClosing,
     remScale:
       parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
     onReady: () => setTimeout(loadAhead, SETTLING_MS, online),

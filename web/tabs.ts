@@ -1,4 +1,5 @@
 import type { Tabs, Written } from '../services/tabs';
+import { createPocket } from './pocket';
 
 export function createTabs(): Tabs {
   const channel = new BroadcastChannel('tonequilt');
@@ -19,16 +20,6 @@ export function createTabs(): Tabs {
       window.addEventListener('focus', listener);
       return () => window.removeEventListener('focus', listener);
     },
-    pocket: {
-      put(key, text) {
-        try {
-          localStorage.setItem(key, text);
-        } catch {
-          // A full pocket must not stop the write to the store, which reports for itself.
-        }
-      },
-      remove: key => localStorage.removeItem(key),
-      entries: () => Object.entries(localStorage),
-    },
+    pocket: createPocket(),
   };
 }

@@ -3,6 +3,12 @@ import { button } from './fixtures';
 /** The cloud button, while it says this. */
 export const cloud = button;
 
+/** Whether the page has the browser ask, if it is closed or reloaded now. */
+export const asksBeforeClosing = page =>
+  page.evaluate(
+    () => !dispatchEvent(new Event('beforeunload', { cancelable: true })),
+  );
+
 /** The id of the open dashboard. */
 export const idOf = page => new URL(page.url()).pathname.split('/')[2];
 

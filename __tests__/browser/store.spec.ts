@@ -1,6 +1,6 @@
-import { newDashboard, titleField } from './editor';
+import { addWidget, newDashboard, openSettings, titleField } from './editor';
 import { button, expect, test } from './fixtures';
-import { cloud } from './saving';
+import { asksBeforeClosing, cloud } from './saving';
 
 const SAVED = 'Saved on this device';
 
@@ -52,18 +52,26 @@ test('two tabs follow each other, and keep both edits when they cross', async ({
   await expect(titleField(other)).toHaveValue('Earlier');
 });
 
+/** Makes writes fail until `makeRoom`: to IndexedDB, and with `pocket` to `localStorage` too. */
+const fillUp = (page, { pocket = false } = {}) =>
+  page.evaluate(both => {
+    const { put } = IDBObjectStore.prototype;
+    const refuse = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+    window.makeRoom = () =>
+      Object.assign(IDBObjectStore.prototype, { put }) && null;
+    IDBObjectStore.prototype.put = refuse;
+    if (both) {
+      Storage.prototype.setItem = refuse;
+    }
+  }, pocket);
+
 test('a full store is reported, and the edit is saved once there is room', async ({
   page,
 }) => {
   await newDashboard(page);
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    window.makeRoom = () =>
-      Object.assign(IDBObjectStore.prototype, { put }) && null;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-  });
+  await fillUp(page);
   await titleField(page).fill('Squeezed in');
   await expect(cloud(page, 'Not saved')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('storage is full');
@@ -73,6 +81,39 @@ test('a full store is reported, and the edit is saved once there is room', async
   await expect(cloud(page, SAVED)).toBeVisible();
   await page.reload();
   await expect(titleField(page)).toHaveValue('Squeezed in');
+});
+
+test('closing the tab asks only while an edit is stored nowhere', async ({
+  page,
+}) => {
+  await newDashboard(page);
+  await fillUp(page);
+  await titleField(page).fill('In the pocket');
+  await expect(cloud(page, 'Not saved')).toBeVisible();
+  expect(await asksBeforeClosing(page)).toBe(false);
+  await page.reload();
+  await expect(titleField(page)).toHaveValue('In the pocket');
+
+  await fillUp(page, { pocket: true });
+  await typeAndFreeze(page, 'Only in memory');
+  expect(await asksBeforeClosing(page)).toBe(true);
+  await expect(cloud(page, 'Not saved')).toBeVisible();
+  await page.evaluate(() => window.makeRoom());
+  await button(page, 'Try again').click();
+  await expect(cloud(page, SAVED)).toBeVisible();
+  expect(await asksBeforeClosing(page)).toBe(false);
+});
+
+test('closing the tab asks about notes that are too long to save', async ({
+  page,
+}) => {
+  await newDashboard(page);
+  const settings = await openSettings(await addWidget(page, 'Text'));
+  const text = settings.getByRole('textbox', { name: 'Text' });
+  await text.fill('a'.repeat(10_001));
+  await expect.poll(() => asksBeforeClosing(page)).toBe(true);
+  await text.fill('Short enough');
+  await expect.poll(() => asksBeforeClosing(page)).toBe(false);
 });
 
 test('Recently deleted restores a dashboard, or opens Plans if there is no room @phone', async ({

@@ -3,9 +3,9 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDraft } from '../../contexts/draft';
-import { useWatch } from '../../contexts/services';
+import { useServices, useWatch } from '../../contexts/services';
 import { useUnapplied } from '../../contexts/unapplied';
 import { Button } from '../../controls/Button';
 import { Callout } from '../../controls/Callout';
@@ -13,9 +13,10 @@ import { Sheet } from '../../controls/Sheet';
 import { Body } from '../../Elements';
 import { nameOf } from '../board/BrokenCard';
 
-/** Asks before the Editor closes on text that a field has refused. */
+/** Asks before the Editor, or the browser's tab, closes on text that a field has refused. */
 export function LeaveQuestion() {
   const navigation = useNavigation();
+  const { guardClosing } = useServices();
   const refused = useWatch(useUnapplied().refused);
   const reasons = useDraft().content.widgets.flatMap(widget =>
     refused
@@ -23,7 +24,9 @@ export function LeaveQuestion() {
       .map(({ reason }) => `${nameOf(widget)}: ${reason}`),
   );
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(reasons.length > 0, ({ data }) => setLeaving(data.action));
+  const unsaved = reasons.length > 0;
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  useEffect(() => guardClosing?.(() => unsaved), [guardClosing, unsaved]);
   const stay = () => setLeaving(undefined);
   return (
     leaving && (

@@ -8,7 +8,7 @@ import type { Store } from './store';
 
 export interface ShelfParts extends Pick<
   Parts,
-  'storage' | 'tabs' | 'online' | 'foreground'
+  'storage' | 'tabs' | 'online' | 'foreground' | 'guardClosing'
 > {
   /** An account's id, or `GUEST`. */
   owner: string;

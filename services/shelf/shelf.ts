@@ -80,6 +80,10 @@ export function createShelf(parts: ShelfParts): Shelf & { close(): void } {
   const settled = () => opened.then(flush);
   const stops = [
     foreground.subscribe(flush),
+    parts.guardClosing?.(() => {
+      flush();
+      return tabs.pocket.atRisk();
+    }),
     tabs.onFocus(drafts.recover),
     sync.close,
     link.close,
@@ -129,7 +133,7 @@ export function createShelf(parts: ShelfParts): Shelf & { close(): void } {
       owner === GUEST ? guestHistory(desk) : accountHistory(desk, syncNow),
     results: results.shown,
     close() {
-      stops.forEach(stop => stop());
+      stops.forEach(stop => stop?.());
       flush();
     },
   };
