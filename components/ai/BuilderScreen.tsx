@@ -1,5 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { Activity, useState } from 'react';
+import {
+  StackActions,
+  useNavigation,
+  type NavigationProp,
+} from '@react-navigation/native';
+import { Activity } from 'react';
+import { usePicked } from '../../contexts/services';
 import { usePlan } from '../../contexts/session';
 import { Button } from '../../controls/Button';
 import { Choice } from '../../controls/Choice';
@@ -7,10 +12,12 @@ import { Column, Screen } from '../../controls/Screen';
 import { Empty } from '../../controls/States';
 import { useWide } from '../../controls/useWide';
 import { allows, needsPlan } from '../../model/plans';
+import type { ScreenProps } from '../navigation/routes';
 import { ChordForm } from './ChordForm';
 import { ChordResult } from './ChordResult';
 import { DashboardForm } from './DashboardForm';
-import { useEnding } from './useBuilder';
+import type { AiRoutes } from './routes';
+import { useBuilder, useSeenEnding } from './useBuilder';
 
 const TITLE = 'AI Builder';
 
@@ -19,13 +26,12 @@ const KINDS = [
   { value: 'chord', label: 'Chord diagram' },
 ];
 
-function Workshop() {
-  const navigation = useNavigation();
+function Workshop({ kind }: { kind: string }) {
+  const navigation = useNavigation<NavigationProp<AiRoutes, 'Builder'>>();
   const wide = useWide();
-  const [kind, setKind] = useState('dashboard');
-  const [chord, setChord] = useState<string>();
-  useEnding(({ resultDashboardId: id }) => {
-    if (id && navigation.isFocused()) {
+  const chord = usePicked(useBuilder('chord').state, ({ made }) => made?.chord);
+  useSeenEnding('dashboard', ({ resultDashboardId: id }) => {
+    if (id) {
       navigation.dispatch(StackActions.replace('Editor', { id }));
     }
   });
@@ -35,7 +41,7 @@ function Workshop() {
       label="What to make"
       options={KINDS}
       value={kind}
-      onChange={setKind}
+      onChange={chosen => navigation.setParams({ kind: chosen })}
     />
   );
   return (
@@ -44,7 +50,7 @@ function Workshop() {
         {wide && kinds}
         {kind === 'dashboard' && <DashboardForm />}
         <Activity mode={kind === 'chord' ? 'visible' : 'hidden'}>
-          <ChordForm onChord={setChord} />
+          <ChordForm />
           {chord ? <ChordResult key={chord} chord={chord} /> : null}
         </Activity>
       </Column>
@@ -52,10 +58,12 @@ function Workshop() {
   );
 }
 
-export default function BuilderScreen() {
+export default function BuilderScreen({
+  route,
+}: ScreenProps<AiRoutes['Builder']>) {
   const navigation = useNavigation();
   return allows(usePlan(), 'ai') ? (
-    <Workshop />
+    <Workshop kind={route.params?.kind === 'chord' ? 'chord' : 'dashboard'} />
   ) : (
     <Screen title={TITLE}>
       <Empty

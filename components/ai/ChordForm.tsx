@@ -1,57 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { v4 as newId } from 'uuid';
-import { useRemote } from '../../contexts/backend';
+import { useWatch } from '../../contexts/services';
+import { Button } from '../../controls/Button';
+import { Callout } from '../../controls/Callout';
 import { TextField } from '../../controls/TextField';
-import { useStable } from '../../controls/useStable';
-import { Stack } from '../../Elements';
-import { ASK_AGAIN_MS, chordPromptSchema } from '../../model/ai';
-import { messageOf } from '../../model/Refusal';
+import { Detail, Stack } from '../../Elements';
+import { chordPromptSchema } from '../../model/ai';
 import { JobButton } from './JobButton';
+import { CARRIES_ON } from './Progress';
 import { useAllowance } from './useAllowance';
+import { useBuilder, useEnding, useSeenEnding } from './useBuilder';
 
-const orderOf = (prompt: string, sent = false) => ({
-  id: newId(),
-  prompt,
-  sent,
-});
-
-/** An order keeps its id until its job has ended, so neither a double tap nor a retry makes a second. */
-export function ChordForm({ onChord }: { onChord: (symbol: string) => void }) {
+/** `onChord` gets a chord that arrives while the form is in front. */
+export function ChordForm({ onChord }: { onChord?: (symbol: string) => void }) {
+  const { state, edit, start, stopWaiting } = useBuilder('chord');
+  const { wish, id, cutOff, made, ending } = useWatch(state);
   const { summary, obstacle, refresh } = useAllowance();
-  const [{ sent, ...order }, setOrder] = useState(() => orderOf(''));
-  const refusal = chordPromptSchema.safeParse(order.prompt).error?.issues[0];
-  const {
-    data: job,
-    error,
-    isFetching,
-    refetch,
-  } = useRemote(
-    ['chordJob', order.id],
-    ({ call }) => call('generateChord', order),
-    {
-      enabled: sent && !refusal,
-      staleTime: Infinity,
-      refetchInterval: ({ state }) =>
-        state.data?.status === 'pending' && ASK_AGAIN_MS,
-    },
-  );
-
-  const chord = job?.resultChord;
-  const deliver = useStable((symbol: string) => {
-    Keyboard.dismiss();
-    refresh();
-    onChord(symbol);
+  const [tried, setTried] = useState(false);
+  useEnding('chord', refresh);
+  useSeenEnding('chord', ({ resultChord }) => {
+    if (resultChord) {
+      Keyboard.dismiss();
+      onChord?.(resultChord);
+    }
   });
-  useEffect(() => (chord ? deliver(chord) : undefined), [chord, deliver]);
 
-  const generate = () =>
-    error
-      ? refetch()
-      : setOrder(
-          job?.error ? orderOf(order.prompt, true) : { ...order, sent: true },
-        );
-  const busy = isFetching || job?.status === 'pending';
+  const refusal = chordPromptSchema.safeParse(wish.prompt).error?.issues[0];
+  const generate = () => (refusal ? setTried(true) : obstacle || start());
+  const shownBelow = !onChord && made?.prompt === wish.prompt;
   return (
     <Stack $gap={16}>
       <TextField
@@ -60,21 +36,31 @@ export function ChordForm({ onChord }: { onChord: (symbol: string) => void }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
-        readOnly={busy}
-        value={order.prompt}
-        error={sent ? refusal?.message : undefined}
-        onChangeText={prompt => setOrder(orderOf(prompt))}
+        readOnly={Boolean(id)}
+        value={wish.prompt}
+        error={tried ? refusal?.message : undefined}
+        onChangeText={prompt => {
+          setTried(false);
+          edit({ prompt });
+        }}
         onSubmitEditing={generate}
       />
-      <JobButton
-        label="Generate chord diagram"
-        look={chord ? 'outlined' : 'filled'}
-        busy={busy}
-        ending={error ? { error: messageOf(error) } : job}
-        obstacle={obstacle}
-        summary={summary}
-        onPress={generate}
-      />
+      {cutOff ? (
+        <Callout tone="caution" text={cutOff}>
+          <Detail>{CARRIES_ON}</Detail>
+          <Button label="Stop waiting" onPress={stopWaiting} />
+        </Callout>
+      ) : (
+        <JobButton
+          label="Generate chord diagram"
+          look={shownBelow ? 'outlined' : 'filled'}
+          busy={Boolean(id)}
+          ending={ending}
+          obstacle={obstacle}
+          summary={summary}
+          onPress={generate}
+        />
+      )}
     </Stack>
   );
 }

@@ -9,11 +9,11 @@ import { useAllowance } from './useAllowance';
 import { useBuilder, useEnding } from './useBuilder';
 
 export function DashboardForm() {
-  const { state, edit, start } = useBuilder();
+  const { state, edit, start } = useBuilder('dashboard');
   const { wish, id, cutOff, ending } = useWatch(state);
   const { summary, obstacle, noModel, refresh } = useAllowance();
   const [tried, setTried] = useState(false);
-  useEnding(refresh);
+  useEnding('dashboard', refresh);
   if (id) {
     return <Progress wish={wish} cutOff={cutOff} />;
   }

@@ -8,6 +8,7 @@ import type { Key } from '../../theory/types';
 import { chordSeed } from '../../widgets/chordSeed';
 import type { Seed } from '../../widgets/kind';
 import { ChordForm } from './ChordForm';
+import { useBuilder } from './useBuilder';
 
 interface Props {
   inKey: Key;
@@ -16,8 +17,21 @@ interface Props {
   onClose: () => void;
 }
 
+function AddingForm({ inKey, onAdd }: Omit<Props, 'onClose'>) {
+  const { edit } = useBuilder('chord');
+  function add(symbol: string) {
+    edit({ prompt: '' });
+    onAdd(
+      usualVoicings(symbol).map(({ instrument }) =>
+        chordSeed(instrument, symbol, inKey),
+      ),
+    );
+  }
+  return <ChordForm onChord={add} />;
+}
+
 /** The Widget Picker's row that unfolds into a chord job. */
-export function GenerateChord({ inKey, onAdd, onClose }: Props) {
+export function GenerateChord({ onClose, ...adding }: Props) {
   const navigation = useNavigation();
   const allowed = allows(usePlan(), 'ai');
   const [open, setOpen] = useState(false);
@@ -26,15 +40,9 @@ export function GenerateChord({ inKey, onAdd, onClose }: Props) {
     onClose();
     navigation.navigate('Plans', { feature: 'ai' });
   }
-  const add = (symbol: string) =>
-    onAdd(
-      usualVoicings(symbol).map(({ instrument }) =>
-        chordSeed(instrument, symbol, inKey),
-      ),
-    );
 
   return open && allowed ? (
-    <ChordForm onChord={add} />
+    <AddingForm {...adding} />
   ) : (
     <MenuRow
       icon="creation"

@@ -6,8 +6,11 @@ import { wishText, type Wish } from '../../model/ai';
 import { OFFLINE } from '../../model/Refusal';
 import { useBuilder } from './useBuilder';
 
+export const CARRIES_ON =
+  'This carries on by itself once the server can be reached.';
+
 export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: string }) {
-  const { stopWaiting } = useBuilder();
+  const { stopWaiting } = useBuilder('dashboard');
   const reason = useOnline() ? cutOff : OFFLINE;
   return (
     <>
@@ -17,7 +20,7 @@ export function Progress({ wish, cutOff }: { wish: Wish; cutOff?: string }) {
         <Empty
           icon="wifi-off"
           title={reason === OFFLINE ? OFFLINE : 'Waiting for the server'}
-          text="This carries on by itself once the server can be reached."
+          text={CARRIES_ON}
         >
           <Button label="Stop waiting" onPress={stopWaiting} />
         </Empty>

@@ -1,7 +1,7 @@
 import { onDemand } from '../../controls/onDemand';
 import type { Routes } from '../navigation/routes';
 
-export type AiRoutes = { Builder: undefined };
+export type AiRoutes = { Builder: { kind?: string } | undefined };
 
 export const aiRoutes: Routes<AiRoutes> = {
   Builder: {
