@@ -35,7 +35,7 @@ test('shared dashboards cannot be listed, or read by their id', async () => {
   ]);
 });
 
-test.each(['access', 'reports', 'users/*/lessons'])(
+test.each(['access', 'reports', 'takedowns', 'users/*/lessons'])(
   '%s is closed to everyone',
   async collection => expect(await accessTo(collection)).toEqual([]),
 );

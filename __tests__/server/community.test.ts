@@ -1,9 +1,12 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { PROJECT_ID } from '../../dev/project';
+import { community } from '../../functions/community';
+import { SAME_AS_TAKEN_DOWN } from '../../model/community/records';
 import { freshWord, makePublished, makeShared } from '../community';
-import { callAs, makeAccount, recordOf } from '../stack';
+import { callAs, db, makeAccount, recordOf, serverWith } from '../stack';
 import { deviceOf } from './device';
 import { shelfOf } from './shelves';
 
@@ -118,6 +121,44 @@ describe('moderation', () => {
         'took this dashboard down',
       );
     }
+  });
+
+  test("a takedown holds for its owner's unchanged duplicates, and for nobody else's", async () => {
+    const id = await makePublished(owner);
+    const other = callAs(await makeAccount('plus'));
+    const copyId = randomUUID();
+    await other('copyDashboard', { source: { id }, copyId });
+    await moderator('closeReports', { id, takeDown: true });
+
+    const shelf = await shelfOf(owner);
+    const content = { ...(await shelf.read(id)), title: 'Another name' };
+    const duplicate = { id: await shelf.create(content), tags: [] };
+    await shelf.sync();
+    await community.dashboardPurged(serverWith(), id);
+    for (const name of ['share', 'publish']) {
+      await expect(callAs(owner)(name, duplicate)).rejects.toThrow(
+        SAME_AS_TAKEN_DOWN,
+      );
+    }
+
+    const published = { published: true, takenDown: false };
+    expect(await other('publish', { id: copyId, tags: [] })).toMatchObject(
+      published,
+    );
+    const widgets = [{ ...content.widgets[0], caption: 'Reworked' }];
+    await shelf.update(duplicate.id, () => ({ ...content, widgets }));
+    await shelf.sync();
+    expect(await callAs(owner)('publish', duplicate)).toMatchObject(published);
+  });
+
+  test('a damaged dashboard can be taken down, and the record goes with its account', async () => {
+    const { id } = await makeShared(owner);
+    await db.doc(`dashboards/${id}`).update({ layout: '{' });
+    await moderator('closeReports', { id, takeDown: true });
+    const records = db.collection('takedowns').where('ownerId', '==', owner.id);
+    expect((await records.get()).size).toBe(1);
+    await callAs(owner)('deleteAccount', owner);
+    expect((await records.get()).size).toBe(0);
   });
 
   test('a moderator sees a shared lesson only while it is reported', async () => {

@@ -11,7 +11,10 @@ import { listingsOf, relist } from './listings';
 export const accessRecords =
   collectionOf<Pick<Access, 'token' | 'takenDown'>>('access');
 
-export type Decide = (access: Access, dashboard: Dashboard) => Partial<Access>;
+export type Decide = (
+  access: Access,
+  dashboard: Dashboard,
+) => Partial<Access> | Promise<Partial<Access>>;
 
 function visibilityOf({ published, token }: Access): Dashboard['visibility'] {
   if (published) {
@@ -42,7 +45,7 @@ export async function changeAccess(server: Server, id: string, decide: Decide) {
   const { db } = server;
   const result = await db.runTransaction(async transaction => {
     const { dashboard, access } = await read(db, transaction, id);
-    const change = decide(access, dashboard);
+    const change = await decide(access, dashboard);
     const next = { ...access, ...change };
     if (change.published === false) {
       const listed = await transaction.get(listingsOf(db, id));

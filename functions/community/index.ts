@@ -19,6 +19,7 @@ import {
   reportsOn,
 } from './reports';
 import { findPublished } from './sources';
+import { eraseTakedowns } from './takedowns';
 
 async function viewDashboard(context: Context, source: Source) {
   const found =
@@ -65,6 +66,8 @@ export const community: Area<typeof communityCalls> = {
     await accessRecords(server.db).doc(id).delete();
   },
   eraseUser: (server, { id }) =>
-    tryEach([eraseHiding, eraseReportsBy], erase => erase(server, id)),
+    tryEach([eraseHiding, eraseReportsBy, eraseTakedowns], erase =>
+      erase(server, id),
+    ),
   functions: server => ({ authorRenamed: onRename(server) }),
 };

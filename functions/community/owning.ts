@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import type { CallInput } from '../../model/calls';
 import { publishRefusal } from '../../model/community/publishing';
-import { TAKEN_DOWN } from '../../model/community/records';
+import { SAME_AS_TAKEN_DOWN, TAKEN_DOWN } from '../../model/community/records';
 import type { Feature } from '../../model/plans';
 import { Refusal } from '../../model/Refusal';
 import { contentOf } from '../../model/snapshot';
 import type { Context } from '../area';
 import { NOT_FOUND } from '../dashboards/store';
 import { changeAccess, type Decide } from './access';
+import { repeatsTakedown } from './takedowns';
 
 const TOKEN_BYTES = 16;
 
@@ -31,9 +32,12 @@ async function openUp(
   decide: Decide,
 ) {
   await context.caller.userWith(feature);
-  return asOwner(context, id, (access, dashboard) => {
+  return asOwner(context, id, async (access, dashboard) => {
     if (access.takenDown) {
       throw new Refusal(TAKEN_DOWN);
+    }
+    if (await repeatsTakedown(context.db, dashboard)) {
+      throw new Refusal(SAME_AS_TAKEN_DOWN);
     }
     return decide(access, dashboard);
   });

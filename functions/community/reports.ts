@@ -7,6 +7,7 @@ import { collectionOf, deleteAll } from '../store';
 import { throttle } from '../throttle';
 import { changeAccess } from './access';
 import { resolve } from './sources';
+import { recordTakedown } from './takedowns';
 import { findOpen } from './viewing';
 
 const PER_HOUR = 20;
@@ -70,11 +71,10 @@ export async function closeReports(
 ) {
   await requireModerator(context.caller);
   if (takeDown) {
-    await changeAccess(context, id, () => ({
-      token: null,
-      published: false,
-      takenDown: true,
-    }));
+    await changeAccess(context, id, async (_, dashboard) => {
+      await recordTakedown(context.db, dashboard);
+      return { token: null, published: false, takenDown: true };
+    });
   }
   await deleteAll(reportsOn(context.db, id));
 }

@@ -47,6 +47,9 @@ export interface Access {
 export const TAKEN_DOWN =
   "A moderator took this dashboard down, so it can't be shared or published.";
 
+export const SAME_AS_TAKEN_DOWN =
+  "This is a copy of a dashboard that a moderator took down, so it can't be shared or published.";
+
 export const REASONS = [
   'Offensive or abusive',
   'Spam or misleading',
