@@ -1,6 +1,6 @@
 import type { PaidPlan } from '../model/plans';
 import { Refusal } from '../model/Refusal';
-import type { Billing, Entitlement } from '../services/billing';
+import type { Billing, Entitlement, Prices } from '../services/billing';
 import { watchable } from '../services/watchable';
 import { postJson } from './postJson';
 
@@ -8,12 +8,22 @@ export const OUTCOMES = ['success', 'cancel', 'failure', 'slow'] as const;
 
 const SLOW_MS = 5000;
 
+const SAMPLE_PRICES: Prices = {
+  plus: { amount: '$4.99', period: 'month' },
+  premium: { amount: '$9.99', period: 'month' },
+};
+
 /** Sells plans for nothing, with receipts from the stand-in store. */
 export class FakeBilling implements Billing {
   outcome: (typeof OUTCOMES)[number] = 'success';
   private owned = watchable<Entitlement | null>(null);
 
   constructor(private standIns: string) {}
+
+  async getPrices() {
+    await this.reachStore();
+    return SAMPLE_PRICES;
+  }
 
   async getEntitlement() {
     return this.owned.get();

@@ -11,6 +11,7 @@ import {
   Stack,
 } from '../../Elements';
 import { PLAN_NAMES, type Plan } from '../../model/plans';
+import { PriceTag } from './PriceTag';
 
 const OFFERS = {
   free: {
@@ -55,6 +56,11 @@ const Top = styled.View`
   background-color: ${({ theme }) => theme.panel};
 `;
 
+const NameLine = styled(Line)`
+  align-items: baseline;
+  justify-content: space-between;
+`;
+
 const Contents = styled.View`
   flex-grow: 1;
   justify-content: space-between;
@@ -73,9 +79,12 @@ export function PlanCard({ plan, marked, children }: Props) {
   return (
     <Frame role="group" aria-label={PLAN_NAMES[plan]} $marked={marked}>
       <Top>
-        <Headline role="heading" aria-level={2} $bold>
-          {PLAN_NAMES[plan]}
-        </Headline>
+        <NameLine $wrap>
+          <Headline role="heading" aria-level={2} $bold>
+            {PLAN_NAMES[plan]}
+          </Headline>
+          {plan !== 'free' && <PriceTag plan={plan} />}
+        </NameLine>
         <Detail>{pitch}</Detail>
       </Top>
       <Contents>

@@ -131,9 +131,9 @@ export default function PlansScreen({
               {...order('restore')}
             />
             <Detail $centred>
-              The store shows the price before you pay, and you can cancel there
-              at any time. If a plan ends, you keep every dashboard and can
-              still edit your first.
+              The store confirms the price before you pay, and you can cancel
+              there at any time. If a plan ends, you keep every dashboard and
+              can still edit your first.
             </Detail>
           </Foot>
         )}
