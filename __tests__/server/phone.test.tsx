@@ -15,9 +15,11 @@ const start = () =>
   startPhone(appParts(() => import('../../phone/firebase'), TEST_PORTS));
 
 /** Leaves nothing but what the device has stored. */
-async function quit() {
+async function quit({ shelves }) {
   await sendToBackground();
   screen.unmount();
+  // A sync that is cut off would be tried again for ever.
+  shelves.get().close();
   await Promise.all(getApps().map(deleteApp));
 }
 
@@ -26,15 +28,6 @@ async function submit(button) {
   await fill('Password', 'a long enough secret');
   await press(button);
 }
-
-// The app has no way to stop its timers, since a phone just ends it.
-const timers = [];
-const setTimer = setTimeout;
-globalThis.setTimeout = (...args) => {
-  timers.push(setTimer(...args));
-  return timers.at(-1);
-};
-afterAll(() => timers.forEach(timer => clearTimeout(timer)));
 
 test('a new member builds, stays signed in after a restart, and finds it all on another phone', async () => {
   const first = start();
@@ -46,19 +39,19 @@ test('a new member builds, stays signed in after a restart, and finds it all on 
   await press('Add widget');
   await press('Key signature');
   await act(first.shelves.get().sync);
-  await quit();
+  await quit(first);
 
   const restarted = start();
   await press(/^1 widget/);
   await fill('Title', 'Week one');
   await act(restarted.shelves.get().sync);
   await screen.findByLabelText('Saved');
-  await quit();
+  await quit(restarted);
 
   clearAllMockStorages();
-  start();
+  const another = start();
   await submit('Sign in');
   await press('Week one');
   expect(await screen.findByLabelText(/: settings$/)).toBeOnTheScreen();
-  await quit();
+  await quit(another);
 });
