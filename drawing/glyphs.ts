@@ -4,12 +4,17 @@ import { advanceOf, originOf } from './measure';
 import { round } from './paths';
 import type { Label } from './types';
 
-const OUTLINES = new Map(Object.entries(glyphs));
+/** A browser reads each glyph's path anew, so its numbers are as short as SVG allows. */
+const scaled = (d: string, size: number) =>
+  d
+    .replace(/-?\d+/g, thousandths => `${round((+thousandths * size) / 1000)}`)
+    .replace(/\b0(?=\.)| (?=-)/g, '');
 
-const sized = cached((character: string, size: number) =>
-  OUTLINES.get(character)?.replace(/-?\d+/g, thousandths =>
-    String(round((Number(thousandths) * size) / 1000)),
-  ),
+const OUTLINES = new Map(
+  Object.entries(glyphs).map(([character, d]) => [
+    character,
+    cached((size: number) => scaled(d, size)),
+  ]),
 );
 
 /** A label as path data, if it is plain and holds only note names and numbers. */
@@ -20,10 +25,11 @@ export function outlineOf(label: Label) {
   const pen = originOf(label);
   let d = '';
   for (const character of label.text) {
-    if (!OUTLINES.has(character)) {
+    const outline = OUTLINES.get(character)?.(label.size);
+    if (!outline) {
       return undefined;
     }
-    d += `M${round(pen.x)} ${round(pen.y)}${sized(character, label.size)}`;
+    d += `M${round(pen.x)} ${round(pen.y)}${outline}`;
     pen.x += (advanceOf(character) ?? 0) * label.size;
   }
   return d;

@@ -16,41 +16,47 @@ export interface Lettering {
 }
 
 /** `id` stays the same from one drawing to the next, so that elements are reused. */
-export type Merged = (Outline | Lettering) & { id: string; order: number };
+type Ordered<Part> = Part & { id: string; order: number };
+
+export type Merged = Ordered<Outline | Lettering>;
 
 const OVER_OUTLINES = 0.5;
 
-function addOutline(
-  groups: Map<string, Merged>,
-  outline: Outline,
-  colour: string | undefined = outline.fill,
-) {
-  const { d, layer = 0, fill, stroke, width, dashed, opacity } = outline;
-  const id = `${layer} ${colour} ${stroke} ${width} ${dashed} ${opacity}`;
-  const group = groups.get(id);
-  if (group && 'd' in group) {
+/** A picture has few pens, so they are searched in turn. */
+function addOutline(groups: Ordered<Outline>[], outline: Outline) {
+  const { d, layer: order = 0, fill, stroke, width, dashed, opacity } = outline;
+  const group = groups.find(
+    one =>
+      one.fill === fill &&
+      one.order === order &&
+      one.stroke === stroke &&
+      one.width === width &&
+      one.dashed === dashed &&
+      one.opacity === opacity,
+  );
+  if (group) {
     group.d += d;
   } else {
-    const order = layer;
-    groups.set(id, { id, order, d, fill, stroke, width, dashed, opacity });
+    const id = `${order} ${fill} ${stroke} ${width} ${dashed} ${opacity}`;
+    groups.push({ id, order, d, fill, stroke, width, dashed, opacity });
   }
 }
 
 function addLabel(
-  groups: Map<string, Merged>,
+  groups: Map<string, Ordered<Lettering>>,
   label: Label,
-  palette?: Palette,
+  fill: Paint,
 ) {
-  const { size, layer = 0, fill = 'ink', weight } = label;
+  const { size, layer = 0, weight } = label;
   const typeface = typefaceOf(label);
   const characters = [...label.text];
   // Other scripts need the platform's shaping, so they keep an element to themselves.
   const measured = characters.every(character => advanceOf(character));
   const id = measured
-    ? `${layer} ${size} ${typeface} ${palette?.[fill] ?? fill}`
+    ? `${layer} ${size} ${typeface} ${fill}`
     : `${groups.size}`;
   let group = groups.get(id);
-  if (!group || 'd' in group) {
+  if (!group) {
     const order = layer + OVER_OUTLINES;
     group = { id, order, text: '', x: [], y: [], size, fill, typeface };
     groups.set(id, group);
@@ -66,6 +72,16 @@ function addLabel(
   }
 }
 
+/** Gives, for a paint, the palette's first of the same colour. */
+function firstAlike(palette: Partial<Palette> = {}) {
+  const found: Partial<Record<Paint, Paint>> = {};
+  return (paint: Paint) =>
+    (found[paint] ??=
+      (Object.keys(palette) as Paint[]).find(
+        other => palette[other] === palette[paint],
+      ) ?? paint);
+}
+
 /**
  * Joins shapes of one style, in painting order. On a phone each result is a native view.
  * With a palette, labels whose paints come out as one colour are joined too.
@@ -76,20 +92,24 @@ export function merge(
   palette?: Palette,
   trace?: (label: Label) => string | undefined,
 ): Merged[] {
-  const groups = new Map<string, Merged>();
+  const outlines: Ordered<Outline>[] = [];
+  const letterings = new Map<string, Ordered<Lettering>>();
+  const inkFor = firstAlike(palette);
   for (const shape of shapes) {
     if ('d' in shape) {
-      addOutline(groups, shape);
+      addOutline(outlines, shape);
     } else if (shape.text) {
-      const { layer = 0, fill = 'ink' } = shape;
+      const fill = inkFor(shape.fill ?? 'ink');
       const d = trace?.(shape);
       if (d) {
-        const traced = { d, fill, layer: layer + OVER_OUTLINES };
-        addOutline(groups, traced, palette?.[fill]);
+        const layer = (shape.layer ?? 0) + OVER_OUTLINES;
+        addOutline(outlines, { d, fill, layer });
       } else {
-        addLabel(groups, shape, palette);
+        addLabel(letterings, shape, fill);
       }
     }
   }
-  return [...groups.values()].sort((a, b) => a.order - b.order);
+  return [...outlines, ...letterings.values()].sort(
+    (a, b) => a.order - b.order,
+  );
 }

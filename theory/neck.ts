@@ -34,8 +34,13 @@ export const within = ([from, to]: Span, value: number) =>
   value >= from && value <= to;
 
 /** `everyIn([5, 8])` is `[5, 6, 7, 8]`. */
-export const everyIn = ([from, to]: Span) =>
-  Array.from({ length: to - from + 1 }, (_, index) => from + index);
+export function everyIn([from, to]: Span) {
+  const all: number[] = [];
+  for (let one = from; one <= to; one++) {
+    all.push(one);
+  }
+  return all;
+}
 
 /** `spanOf([7, 5, 8])` is `[5, 8]`. */
 export const spanOf = (values: number[]): Span => [

@@ -55,6 +55,19 @@ test('check 4: tapping D on the circle of fifths shows its seven chords', async 
   await expect(circle).toContainText('C♯°');
 });
 
+test('each tap on the circle is a step of its own to undo', async ({
+  page,
+}) => {
+  await newDashboard(page);
+  const circle = await addWidget(page, 'Circle of fifths');
+  for (const key of ['D major', 'A major']) {
+    await button(circle, `Key of ${key}`).click();
+    await expect(keyButton(page)).toHaveAccessibleName(`Key: ${key}`);
+  }
+  await button(page, 'Undo').click();
+  await expect(keyButton(page)).toHaveAccessibleName('Key: D major');
+});
+
 test('a minor ii-V-i is looped and moved to another key', async ({ page }) => {
   const ear = await listen(page);
   const heard = async () =>

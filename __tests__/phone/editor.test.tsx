@@ -110,11 +110,11 @@ test.each([
   { part: 'fields', trigger: 'Settings' },
   { part: 'phrase', trigger: 'Play' },
 ])(
-  'a widget that throws in $part takes down only its card',
+  'a widget that throws in $part takes down only its card, until the next key',
   async ({ part, trigger }) => {
     spyOn(console, 'error').mockImplementation(() => {});
     const { widgets, leave } = await openWith('scaleWheel', 'keySignature');
-    spyOn(kindOf('scaleWheel'), part).mockImplementation(() => {
+    const broken = spyOn(kindOf('scaleWheel'), part).mockImplementation(() => {
       throw new Error('Broken');
     });
     await chooseKey('F');
@@ -125,6 +125,9 @@ test.each([
       await screen.findByText("This widget can't be shown"),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText(/: settings$/)).toBeOnTheScreen();
+    broken.mockRestore();
+    await chooseKey('G');
+    expect(screen.getAllByLabelText(/: settings$/)).toHaveLength(2);
     expect((await leave()).widgets).toEqual(widgets);
   },
 );

@@ -53,11 +53,12 @@ export const WidgetCard = memo((props: CardProps) => {
   const { type, config } = widget;
   const open = useMemo(() => openWidget({ type, config }), [type, config]);
   const scene = useScene(widget, open?.kind.keyed);
+  const failed = (failure: FallbackProps) => (
+    <FailedCard {...props} {...failure} scene={scene} />
+  );
   return open ? (
     <ErrorBoundary
-      fallbackRender={failure => (
-        <FailedCard {...props} {...failure} scene={scene} />
-      )}
+      fallbackRender={failed}
       resetKeys={[open, scene, width, height]}
     >
       <ReadableCard {...props} open={open} scene={scene} />

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useViewpoint } from '../../contexts/session';
 import { Loading } from '../../controls/States';
 import { browse } from '../../theory/voicings/library';
@@ -30,6 +30,9 @@ export function Results({ search, onSearch, ...filtering }: Props) {
     ),
     useScreenful(instrument).tiles,
   );
+  // While it waits behind Home, one screenful is enough.
+  const [seen, setSeen] = useState(navigation.isFocused);
+  useFocusEffect(useCallback(() => startTransition(() => setSeen(true)), []));
   const nothing =
     symbols.length > 0 ? (
       <FilteredOut {...filtering} symbols={symbols} />
@@ -41,7 +44,7 @@ export function Results({ search, onSearch, ...filtering }: Props) {
       instrument={instrument}
       sections={[{ items }]}
       subject={JSON.stringify([instrument, search, filters])}
-      onWantsMore={more}
+      onWantsMore={seen ? more : undefined}
       onPress={({ id }) =>
         navigation.navigate('Chord', { instrument, voicing: id })
       }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../controls/Button';
@@ -31,7 +31,10 @@ function Margins({ children }: PropsWithChildren) {
 
 /** On the web a tab stays behind the one in front, where the keyboard must not reach it. */
 function Tab({ children }: PropsWithChildren) {
-  return <Fill {...{ inert: !useIsFocused() }}>{children}</Fill>;
+  const focused = useIsFocused();
+  // The browser styles the whole tab again for this, so the new one is shown first.
+  const inert = !useDeferredValue(focused) && !focused;
+  return <Fill {...{ inert }}>{children}</Fill>;
 }
 
 const guarded = ({ children }: PropsWithChildren) => (

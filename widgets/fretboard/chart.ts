@@ -1,3 +1,4 @@
+import { cached } from '../../theory/cached';
 import {
   cagedBox,
   pentatonicBox,
@@ -62,6 +63,8 @@ export function subjectOf(config: Config, scene: Scene) {
 
 type Subject = ReturnType<typeof subjectOf>;
 
+const neckFrom = cached((capo: number) => positionsIn([capo, LAST_FRET]));
+
 function placesOf(config: Config, { pattern, triad }: Subject): BoxPlace[] {
   switch (pattern) {
     case 'caged':
@@ -69,7 +72,7 @@ function placesOf(config: Config, { pattern, triad }: Subject): BoxPlace[] {
     case 'box':
       return pentatonicBox(config.box, triad, config.capo);
     case 'neck':
-      return positionsIn([config.capo, LAST_FRET]);
+      return neckFrom(config.capo);
   }
 }
 
@@ -87,16 +90,18 @@ export function patternMarks(config: Config, scene: Scene): Mark[] {
     .filter(({ held }) => held)
     .map(place => mod12(midiAt(place)));
   const layered = pattern === 'caged' || config.show === 'both';
-  return places.flatMap(place => {
+  const marks: Mark[] = [];
+  for (const place of places) {
     const { string, fret, held } = place;
     const midi = midiAt(place, TUNINGS[config.tuning].notes);
     const chordTone = toneAt(chordTones, midi);
     const tone = chordTone ?? toneAt(scale, midi);
     const standsOut = held || (chordTone && !heldPitches.includes(mod12(midi)));
-    return tone
-      ? { string, fret, midi, tone, faint: layered && !standsOut }
-      : [];
-  });
+    if (tone) {
+      marks.push({ string, fret, midi, tone, faint: layered && !standsOut });
+    }
+  }
+  return marks;
 }
 
 /** Which positions a fretboard shows, and whether its shape was clipped at the last fret. */
