@@ -46,3 +46,19 @@ test.each([url, linkTo({ token })])(
     expect(screen.getByText('Teacher · 0 copies')).toBeOnTheScreen();
   },
 );
+
+test('a waiting link opens after Sign-in, though whoever noted it was quicker to take it away', async () => {
+  const { storage } = phoneParts();
+  await storage.setItem('community/awaitedLink', token);
+  const signIn = 'tonequilt://sign-in';
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(signIn);
+  const backend = backendOn('free', { viewDashboard });
+  startPhone({ connect: async () => backend });
+  await fill('Email', 'a@b.test');
+  await fill('Password', 'a secret');
+  await storage.removeItem('community/awaitedLink');
+  await press('Sign in');
+  expect(
+    await screen.findByRole('heading', { name: 'Week one' }),
+  ).toBeOnTheScreen();
+});
