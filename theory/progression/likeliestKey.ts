@@ -18,13 +18,22 @@ function weigh(chords: Chord[], key: Key) {
   const origins = new Map(
     [...new Set(chords)].map(chord => [chord, originIn(chord, key)]),
   );
-  const fits = chords.map(chord => FIT[origins.get(chord)!]);
   const degrees = chords.map(({ root }) =>
     mod12(pitchClass(root) - pitchClass(key.root)),
   );
+  // A tritone substitute leads down a semitone as a dominant leads down a fifth.
+  const substitutes = chords.map(
+    (chord, at) =>
+      isDominant(chord) && degrees[at + 1] === mod12(degrees[at] - 1),
+  );
+  const fits = chords.map((chord, at) =>
+    Math.max(FIT[origins.get(chord)!], substitutes[at] ? FIT.secondary : 0),
+  );
   const tonics = degrees.map((degree, at) => degree === 0 && fits[at] === 1);
   const fit = fits.reduce((sum, it) => sum + it) / fits.length;
-  const cadence = tonics.some((tonic, at) => tonic && degrees[at - 1] === 7);
+  const cadence = tonics.some(
+    (tonic, at) => tonic && (degrees[at - 1] === 7 || substitutes[at - 1]),
+  );
   const score =
     fit +
     TONIC.anywhere * Number(tonics.includes(true)) +

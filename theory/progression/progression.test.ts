@@ -75,6 +75,7 @@ test.each([
   ['| C |𝄋F | G 𝄌 | Am D.S. al 𝄌 |\n𝄌 | E |', 'C|F|G|Am|F|G|E'],
   ['|: C | 1. G :| 2. F Fine |\nAm DC al fine', 'C|G|C|F|Am|C|F'],
   ['|: C | 𝄋 F :| G | % | D.S.', 'C|F|C|F|G|G|F|G|G'],
+  ['1 4maj 7 5 (7)', 'C|Fmaj7|G7'],
   ['', ''],
 ])('%j is read as %s', (text, bars) => {
   expect(barsOf(text)).toBe(bars);
@@ -91,6 +92,8 @@ test.each([
   ['5/4 1', '5/4', /time signature/],
   ['6/8 C', '6/8', /time signature. Set Beats per bar.$/],
   ['Intro 4 1', 'Intro 4', /Can’t tell/],
+  ['1\nOutro 1', 'Outro 1', /Can’t tell/],
+  ['1\nRepeat 2', 'Repeat 2', /Can’t tell/],
   ['Capo 2\n1', 'Capo 2', /Can’t tell/],
   ['1 2.', '2.', /as a number chord/],
   ['C 4', '4', /without chord names/],
@@ -137,10 +140,10 @@ test('numbers stay numbers, and directions stay as typed', () => {
 
 test('adding a chord leaves the other bars alone', () => {
   expect(
-    ['', 'C', 'C G | F', '| C G |'].map(it =>
+    ['', 'C', 'C G | F', '| C G |', '1 4\nChorus'].map(it =>
       barsOf(withBar(it, parseChord('Am'), C)),
     ),
-  ).toEqual(['Am', 'C|Am', 'C G|F|Am', 'C G|Am']);
+  ).toEqual(['Am', 'C|Am', 'C G|F|Am', 'C G|Am', 'C|F|Am']);
 });
 
 test.each([
@@ -206,6 +209,8 @@ test.each([
   ['Bb6 G7 Cm7 F7 Fm7 Bb7 Eb7 Edim7 F7 Bb6 D7 G7 C7 F7', 'B♭ major'],
   ['Dm7 G7 Cmaj7 A7b9', undefined],
   ['Am F C G', undefined],
+  ['Dm7 Db7 C', undefined],
+  ['Am7 Ab7 Gmaj7', 'G major'],
   ['C E7 A7 D7 G7 C', undefined],
 ])('from C major, %s suggests %s', (text, name) => {
   const key = likeliestKey(chordsOf(text), C, 'sharps');

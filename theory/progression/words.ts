@@ -66,11 +66,15 @@ export const DOUBTFUL_DASH = /^[^-]*(\d-[67](?![md°ºoø])|7-5(?!\w))[^-]*$/;
 const DOUBTFUL_NUMBER = new RegExp(
   [
     `\\b(${SECTION}) [#b]?\\d(?!\\d?(x| *([:\\])]|$)))`,
-    /(\b(capo|fret|bar|part|line|section|ending|x)|×) \d/.source,
+    /(\b(capo|fret|bar|part|line|section|ending|repeat|x)|×) \d/.source,
     /\b\d (times|bars)\b|\d--(?=[#b]?\d)/.source,
+    /\b(intro|outro|tag|turnaround|vamp) \d *$/.source,
   ].join('|'),
   'gim',
 );
+
+/** A seventh that a space has parted from its chord: `4maj 7`, `5 (7)`. */
+const SPACED_SEVENTH = /maj 7\b|\d \(7\)/gi;
 
 const LINE_NUMBER = /^ *\d+[:)](?!\|)/gm;
 
@@ -110,6 +114,7 @@ export const numberLinesOf = (text: string) =>
     chart
       .replace(LINE_NUMBER, blank)
       .replace(DOUBTFUL_NUMBER, tie)
+      .replace(SPACED_SEVENTH, tie)
       .replace(HEADING, blank)
       .replace(RUN, run =>
         DOUBTFUL_DASH.test(run) ? run : run.replace(NUMBER_DASH, ' '),

@@ -71,7 +71,12 @@ export function withBar(text: string, chord: Chord, key: Key) {
   const kept = text.trimEnd();
   const lastLine = kept.slice(kept.lastIndexOf('\n') + 1);
   const open = lastLine.includes('|') && !lastLine.endsWith('|');
-  return `${kept}${open ? ' |' : ''} ${symbol}`.trimStart();
+  const joined = `${kept}${open ? ' |' : ''} ${symbol}`.trimStart();
+  // After a heading it could be taken for that heading's number or letter.
+  const isRead = readProgression(joined, key)
+    .bars.flat()
+    .some(it => it.chord && it.at === joined.length - symbol.length);
+  return isRead ? joined : `${kept}\n${symbol}`;
 }
 
 /** A word goes with its brackets and one separator, or with the line of a bar that it leaves empty. */

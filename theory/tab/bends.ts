@@ -39,7 +39,11 @@ function semitonesOf(sign: string, amount: string | undefined, fret: number) {
     (amount.includes('.') && number < Math.max(fret, 1)) ||
     (sign.includes('b') && (number === 1 || (number === 2 && fret > 4)));
   const semitones = inSteps ? WHOLE_STEP * number : number - fret;
-  return Math.abs(semitones) <= WIDEST ? semitones : undefined;
+  // Only a release can go below the written fret.
+  const lowest = sign === 'r' ? -WIDEST : 0;
+  return Math.abs(semitones) <= WIDEST
+    ? Math.max(lowest, semitones)
+    : undefined;
 }
 
 /** Where a sign goes if it does not say. */

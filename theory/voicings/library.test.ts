@@ -93,6 +93,13 @@ test('every piano voicing is right, and lies under two hands', () => {
 const found = filters =>
   [...browse('guitar', symbols, filters)].filter(Boolean);
 
+test('triads start on a beginner’s chords too, in whichever inversion', () => {
+  for (const startingString of [undefined, 4]) {
+    const names = found({ triads: true, startingString }).map(it => it.name);
+    expect(names.slice(0, 5)).toEqual(['C', 'G', 'D', 'Em', 'Am']);
+  }
+});
+
 test('browsing starts on a beginner’s chords, and reaches every match once', () => {
   const open = found({ open: true, startingString: 5 });
   const isMatch = ({ frets }) =>

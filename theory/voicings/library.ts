@@ -99,6 +99,7 @@ export function* browse(
       const leads =
         queue[0]?.inversion === 0 ||
         filters.topNote !== undefined ||
+        filters.triads ||
         filters.form;
       yield leads ? queue.shift() : undefined;
     }
