@@ -120,7 +120,7 @@ const Grid = memo((props: Props & { widgets: Widget[] }) => {
                       key={widget.id}
                       {...boxes[index]}
                       widget={widget}
-                      grown={Math.max(0, atRest[index].h - widget.h) * ROW}
+                      grown={view.spans && (atRest[index].h - widget.h) * ROW}
                       onScreen={viewport.shows(boxes[index])}
                       panel={panel}
                       sheetSide={panel && freeSideOf(atRest[index])}

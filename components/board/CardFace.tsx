@@ -9,6 +9,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { usePicked } from '../../contexts/services';
 import { Callout } from '../../controls/Callout';
+import { useWindow } from '../../controls/useWindow';
 import type { Size } from '../../drawing/types';
 import { Detail } from '../../Elements';
 import { derived } from '../../services/watchable';
@@ -21,6 +22,8 @@ import { BORDER, DrawingWindow, overflows } from './DrawingWindow';
 import { ReadyNotes } from './ReadyNotes';
 
 const ONE_LINE_CAPTION = 27;
+/** Where a card cannot grow, its caption has a line for each time that this goes into its height. */
+const HEIGHT_PER_LINE = 64;
 
 const Well = styled.View`
   flex: 1;
@@ -53,7 +56,7 @@ function useHeight(usual: number) {
 
 interface Props extends Size {
   live: LiveWidget;
-  /** How much of the height the card has grown by, to fit its drawing. */
+  /** How much of the height the card has grown by, to fit what it holds. Absent if it cannot grow. */
   grown?: number;
   onScreen?: boolean;
   fullScreen?: boolean;
@@ -61,7 +64,7 @@ interface Props extends Size {
 
 /** A widget's header, body and caption, in a card or on the whole screen. */
 export function CardFace(props: Props) {
-  const { live, width, grown = 0, onScreen, fullScreen } = props;
+  const { live, width, grown, onScreen, fullScreen } = props;
   const { widget, kind, scene, act } = live;
   // Text and tab can be long, so their cards follow the typing and never hold it up.
   const config =
@@ -74,8 +77,15 @@ export function CardFace(props: Props) {
   const chrome = headerHeight + (caption ? captionHeight : 0);
   const height = Math.max(HEADER_HEIGHT, props.height - chrome);
 
+  // A card that can grow does so for a long caption or large text, which then take nothing from the drawing.
+  const usual = HEADER_HEIGHT + (caption ? ONE_LINE_CAPTION : 0);
+  const excess = grown === undefined ? 0 : Math.max(0, chrome - usual);
+  const { fontScale } = useWindow();
+  const lines = Math.floor(props.height / HEIGHT_PER_LINE / fontScale) || 1;
+
   // A drawing is given the room that the layout stores, or growing would change what it needs.
-  const given = Math.max(HEADER_HEIGHT, height - grown);
+  const stored = props.height - (grown ?? 0);
+  const given = Math.max(HEADER_HEIGHT, stored - chrome + excess);
   const NativeBody = nativeBodies[widget.type as WidgetType];
   const heading = useMemo(
     () =>
@@ -98,7 +108,9 @@ export function CardFace(props: Props) {
 
   const [textHeight, setTextHeight] = useState(0);
   const whole = usePicked(scene, () => drawing?.get().height) ?? textHeight;
-  const needed = overflows(whole, given) ? whole + chrome + 2 * BORDER : 0;
+  const needed = overflows(whole, given - excess)
+    ? whole + chrome + 2 * BORDER
+    : 0;
   useLayoutEffect(() => {
     if (!fullScreen) {
       need(id, needed);
@@ -133,7 +145,14 @@ export function CardFace(props: Props) {
           </Help>
         )}
       </Well>
-      {caption ? <Caption onLayout={measureCaption}>{caption}</Caption> : null}
+      {caption ? (
+        <Caption
+          numberOfLines={grown === undefined ? lines : undefined}
+          onLayout={measureCaption}
+        >
+          {caption}
+        </Caption>
+      ) : null}
       {drawing && onScreen && <ReadyNotes drawing={drawing} />}
     </>
   );

@@ -14,7 +14,7 @@ import { useScene } from './useScene';
 
 export interface CardProps extends Size {
   widget: Widget;
-  grown: number;
+  grown?: number;
   onScreen: boolean;
   panel?: Panel;
   /** Where its sheet leaves it in view. */
