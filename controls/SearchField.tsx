@@ -3,9 +3,13 @@ import { Fill, TOUCH_SIZE } from '../Elements';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Entry } from './TextField';
+import { useWindow } from './useWindow';
 
-const Query = styled(Entry)`
-  padding-left: 42px;
+/** In a narrower window the magnifier would crowd out the text. */
+const MARKED_FROM = 360;
+
+const Query = styled(Entry)<{ $marked: boolean }>`
+  padding-left: ${({ $marked }) => ($marked ? 42 : 12)}px;
   padding-right: ${({ value }) => (value ? TOUCH_SIZE : 8)}px;
 `;
 
@@ -31,6 +35,8 @@ export function SearchField({
   value,
   onChange,
 }: Props) {
+  const { width, fontScale } = useWindow();
+  const marked = width >= MARKED_FROM * fontScale;
   return (
     <Fill>
       <Query
@@ -40,12 +46,15 @@ export function SearchField({
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        $marked={marked}
         value={value}
         onChangeText={onChange}
       />
-      <Inset $side="left: 12px; pointer-events: none">
-        <Icon name="magnify" tone="inkMuted" />
-      </Inset>
+      {marked && (
+        <Inset $side="left: 12px; pointer-events: none">
+          <Icon name="magnify" tone="inkMuted" />
+        </Inset>
+      )}
       {value ? (
         <Inset $side="right: 0">
           <Button

@@ -86,6 +86,14 @@ test('a chord plays when opened, has an address, and goes on a dashboard', async
   );
 });
 
+test('the address follows the voicing that is chosen', async ({ page }) => {
+  await page.goto('/chords/guitar/Am7_x02010');
+  await page.getByRole('button', { name: /^Am7, .*5 7 5 5 5 5$/ }).click();
+  await expect(page).toHaveURL(/Am7_575555$/);
+  await page.reload();
+  await expect(playSpot(page)).toHaveAccessibleName(/5 7 5 5 5 5$/);
+});
+
 test('tapped frets and keys are named', async ({ page }) => {
   await openLibrary(page);
   await button(page, 'Name this shape').click();

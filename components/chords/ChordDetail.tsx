@@ -1,8 +1,10 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
+import { useStable } from '../../controls/useStable';
 import { useWide } from '../../controls/useWide';
 import { Body, Fill, Stack } from '../../Elements';
 import { shapeOf, type Voicing } from '../../theory/voicings';
@@ -16,6 +18,7 @@ import { DrawingSetting } from '../fields/DrawingSetting';
 import { ActionBar } from './ActionBar';
 import { Fields } from './Fields';
 import { ChordFacts } from './ChordFacts';
+import type { ChordRoutes } from './routes';
 import { useDiagram } from './useDiagram';
 import { VoicingList } from './VoicingList';
 
@@ -62,6 +65,14 @@ export function ChordDetail({ first }: { first: Voicing }) {
       ...new Set(likely.flatMap(({ notes }) => notes)),
     ]);
   }, [sound, first]);
+  // The address follows, so that a reload or a copied link shows the same voicing.
+  const navigation = useNavigation<NavigationProp<ChordRoutes, 'Chord'>>();
+  const address = useStable((id: string) => {
+    if (id !== first.id) {
+      navigation.setParams({ voicing: id });
+    }
+  });
+  useEffect(() => address(voicing.id), [address, voicing.id]);
   // After the navigator has silenced the screen that this one covers.
   useEffect(() => {
     const timer = setTimeout(play);

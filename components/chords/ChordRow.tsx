@@ -59,6 +59,9 @@ const Frame = styled(Touch)<{ $chosen: boolean }>`
   }
 `;
 
+/** A long name may wrap before its bass or an alteration, and so need not part a sign from its note. */
+const breakable = (name: string) => name.replace(/\/|(?<=\d)[♯♭]/g, '\u200B$&');
+
 function describe(voicing: Voicing) {
   const chord = parseChord(voicing.name)!;
   const symbol = soundingSymbol(chord, voicing) ?? chord.symbol;
@@ -103,7 +106,7 @@ export function ChordRow(props: Props) {
             $chosen={voicing.id === chosenId}
             $tone={voicing.id === chosenId ? 'onAccent' : 'ink'}
           >
-            {withSigns(symbol)}
+            {breakable(withSigns(symbol))}
           </Name>
         ))}
       </Strip>

@@ -33,7 +33,11 @@ export default function ChordScreen({
   return (
     <Screen title={withSigns(chord.symbol)}>
       <SoundBanner />
-      {first ? <ChordDetail key={first.id} first={first} /> : <OutOfReach />}
+      {first ? (
+        <ChordDetail key={first.instrument + first.name} first={first} />
+      ) : (
+        <OutOfReach />
+      )}
     </Screen>
   );
 }
