@@ -33,10 +33,10 @@ export function createDrafts({ tabs, store, owner, notices, onQueued }: Desk) {
   }
 
   return {
-    /** Takes the place of the edit before it. */
+    /** Takes the place of the edit before it, which goes first in case there is room for only one. */
     hold(id: string, edit: Edit, before: Edit) {
-      pocket.put(keyOf(id, edit), JSON.stringify(edit));
       pocket.remove(keyOf(id, before));
+      pocket.put(keyOf(id, edit), JSON.stringify(edit));
     },
     putAway,
     recover,
