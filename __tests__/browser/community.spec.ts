@@ -136,6 +136,7 @@ test('a layout that is broken or too large shows a notice', async ({
       page.getByText("This dashboard can't be opened"),
     ).toBeVisible();
     await button(page, 'Back').click();
+    await expect(page).toHaveURL('/community');
   }
 });
 

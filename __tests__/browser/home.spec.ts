@@ -25,6 +25,7 @@ test('Home searches, sorts, renames, duplicates and deletes', async ({
   for (const title of ['Étude in F♯', 'Week 10', 'Week 9']) {
     await newDashboard(page, title);
     await button(page, 'Back').click();
+    await expect(page).toHaveURL('/');
   }
   await expectTitles(page, ['Week 9', 'Week 10', 'Étude in F♯']);
   await button(page, 'Sort').click();

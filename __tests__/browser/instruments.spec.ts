@@ -9,7 +9,7 @@ import {
   setKey,
 } from './editor';
 import { button, expect, openAsGuest, test } from './fixtures';
-import { listen } from './listen';
+import { expectLight, listen } from './listen';
 
 const OPEN_STRINGS = { 1: 64, 2: 59, 3: 55, 4: 50, 5: 45, 6: 40 };
 
@@ -129,10 +129,7 @@ test('a beginner finds middle C on both instruments, and the light changes nothi
     });
   }).toPass();
   await expect(page.getByTestId('sounding')).toHaveCount(0);
-  await Promise.all([
-    piano.getByTestId('sounding').waitFor(),
-    spot(neck, 'String 3, fret 5').click(),
-  ]);
+  await expectLight(piano, () => spot(neck, 'String 3, fret 5').click());
   await expect(page.getByTestId('sounding')).toHaveCount(0);
 
   expect((await ear.notes()).slice(-2)).toMatchObject([

@@ -7,7 +7,7 @@ import {
   setKey,
 } from './editor';
 import { button, expect, test as base } from './fixtures';
-import { listen } from './listen';
+import { expectLight, listen } from './listen';
 
 const RIFF = `[Lick]
    Am
@@ -76,8 +76,7 @@ test('a teacher builds a pentatonic lesson with a riff, notes and a video', asyn
   await button(notes, 'Play Am7').click();
   await expect.poll(ear.midis).toEqual([45, 52, 55, 60, 64]);
   await ear.forget();
-  await button(riff, 'Play').click();
-  await expect(neck.getByTestId('sounding')).toBeVisible();
+  await expectLight(neck, () => button(riff, 'Play').click());
   await expect.poll(ear.midis).toEqual(RIFF_NOTES);
 
   await page.reload();

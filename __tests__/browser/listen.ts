@@ -110,3 +110,17 @@ export async function listen(page) {
       }),
   };
 }
+
+/** Holds that an action lights a card up, however briefly. */
+export async function expectLight(card, action) {
+  await expect(card.getByTestId('sounding')).toBeHidden();
+  const watch = await card.evaluateHandle(view => {
+    const seen = { lit: false };
+    new MutationObserver(() => {
+      seen.lit ||= Boolean(view.querySelector('[data-testid=sounding]'));
+    }).observe(view, { subtree: true, childList: true });
+    return seen;
+  });
+  await action();
+  await expect.poll(() => watch.jsonValue()).toEqual({ lit: true });
+}

@@ -18,10 +18,13 @@ async function outage(page, server, silent, action, told) {
   const asked = page.waitForRequest(one => isServer(new URL(one.url())));
   await action();
   await asked;
-  if (silent) {
-    await page.clock.fastForward(PATIENCE_MS);
-  }
-  await expect(told).toBeVisible();
+  // Another request may have come before the action's own, whose time is then still to run out.
+  await expect(async () => {
+    if (silent && !(await told.isVisible())) {
+      await page.clock.fastForward(PATIENCE_MS);
+    }
+    await expect(told).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 25_000 });
   await expect(page.getByText(/offline/i)).toBeHidden();
   return () => (down = false);
 }

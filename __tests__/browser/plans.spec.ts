@@ -11,6 +11,7 @@ const setOutcome = (page, outcome) =>
 async function reachLimit(page) {
   await button(page, 'New dashboard').click();
   await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
   await button(page, 'New dashboard').click();
   await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 }
