@@ -145,7 +145,7 @@ export function RowList<Item>(props: RowListProps<Item>) {
           style={GUTTER}
           contentContainerStyle={[rows.length === 0 && GROW, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
-          windowSize={5}
+          windowSize={4}
           maxToRenderPerBatch={2}
           initialNumToRender={props.initialNumToRender}
           ListHeaderComponent={props.ListHeaderComponent}
