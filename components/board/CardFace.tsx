@@ -21,7 +21,8 @@ import { useBoard, type LiveWidget } from './context';
 import { BORDER, DrawingWindow, overflows } from './DrawingWindow';
 import { ReadyNotes } from './ReadyNotes';
 
-const ONE_LINE_CAPTION = 27;
+const CAPTION_LINE = 19;
+const UNDER_CAPTION = 8;
 /** Where a card cannot grow, its caption has a line for each time that this goes into its height. */
 const HEIGHT_PER_LINE = 64;
 
@@ -42,7 +43,7 @@ const HELP_MARGIN = { paddingHorizontal: 8, paddingBottom: 8 };
 
 const Caption = styled(Detail).attrs({ $centred: true })`
   flex-shrink: 1;
-  padding: 0 12px 8px;
+  margin: 0 12px ${UNDER_CAPTION}px;
   overflow: hidden;
 `;
 
@@ -73,12 +74,12 @@ export function CardFace(props: Props) {
   const { editable, need } = useBoard();
   const [helping, toggleHelp] = useReducer(shown => !shown, false);
   const [headerHeight, measureHeader] = useHeight(HEADER_HEIGHT);
-  const [captionHeight, measureCaption] = useHeight(ONE_LINE_CAPTION);
-  const chrome = headerHeight + (caption ? captionHeight : 0);
+  const [captionHeight, measureCaption] = useHeight(CAPTION_LINE);
+  const chrome = headerHeight + (caption ? captionHeight + UNDER_CAPTION : 0);
   const height = Math.max(HEADER_HEIGHT, props.height - chrome);
 
   // A card that can grow does so for a long caption or large text, which then take nothing from the drawing.
-  const usual = HEADER_HEIGHT + (caption ? ONE_LINE_CAPTION : 0);
+  const usual = HEADER_HEIGHT + (caption ? CAPTION_LINE + UNDER_CAPTION : 0);
   const excess = grown === undefined ? 0 : Math.max(0, chrome - usual);
   const { fontScale } = useWindow();
   const lines = Math.floor(props.height / HEIGHT_PER_LINE / fontScale) || 1;
