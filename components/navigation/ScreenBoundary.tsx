@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../controls/Button';
 import { Screen } from '../../controls/Screen';
@@ -30,11 +31,10 @@ function Margins({ children }: PropsWithChildren) {
 }
 
 /** On the web a tab stays behind the one in front, where the keyboard must not reach it. */
+const BEHIND = Platform.select<object>({ web: { visibility: 'hidden' } });
+
 function Tab({ children }: PropsWithChildren) {
-  const focused = useIsFocused();
-  // The browser styles the whole tab again for this, so the new one is shown first.
-  const inert = !useDeferredValue(focused) && !focused;
-  return <Fill {...{ inert }}>{children}</Fill>;
+  return <Fill style={!useIsFocused() && BEHIND}>{children}</Fill>;
 }
 
 const guarded = ({ children }: PropsWithChildren) => (
