@@ -117,16 +117,37 @@ test('a progression is tapped in and laid out as chord widgets @phone', async ({
     'Add, iii Em',
     'Add, V G',
     'Remove from bar 2, iii Em',
-    'Done',
   ]) {
     await button(circle, name).tap();
   }
+  await expect(button(circle, 'Remove from bar 2, V G')).toBeVisible();
+  await button(circle, 'Done').tap();
   await expect.poll(barsOf(circle)).toEqual(['Bar 1, I C', 'Bar 2, V G']);
 
   const settings = await openSettings(circle);
   await choose(settings, 'Sound', 'Guitar');
   await button(settings, 'Lay out as chord widgets').click();
   await expect(heading(card(page, 'Guitar chord'))).toHaveText([/^C/, /^G/]);
+});
+
+test('spots move in the same update as their picture', async ({ page }) => {
+  await newDashboard(page);
+  const circle = await addWidget(page, 'Circle of fifths');
+  await button(circle, 'Tap in a progression').click();
+  const removable = await button(circle, 'Add, I C').evaluate(
+    add =>
+      new Promise(resolve => {
+        const view = add.closest('article');
+        new MutationObserver(() =>
+          resolve(view.querySelectorAll('[aria-label^="Remove from"]').length),
+        ).observe(view.querySelector('svg'), {
+          subtree: true,
+          attributes: true,
+        });
+        add.click();
+      }),
+  );
+  expect(removable).toBe(1);
 });
 
 test('the wheel, signature and modes follow the key, and light up with a chord', async ({

@@ -10,7 +10,8 @@ const RENAMES_IN_PLACE = Platform.OS === 'web';
 
 /**
  * The spots to render, and the list in which their views are to be kept.
- * They come after the picture, which never waits for them.
+ * The first ones and new names come after the picture. Spots that move do so with it,
+ * or for a moment one would stand in another's place.
  */
 export function useNamedViews<Action>(spots: Spot<Action>[]) {
   const [views] = useState((): (View | null)[] => []);
@@ -18,7 +19,9 @@ export function useNamedViews<Action>(spots: Spot<Action>[]) {
   if (wanted !== spots && !(RENAMES_IN_PLACE && samePlaces(wanted, spots))) {
     setWanted(spots);
   }
-  const rendered = useDeferredValue(wanted, NO_SPOTS);
+  const late = useDeferredValue(wanted, NO_SPOTS);
+  const rendered =
+    late === NO_SPOTS || samePlaces(late, wanted) ? late : wanted;
   const current = rendered === wanted;
   useLayoutEffect(() => {
     if (RENAMES_IN_PLACE && current) {
